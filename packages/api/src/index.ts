@@ -1,0 +1,4 @@
+export * from './errors.ts';
+export * from './ingredients.ts';
+export * from './medications.ts';
+export * from './text.ts';

@@ -1,0 +1,1 @@
+export * from './medications/index.ts';

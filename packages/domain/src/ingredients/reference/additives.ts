@@ -1,0 +1,96 @@
+import type { Ingredient } from '../types.ts';
+import { defineClass } from './define-class.ts';
+
+const hiddenAdditives = defineClass(
+  {
+    mammalRisk: 'possible',
+    minLevelFlag: 3,
+    isTolerable: true,
+    evidence: 'weak',
+    sourceKey: 'comminsAdvice',
+  },
+  [
+    {
+      key: 'carrageenan',
+      name: 'Carrageenan',
+      otherNames: ['Irish moss', 'sea moss'],
+      reason: 'Made from red seaweed, yet it carries the alpha-gal sugar, and a few people react.',
+      sourceKey: 'comminsIngredients',
+    },
+    {
+      key: 'natural-flavor',
+      name: 'Natural flavor',
+      otherNames: ['natural flavoring'],
+      reason: 'The label does not say what the flavor is made from, and it can be meat or dairy.',
+    },
+    {
+      key: 'enzymes',
+      name: 'Rennet or enzymes',
+      otherNames: ['lipase', 'rennet'],
+      reason: 'These can come from a mammal, a plant or a microbe, and the label does not say which.',
+      sourceKey: 'comminsIngredients',
+    },
+    {
+      key: 'flounder-roe',
+      name: 'Flounder roe',
+      reason: 'Unlike other seafood, flounder eggs have caused reactions in people with alpha-gal allergy.',
+      sourceKey: 'commins',
+    },
+  ],
+);
+
+const traceAdditives = defineClass(
+  {
+    mammalRisk: 'possible',
+    minLevelFlag: 4,
+    isTolerable: true,
+    evidence: 'weak',
+    sourceKey: 'comminsIngredients',
+  },
+  [
+    {
+      key: 'stearate',
+      name: 'Stearates',
+      otherNames: ['magnesium stearate', 'stearic acid', 'stearyl alcohol'],
+      reason: 'Made from plant or animal fat; the label does not say which, and most people tolerate it.',
+    },
+    {
+      key: 'oleic-acid',
+      name: 'Oleic acid and other fatty acids',
+      otherNames: ['oleate', 'myristic acid', 'palmitic acid'],
+      reason: 'Made from plant or animal fat, and not shown to contain alpha-gal.',
+    },
+    {
+      key: 'glycerin',
+      name: 'Glycerin',
+      otherNames: ['glycerol', 'glycerine'],
+      reason: 'Made from plant or animal fat, and not shown to contain alpha-gal.',
+    },
+    {
+      key: 'glycerides',
+      name: 'Mono- and diglycerides',
+      otherNames: ['monoglycerides', 'glyceryl esters'],
+      reason: 'Emulsifiers made from plant or animal fat; the label does not say which.',
+    },
+    {
+      key: 'polysorbate',
+      name: 'Polysorbates',
+      otherNames: ['polysorbate 80', 'sorbitan esters'],
+      reason: 'Made with fatty acids from plants or animals; the label does not say which.',
+    },
+    {
+      key: 'lanolin',
+      name: 'Lanolin',
+      otherNames: ['wool wax', 'wool alcohol'],
+      reason: 'A wax from sheep’s wool that has not been shown to contain alpha-gal.',
+    },
+    {
+      key: 'vitamin-d3',
+      name: 'Vitamin D3',
+      otherNames: ['cholecalciferol'],
+      reason: 'Often made from lanolin, a wax from sheep’s wool.',
+    },
+  ],
+);
+
+export const ADDITIVE_INGREDIENTS: Ingredient[] = [...hiddenAdditives, ...traceAdditives];

@@ -1,0 +1,20 @@
+import type { MedicationRecord } from './types.ts';
+
+const URGENT_TREATMENT_PATTERN =
+  /antivenin|antivenom|antitoxin|immune fab|crofab|anavip|anascorp|heparin|enoxaparin|dalteparin|rabies|rabavert|imovax/i;
+
+const NSAID_PATTERN =
+  /\b(aspirin|celecoxib|diclofenac|diflunisal|etodolac|fenoprofen|flurbiprofen|ibuprofen|indomethacin|ketoprofen|ketorolac|magnesium salicylate|meclofenamate|mefenamic|meloxicam|nabumetone|naproxen|oxaprozin|piroxicam|salsalate|sulindac|tolmetin)\b/i;
+
+/** True for products such as antivenom, where refusing treatment is the greater danger. */
+export function isUrgentTreatment(record: MedicationRecord): boolean {
+  return matchesDrugName(record, URGENT_TREATMENT_PATTERN);
+}
+
+export function isNsaid(record: MedicationRecord): boolean {
+  return matchesDrugName(record, NSAID_PATTERN);
+}
+
+function matchesDrugName(record: MedicationRecord, pattern: RegExp): boolean {
+  return [record.name, ...record.activeIngredientNames].some((name) => pattern.test(name));
+}

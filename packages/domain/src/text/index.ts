@@ -1,0 +1,2 @@
+export { formatCount } from './format-count.ts';
+export { splitWords } from './split-words.ts';
