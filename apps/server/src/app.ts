@@ -1,0 +1,38 @@
+import type { Writable } from 'node:stream';
+
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { ServerDependencies } from './dependencies.ts';
+import { healthRoutes } from './features/health/index.ts';
+import { medicationRoutes } from './features/medications/index.ts';
+import { ApiError } from './http/api-error.ts';
+import { handleError } from './http/error-handler.ts';
+
+/** Builds the API without listening. It logs only when given a `logStream`. */
+export function buildApp(dependencies: ServerDependencies, logStream?: Writable): FastifyInstance {
+  const app = Fastify({
+    logger: logStream ? { stream: logStream } : false,
+    // Fastify's own request log holds the URL, which would record searches and coordinates.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
+    routerOptions: { maxParamLength: 600 },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'No route matches the method and path');
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
+      'request',
+    );
+    done();
+  });
+
+  app.register(healthRoutes, dependencies);
+  app.register(medicationRoutes, dependencies);
+  return app;
+}

@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { pipeline } from 'node:stream';
+
+import { noop } from 'es-toolkit';
+import split from 'split2';
+import type { z } from 'zod';
+
+import { openCatalogFile } from './open-catalog-file.ts';
+import type { ImportReporter, ReadResult } from './types.ts';
+import { validateRecord } from './validate-record.ts';
+
+const MAX_LINE_LENGTH = 1_000_000;
+
+/** Reads JSON Lines files. A record that fails `schema` is rejected; a line that is not JSON throws. */
+export async function* readJsonLines<CatalogRecord>(
+  filePaths: string[],
+  schema: z.ZodType<CatalogRecord>,
+  reporter: ImportReporter,
+): AsyncGenerator<ReadResult<CatalogRecord>> {
+  for (const filePath of filePaths) {
+    const lines: AsyncIterable<string> = pipeline(
+      openCatalogFile(filePath, reporter),
+      split({ maxLength: MAX_LINE_LENGTH }),
+      noop,
+    );
+    let lineNumber = 1;
+    const getLocation = (): string => `${path.basename(filePath)} line ${lineNumber}`;
+    try {
+      for await (const line of lines) {
+        // `trim` also removes a byte order mark.
+        const json = line.trim();
+        if (json.includes('\uFFFD')) throw new Error('the text is not UTF-8');
+        if (json !== '') yield validateRecord(JSON.parse(json), schema, getLocation());
+        lineNumber += 1;
+      }
+    } catch (error) {
+      throw new Error(`${getLocation()} is corrupt or truncated`, { cause: error });
+    }
+  }
+}

@@ -1,0 +1,16 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { FileMigrationProvider, Migrator } from 'kysely/migration';
+
+import type { Database } from './connection.ts';
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = new FileMigrationProvider({
+    fs,
+    path,
+    migrationFolder: path.join(import.meta.dirname, 'migrations'),
+  });
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw new Error('Could not migrate the database at DATABASE_URL', { cause: error });
+}

@@ -1,0 +1,2 @@
+export { medicationRoutes } from './routes.ts';
+export type { MedicationTables } from './tables.ts';
