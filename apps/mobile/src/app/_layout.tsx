@@ -1,0 +1,3 @@
+export { RootLayout as default } from '../navigation/root-layout.tsx';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { EmergencyProductScreen as default } from '../../features/emergency/index.ts';

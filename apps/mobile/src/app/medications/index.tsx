@@ -1,0 +1,1 @@
+export { MedicationSearchScreen as default } from '../../features/medications/index.ts';

@@ -1,0 +1,1 @@
+export { AnaphylaxisScreen as default } from '../../features/sensitivity/index.ts';

@@ -1,0 +1,1 @@
+export { ToleranceScreen as default } from '../../features/sensitivity/index.ts';

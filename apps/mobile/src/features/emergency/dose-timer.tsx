@@ -1,0 +1,50 @@
+import { format, subMinutes } from 'date-fns';
+import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
+import type { ReactElement } from 'react';
+
+import { Button, Card, Column, Notice, Text } from '../../ui/index.ts';
+import { SECOND_DOSE_MINUTES, useDoseTimer } from './use-dose-timer.ts';
+
+export function DoseTimer(): ReactElement {
+  const { countdown, isAlarmUnavailable, startTimer, stopTimer } = useDoseTimer();
+  if (!countdown)
+    return (
+      <Button variant="secondary" icon={TimerIcon} label="Dose given: start timer" onPress={startTimer} />
+    );
+
+  const { deadline, remainingSeconds } = countdown;
+  const isDue = remainingSeconds === 0;
+  return (
+    <Card>
+      <Column>
+        <Text variant="detail" color="secondaryText" isCentered>
+          Dose given at {format(subMinutes(deadline, SECOND_DOSE_MINUTES), 'p')}
+        </Text>
+        <Text
+          role={isDue ? 'alert' : 'timer'}
+          variant={isDue ? 'subtitle' : 'verdict'}
+          color={isDue ? 'avoidText' : 'text'}
+          isCentered
+        >
+          {isDue ? `${SECOND_DOSE_MINUTES} minutes have passed` : formatCountdown(remainingSeconds)}
+        </Text>
+        <Text variant="bodyStrong" isCentered>
+          {isDue
+            ? 'No better, or worse again? Use your second device now.'
+            : 'Keep your second device within reach.'}
+        </Text>
+      </Column>
+      {isAlarmUnavailable && !isDue && (
+        <Notice message="Notifications are off, so no alarm will sound. Watch this timer." />
+      )}
+      {isDue && (
+        <Button variant="secondary" icon={TimerIcon} label="Another dose given" onPress={startTimer} />
+      )}
+      <Button variant="plain" label="Stop timer" onPress={stopTimer} />
+    </Card>
+  );
+}
+
+function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,6 @@
+export { EmergencyNumberRow } from './emergency-number-row.tsx';
+export { EmergencyNumberScreen } from './emergency-number-screen.tsx';
+export { EmergencyProduct } from './emergency-product.tsx';
+export { EmergencyProductScreen } from './emergency-product-screen.tsx';
+export { EmergencyScreen } from './emergency-screen.tsx';
+export { emergencyCollections } from './records.ts';

@@ -1,0 +1,84 @@
+import { addMinutes, differenceInHours, differenceInSeconds } from 'date-fns';
+import { attempt, noop } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../services/index.ts';
+import type { Notifications } from '../../services/notifications.ts';
+import { useAppDispatch, useAppSelector } from '../../store/index.ts';
+import { secondDoseDeadline } from './records.ts';
+
+export const SECOND_DOSE_MINUTES = 5;
+/** A timer from an earlier emergency must not tell the user to take a second dose. */
+const TIMER_LIFETIME_HOURS = 1;
+const NOTIFICATION_ID = 'second-dose';
+const TICK_INTERVAL_MS = 250;
+
+type DoseTimer = {
+  /** Null when no timer is running; `remainingSeconds` stops at 0. */
+  countdown: { deadline: Date; remainingSeconds: number } | null;
+  /** True when the alarm could not be scheduled, so the user has to watch the screen. */
+  isAlarmUnavailable: boolean;
+  startTimer: () => void;
+  stopTimer: () => void;
+};
+
+export function useDoseTimer(): DoseTimer {
+  const { clock, notifications } = useServices();
+  const dispatch = useAppDispatch();
+  const savedDeadline = useAppSelector(secondDoseDeadline.select);
+  // The timer runs from this state, so that it also works when the phone's storage is full.
+  const [deadline, setDeadline] = useState(savedDeadline ? new Date(savedDeadline) : null);
+  const [currentDate, setCurrentDate] = useState(() => clock.getCurrentDate());
+  const [isAlarmUnavailable, setIsAlarmUnavailable] = useState(false);
+
+  useEffect(() => {
+    if (!deadline) return;
+    const interval = setInterval(() => setCurrentDate(clock.getCurrentDate()), TICK_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [clock, deadline]);
+
+  // Also runs for a restored timer, so that its warning about a missing alarm is restored with it.
+  useEffect(() => {
+    if (!deadline || deadline <= clock.getCurrentDate()) return;
+    scheduleAlarm(notifications, deadline).then(
+      (isScheduled) => setIsAlarmUnavailable(!isScheduled),
+      () => setIsAlarmUnavailable(true),
+    );
+  }, [clock, notifications, deadline]);
+
+  function startTimer(): void {
+    const startDate = clock.getCurrentDate();
+    const newDeadline = addMinutes(startDate, SECOND_DOSE_MINUTES);
+    setCurrentDate(startDate);
+    setDeadline(newDeadline);
+    attempt(() => dispatch(secondDoseDeadline.save(newDeadline.toISOString())));
+  }
+
+  function stopTimer(): void {
+    setDeadline(null);
+    attempt(() => dispatch(secondDoseDeadline.remove()));
+    notifications.cancel(NOTIFICATION_ID).catch(noop);
+  }
+
+  const isRunning = deadline !== null && differenceInHours(currentDate, deadline) < TIMER_LIFETIME_HOURS;
+  const countdown = isRunning
+    ? {
+        deadline,
+        remainingSeconds: Math.max(0, differenceInSeconds(deadline, currentDate, { roundingMethod: 'ceil' })),
+      }
+    : null;
+  return { countdown, isAlarmUnavailable, startTimer, stopTimer };
+}
+
+async function scheduleAlarm(notifications: Notifications, deadline: Date): Promise<boolean> {
+  if (!(await notifications.requestPermission())) return false;
+  await notifications.schedule({
+    id: NOTIFICATION_ID,
+    kind: 'alarm',
+    title: `${SECOND_DOSE_MINUTES} minutes have passed`,
+    body: 'No better, or worse again? Use your second device now.',
+    date: deadline,
+    path: '/emergency',
+  });
+  return true;
+}

@@ -1,0 +1,2 @@
+export { OnboardingGate } from './onboarding-gate.tsx';
+export { OnboardingScreen } from './onboarding-screen.tsx';

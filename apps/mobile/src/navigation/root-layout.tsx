@@ -1,0 +1,31 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { COLLECTIONS } from '../collections.ts';
+import { StoreProvider } from '../store/index.ts';
+import { ToastProvider, useAppFonts } from '../ui/index.ts';
+import { RootStack } from './root-stack.tsx';
+
+export function RootLayout(): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  useEffect(() => {
+    if (areFontsReady) hideSplashScreen();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <StoreProvider collections={COLLECTIONS}>
+        <ToastProvider>
+          <BottomSheetModalProvider>
+            <StatusBar style="auto" />
+            <RootStack />
+          </BottomSheetModalProvider>
+        </ToastProvider>
+      </StoreProvider>
+    </GestureHandlerRootView>
+  );
+}

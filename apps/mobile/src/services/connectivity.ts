@@ -1,0 +1,4 @@
+export type Connectivity = {
+  isOnline(): boolean;
+  subscribe(listener: () => void): () => void;
+};

@@ -1,0 +1,4 @@
+export type LinkOpener = {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+};

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../services/key-value-storage.ts';
+import { type Migration, MIGRATIONS } from './migrations.ts';
+
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
+
+export type StoredRecord = { id: string; updatedAt: string };
+export const storedRecordSchema = z.object({ id: z.string(), updatedAt: z.iso.datetime() });
+
+export type CollectionDefinition<Value extends StoredRecord = StoredRecord> = {
+  /** The prefix of the storage keys; released names never change. */
+  name: string;
+  /** What users call the collection, for the report of an unreadable record. */
+  label: string;
+  schema: z.ZodType<Value>;
+};
+
+export type LoadedRecords = {
+  recordsByCollection: Record<string, Record<string, StoredRecord>>;
+  /** The label of the collection of each record that could not be read. */
+  unreadableLabels: string[];
+};
+
+const envelopeSchema = z.object({ formatVersion: z.int().min(1), value: z.unknown() });
+
+/** Each record carries its own format version, so an interrupted upgrade leaves nothing half migrated. */
+export function writeRecord(storage: KeyValueStorage, collectionName: string, record: StoredRecord): void {
+  storage.setString(
+    `${collectionName}/${record.id}`,
+    JSON.stringify({ formatVersion: MIGRATIONS.length + 1, value: record }),
+  );
+}
+
+export function removeRecord(storage: KeyValueStorage, collectionName: string, id: string): void {
+  storage.remove(`${collectionName}/${id}`);
+}
+
+export function loadRecords(
+  storage: KeyValueStorage,
+  definitions: CollectionDefinition[],
+  migrations = MIGRATIONS,
+): LoadedRecords {
+  const keys = storage.getAllKeys();
+  const loaded: LoadedRecords = { recordsByCollection: {}, unreadableLabels: [] };
+  for (const definition of definitions) {
+    const records: Record<string, StoredRecord> = {};
+    for (const key of keys.filter((key) => key.startsWith(`${definition.name}/`))) {
+      const json = storage.getString(key) ?? '';
+      try {
+        const record = parseRecord(json, definition, migrations);
+        records[record.id] = record;
+      } catch {
+        loaded.unreadableLabels.push(definition.label);
+        quarantineRecord(storage, key, json);
+      }
+    }
+    loaded.recordsByCollection[definition.name] = records;
+  }
+  return loaded;
+}
+
+function parseRecord(
+  json: string,
+  { name, schema }: CollectionDefinition,
+  migrations: Migration[],
+): StoredRecord {
+  const { formatVersion, value } = envelopeSchema.parse(JSON.parse(json));
+  if (formatVersion > migrations.length + 1) {
+    throw new Error(`formatVersion must be at most ${migrations.length + 1}, received ${formatVersion}`);
+  }
+  return schema.parse(
+    migrations.slice(formatVersion - 1).reduce((current, migrate) => migrate(name, current), value),
+  );
+}
+
+/** Moves the text to a key that no save overwrites, so that a later release can recover it. */
+function quarantineRecord(storage: KeyValueStorage, key: string, json: string): void {
+  const keyPrefix = `${UNREADABLE_KEY_PREFIX}${key}/`;
+  const copyCount = storage.getAllKeys().filter((storedKey) => storedKey.startsWith(keyPrefix)).length;
+  try {
+    storage.setString(`${keyPrefix}${copyCount}`, json);
+    storage.remove(key);
+  } catch {
+    // With a full disk the record stays where it is, and the next launch tries again.
+  }
+}

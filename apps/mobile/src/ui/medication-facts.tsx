@@ -1,0 +1,68 @@
+import {
+  formatForm,
+  formatLabeler,
+  formatName,
+  formatStrength,
+  type MedicationRecord,
+} from '@alpha-gal/domain';
+import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
+import type { ReactElement } from 'react';
+
+import { ListCard } from './card.tsx';
+import { formatMonth } from './format-date.ts';
+import { ListRow } from './list-row.tsx';
+import { Section } from './section.tsx';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
+
+const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
+
+/** "Capsule · Haleon", without the parts that the record lacks. */
+export function describeMedicationOrigin({ form, labeler }: MedicationRecord): string {
+  return [form && formatForm(form), labeler && formatLabeler(labeler)].filter(Boolean).join(' · ');
+}
+
+type MedicationFactsProps = { record: MedicationRecord; onOpenUrl: (url: string) => void };
+
+export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): ReactElement {
+  const colors = useColors();
+  const source = record.setId
+    ? {
+        title: 'DailyMed, US National Library of Medicine',
+        url: DAILYMED_LABEL_URL + encodeURIComponent(record.setId),
+      }
+    : record.source;
+  const facts = [
+    { label: 'Labeler', value: record.labeler && formatName(record.labeler) },
+    { label: 'Strength', value: record.strength && formatStrength(record.strength) },
+    { label: 'Route', value: record.route && formatName(record.route) },
+    { label: 'NDC', value: record.packageNdcs.join('\n') },
+    { label: 'Data from', value: formatMonth(record.sourceDate) },
+  ];
+  return (
+    <Section title="This product">
+      <ListCard>
+        {facts.map(({ label, value }) => (
+          <ListRow
+            key={label}
+            isPlain
+            title={label}
+            trailing={
+              <Text selectable color="secondaryText" style={{ textAlign: 'right' }}>
+                {value || 'Not stated'}
+              </Text>
+            }
+          />
+        ))}
+        {source && (
+          <ListRow
+            title={record.setId ? 'Read the full label' : 'Read the source'}
+            subtitle={source.title}
+            trailing={<ArrowSquareOutIcon size={22} color={colors.brand} />}
+            onPress={() => onOpenUrl(source.url)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

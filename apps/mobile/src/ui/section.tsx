@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+
+type SectionProps = { title: string; accessory?: ReactNode; children?: ReactNode };
+
+export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  return (
+    <Column gap="md">
+      <Row isSpaced>
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+        {accessory}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+export function PageTitle({ title, description }: { title: string; description?: string }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {description && <Text color="secondaryText">{description}</Text>}
+    </Column>
+  );
+}

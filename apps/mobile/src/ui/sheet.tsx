@@ -1,0 +1,115 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './button.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
+import { createThemedStyles } from './theme.ts';
+import { radii, SCREEN_MARGIN, spacing } from './tokens.ts';
+
+type SheetProps = { onClose: () => void; children: ReactNode };
+
+/**
+ * A modal sheet that is open while it is mounted. Its children render outside the current screen,
+ * so they navigate with `router` rather than with navigation hooks.
+ */
+export function Sheet({ onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', handleBackPress) : null;
+    return () => {
+      isMountedRef.current = false;
+      subscription?.remove();
+    };
+  }, []);
+
+  // The library also reports the dismissal that follows unmounting, when another sheet may be open.
+  function handleDismiss(): void {
+    if (isMountedRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      topInset={insets.top}
+      onDismiss={handleDismiss}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView>
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+type ConfirmSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** Asks before a destructive action; the safe choice is the primary button. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet onClose={onCancel}>
+      <Column gap="sm">
+        <Text role="heading" variant="subtitle">
+          {title}
+        </Text>
+        <Text color="secondaryText">{message}</Text>
+      </Column>
+      <Column gap="sm">
+        <Button label={cancelLabel} onPress={onCancel} />
+        <Button label={confirmLabel} variant="plain" onPress={onConfirm} />
+      </Column>
+    </Sheet>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  handle: { width: 40, height: 5, backgroundColor: colors.border },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, gap: spacing.xl },
+}));

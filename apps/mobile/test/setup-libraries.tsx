@@ -1,0 +1,24 @@
+import '@shopify/flash-list/jestSetup';
+
+// The real sheet needs native layout events to open and close, and its shipped mock never closes.
+// The browser tests cover the real one.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { useImperativeHandle, useState } = jest.requireActual('react');
+  const { ScrollView, View } = jest.requireActual('react-native');
+
+  function BottomSheetModal({ ref, children }) {
+    const [isOpen, setIsOpen] = useState(false);
+    useImperativeHandle(ref, () => ({ present: () => setIsOpen(true), dismiss: () => setIsOpen(false) }));
+    return isOpen ? children : null;
+  }
+
+  return {
+    __esModule: true,
+    default: View,
+    BottomSheetModal,
+    BottomSheetModalProvider: ({ children }) => children,
+    BottomSheetBackdrop: () => null,
+    BottomSheetScrollView: ScrollView,
+    BottomSheetView: View,
+  };
+});
