@@ -1,0 +1,17 @@
+export type Listeners<Value> = {
+  subscribe(listener: (value: Value) => void): () => void;
+  notify(value: Value): void;
+};
+
+export function createListeners<Value = void>(): Listeners<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    notify(value) {
+      for (const listener of listeners) listener(value);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import concurrently from 'concurrently';
+
+import { runCommand } from '../apps/server/src/commands/run-command.ts';
+import { createDatabaseIfAbsent, DATABASE_URL } from './server/databases.ts';
+import { startDevServer } from './server/start-dev-server.ts';
+
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 8082;
+
+await runCommand(async () => {
+  const { values } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
+  const port = Number(process.env.PORT ?? 3000);
+  const phoneHost = values.lan ? getLanAddress() : '127.0.0.1';
+  const apiUrl = `http://${phoneHost}:${port}`;
+
+  await createDatabaseIfAbsent();
+  const server = await startDevServer(DATABASE_URL, { host: values.lan ? '0.0.0.0' : '127.0.0.1', port });
+  console.log(`API      ${apiUrl}`);
+  console.log(`Metro    http://${phoneHost}:${METRO_PORT} (for a development build)`);
+  console.log(`Preview  http://localhost:${PREVIEW_PORT} (the first load takes a minute)`);
+
+  const env = { EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none' };
+  const { result } = concurrently(
+    [
+      {
+        name: 'metro',
+        env,
+        command: `expo start apps/mobile --dev-client --port ${METRO_PORT} ${values.lan ? '--lan' : '--localhost'}`,
+      },
+      { name: 'preview', env, command: `expo start dev/preview --web --port ${PREVIEW_PORT} --localhost` },
+    ],
+    { killOthersOn: ['failure', 'success'] },
+  );
+  // The bundlers print their own failures.
+  process.exitCode = await result.then(
+    () => 0,
+    () => 1,
+  );
+  await server.stop();
+});
+
+function getLanAddress(): string {
+  const networkInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (!networkInterface) throw new Error('--lan needs a network connection with an IPv4 address');
+  return networkInterface.address;
+}
