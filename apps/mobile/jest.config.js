@@ -1,4 +1,7 @@
-const ESM_PACKAGES = [
+const TRANSFORMED_PACKAGES = [
+  '@lobehub',
+  'supercluster',
+  'kdbush',
   'react-redux',
   '@reduxjs',
   'immer',
@@ -20,10 +23,9 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup-testing-library.ts'],
     transform: {
       '\\.mjs$': transform['\\.[jt]sx?$'],
-      '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
-      nodeModulesPattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      nodeModulesPattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
   };

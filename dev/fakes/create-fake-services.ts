@@ -29,6 +29,7 @@ export function createFakeServices(http: AxiosInstance, storedValues?: Record<st
     dialer: createFakeDialer(),
     haptics: { playSuccess: noop },
     http,
+    idGenerator: { createId: () => crypto.randomUUID() },
     linkOpener: createFakeLinkOpener(),
     medicationSource: createBackendMedicationSource(http),
     notifications: createFakeNotifications(),

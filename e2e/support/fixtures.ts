@@ -3,15 +3,10 @@ import { expect, test as baseTest } from '@playwright/test';
 import { createFakeKeyValueStorage } from '../../dev/fakes/key-value-storage.ts';
 import { storeHealthProfile } from '../../dev/fakes/stored-records.ts';
 
-/** The status bar and home indicator of a current iPhone. */
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await page.addInitScript((apiUrl) => (globalThis.apiUrl = apiUrl), process.env.TEST_API_URL);
     await runTest(page);
     expect(pageErrors).toEqual([]);

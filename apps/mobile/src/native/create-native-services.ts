@@ -8,6 +8,7 @@ import { createConnectivity } from './connectivity.ts';
 import { DatePicker } from './date-picker.tsx';
 import { dialer } from './dialer.ts';
 import { haptics } from './haptics.ts';
+import { idGenerator } from './id-generator.ts';
 import { createKeyValueStorage } from './key-value-storage.ts';
 import { linkOpener } from './link-opener.ts';
 import { createNotifications } from './notifications.ts';
@@ -21,6 +22,7 @@ export function createNativeServices(apiUrl: string): Services {
     dialer,
     haptics,
     http,
+    idGenerator,
     linkOpener,
     medicationSource: createBackendMedicationSource(http),
     notifications: createNotifications(),

@@ -6,6 +6,7 @@ import type { Connectivity } from './connectivity.ts';
 import type { DatePicker } from './date-picker.ts';
 import type { Dialer } from './dialer.ts';
 import type { Haptics } from './haptics.ts';
+import type { IdGenerator } from './id-generator.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
 import type { LinkOpener } from './link-opener.ts';
 import type { MedicationSource } from './medication-source.ts';
@@ -19,6 +20,7 @@ export type Services = {
   dialer: Dialer;
   haptics: Haptics;
   http: AxiosInstance;
+  idGenerator: IdGenerator;
   linkOpener: LinkOpener;
   medicationSource: MedicationSource;
   notifications: Notifications;

@@ -5,8 +5,13 @@ import { type Migration, MIGRATIONS } from './migrations.ts';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
-export type StoredRecord = { id: string; updatedAt: string };
-export const storedRecordSchema = z.object({ id: z.string(), updatedAt: z.iso.datetime() });
+export const storedRecordSchema = z.object({
+  id: z.string(),
+  updatedAt: z.iso.datetime(),
+  /** Absent while the record is only on this phone, and again after each local save. */
+  syncState: z.enum(['synced', 'failed']).optional(),
+});
+export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 export type CollectionDefinition<Value extends StoredRecord = StoredRecord> = {
   /** The prefix of the storage keys; released names never change. */
@@ -14,15 +19,15 @@ export type CollectionDefinition<Value extends StoredRecord = StoredRecord> = {
   /** What users call the collection, for the report of an unreadable record. */
   label: string;
   schema: z.ZodType<Value>;
+  /** True when an account uploads the records; a removal then leaves a deletion record. */
+  isSynced?: boolean;
 };
 
 export type LoadedRecords = {
-  recordsByCollection: Record<string, Record<string, StoredRecord>>;
+  recordsByCollection: Record<string, ReadonlyMap<string, StoredRecord>>;
   /** The label of the collection of each record that could not be read. */
   unreadableLabels: string[];
 };
-
-const envelopeSchema = z.object({ formatVersion: z.int().min(1), value: z.unknown() });
 
 /** Each record carries its own format version, so an interrupted upgrade leaves nothing half migrated. */
 export function writeRecord(storage: KeyValueStorage, collectionName: string, record: StoredRecord): void {
@@ -44,18 +49,18 @@ export function loadRecords(
   const keys = storage.getAllKeys();
   const loaded: LoadedRecords = { recordsByCollection: {}, unreadableLabels: [] };
   for (const definition of definitions) {
-    const records: Record<string, StoredRecord> = {};
+    const records = new Map<string, StoredRecord>();
     for (const key of keys.filter((key) => key.startsWith(`${definition.name}/`))) {
       const json = storage.getString(key) ?? '';
       try {
         const record = parseRecord(json, definition, migrations);
-        records[record.id] = record;
+        records.set(record.id, record);
       } catch {
         loaded.unreadableLabels.push(definition.label);
         quarantineRecord(storage, key, json);
       }
     }
-    loaded.recordsByCollection[definition.name] = records;
+    loaded.recordsByCollection[definition.name] = Object.freeze(records);
   }
   return loaded;
 }
@@ -65,9 +70,9 @@ function parseRecord(
   { name, schema }: CollectionDefinition,
   migrations: Migration[],
 ): StoredRecord {
-  const { formatVersion, value } = envelopeSchema.parse(JSON.parse(json));
-  if (formatVersion > migrations.length + 1) {
-    throw new Error(`formatVersion must be at most ${migrations.length + 1}, received ${formatVersion}`);
+  const { formatVersion, value } = JSON.parse(json) as { formatVersion: number; value: unknown };
+  if (!(formatVersion >= 1 && formatVersion <= migrations.length + 1)) {
+    throw new Error(`formatVersion must be 1-${migrations.length + 1}, received ${formatVersion}`);
   }
   return schema.parse(
     migrations.slice(formatVersion - 1).reduce((current, migrate) => migrate(name, current), value),

@@ -1,19 +1,22 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LoadedRecords, StoredRecord } from './record-storage.ts';
 
 const initialState: LoadedRecords = { recordsByCollection: {}, unreadableLabels: [] };
 
-/** Mirrors the phone's storage. Only collections dispatch its record actions, after they have written. */
+type RecordsChange = { collectionName: string; savedRecords: StoredRecord[]; removedIds: string[] };
+
+/** Mirrors the phone's storage. Only `changeRecords` dispatches `recordsChanged`, after it has written. */
 export const recordsSlice = createSlice({
   name: 'records',
   initialState,
   reducers: {
-    recordSaved(state, { payload }: PayloadAction<{ collectionName: string; record: StoredRecord }>) {
-      (state.recordsByCollection[payload.collectionName] ??= {})[payload.record.id] = payload.record;
-    },
-    recordRemoved(state, { payload }: PayloadAction<{ collectionName: string; id: string }>) {
-      delete state.recordsByCollection[payload.collectionName]?.[payload.id];
+    recordsChanged(state, { payload }: PayloadAction<RecordsChange>) {
+      // Copied and frozen here, because Immer would otherwise visit each of thousands of records.
+      const records = new Map(original(state)?.recordsByCollection[payload.collectionName]);
+      for (const record of payload.savedRecords) records.set(record.id, record);
+      for (const id of payload.removedIds) records.delete(id);
+      state.recordsByCollection[payload.collectionName] = Object.freeze(records);
     },
     unreadableReportDismissed(state) {
       state.unreadableLabels = [];

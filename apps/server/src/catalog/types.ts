@@ -33,11 +33,16 @@ export type Importer = {
   importFiles(database: Database, filePaths: string[], options: ImportOptions): Promise<ImportSummary>;
 };
 
+/** An official file that `catalog:download` saves under `fileName`, where an importer finds it. */
+export type CatalogDownload = { url: string; fileName: string };
+
 /** A part of the catalog with its own tables, such as medications. */
 export type CatalogSection = {
   name: string;
   /** In the order in which they run. */
   importers: Importer[];
+  /** May read a publisher's index page to find the current files. */
+  listDownloads(): Promise<CatalogDownload[]>;
   /** Changes whenever `refresh` would produce different rows. */
   getVersion(): Promise<string>;
   /** Loads the curated records and resolves the stored ones again, in the transaction `database`. */

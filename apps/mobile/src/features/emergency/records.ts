@@ -16,7 +16,7 @@ export const secondDoseDeadline = defineSetting({
   schema: z.iso.datetime(),
 });
 
-export const emergencyCollections = [customEmergencyNumber, secondDoseDeadline];
+export const emergencyCollections = [customEmergencyNumber.collection, secondDoseDeadline.collection];
 
 export function useEmergencyNumber(): string {
   const { dialer } = useServices();

@@ -20,6 +20,7 @@ export const healthProfile = defineSetting({
   name: 'health-profile',
   label: 'your level',
   schema: healthProfileSchema,
+  isSynced: true,
 });
 
 /** The `id` is the ingredient's key, so that one ingredient never has two entries. */
@@ -34,9 +35,10 @@ export const tolerances = defineCollection({
   name: 'tolerances',
   label: 'your tolerances and reactions',
   schema: toleranceSchema,
+  isSynced: true,
 });
 
-export const sensitivityCollections = [healthProfile, tolerances];
+export const sensitivityCollections = [healthProfile.collection, tolerances];
 
 const selectSensitivityProfile = createSelector(
   [healthProfile.select, tolerances.selectAll],

@@ -23,6 +23,7 @@ const jsonLinesImporter: Importer = {
 export const medicationSection: CatalogSection = {
   name: 'medications',
   importers: [jsonLinesImporter],
+  listDownloads: async () => [],
   getVersion: () => computeSectionVersion(CURATED_MEDICATIONS, ['ingredients', 'medications', 'text']),
   refresh: refreshMedications,
 };

@@ -11,6 +11,7 @@ import { z } from 'zod';
 
 import { useCurrentDate } from '../../../services/index.ts';
 import { type AppThunk, defineSetting, type RootState, useAppSelector } from '../../../store/index.ts';
+import { selectIsPremium } from '../../premium/index.ts';
 import { isBundledMedication } from '../bundled-medications.ts';
 
 const UNUSED_QUOTA: SearchQuota = { date: '', medicationIds: [] };
@@ -28,12 +29,14 @@ export function useRemainingDetailCount(): number {
 /** Returns whether the user may open the detail of `record` now. */
 export function checkDetailAccess(record: MedicationRecord): AppThunk<boolean> {
   return (_dispatch, getState, { clock }) =>
-    isQuotaExempt(record) || canOpenDetail(selectQuota(getState()), record.sourceId, clock.getCurrentDate());
+    isQuotaExempt(record) ||
+    selectIsPremium(getState(), clock.getCurrentDate()) ||
+    canOpenDetail(selectQuota(getState()), record.sourceId, clock.getCurrentDate());
 }
 
 export function recordDetailOpened(record: MedicationRecord): AppThunk {
   return (dispatch, getState, { clock }) => {
-    if (isQuotaExempt(record)) return;
+    if (isQuotaExempt(record) || selectIsPremium(getState(), clock.getCurrentDate())) return;
     // A full disk must not hide a verdict.
     attempt(() =>
       dispatch(

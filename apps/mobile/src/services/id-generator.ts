@@ -1,0 +1,4 @@
+export type IdGenerator = {
+  /** A random UUID. */
+  createId(): string;
+};
