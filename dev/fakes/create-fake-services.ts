@@ -3,13 +3,23 @@ import { noop } from 'es-toolkit';
 
 import type { Services } from '../../apps/mobile/src/services/index.ts';
 import { createBackendMedicationSource } from '../../apps/mobile/src/services/medication-source.ts';
+import { createBackendRestaurantSource } from '../../apps/mobile/src/services/restaurant-source.ts';
+import { createFakeCamera, type FakeCamera } from './camera.tsx';
 import { createFakeClock, type FakeClock } from './clock.ts';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity.ts';
 import { FakeDatePicker } from './date-picker.tsx';
 import { createFakeDialer, type FakeDialer } from './dialer.ts';
+import { createFakeHealth, type FakeHealth } from './health.ts';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.ts';
 import { createFakeLinkOpener, type FakeLinkOpener } from './link-opener.ts';
+import { createFakeLocationProvider, type FakeLocationProvider } from './location.ts';
+import { createFakeMapRenderer, type FakeMapRenderer } from './map.tsx';
+import { createFakeMediaPicker, type FakeMediaPicker } from './media-picker.ts';
 import { createFakeNotifications, type FakeNotifications } from './notifications.ts';
+import { createFakeSecureStorage, type FakeSecureStorage } from './secure-storage.ts';
+import { createFakeSharing, type FakeSharing } from './sharing.ts';
+import { createFakeSpeech, type FakeSpeech } from './speech.ts';
+import { createFakeTextRecognition, type FakeTextRecognition } from './text-recognition.ts';
 
 export type FakeServices = Services & {
   clock: FakeClock;
@@ -17,6 +27,15 @@ export type FakeServices = Services & {
   dialer: FakeDialer;
   linkOpener: FakeLinkOpener;
   notifications: FakeNotifications;
+  camera: FakeCamera;
+  mediaPicker: FakeMediaPicker;
+  textRecognition: FakeTextRecognition;
+  sharing: FakeSharing;
+  location: FakeLocationProvider;
+  map: FakeMapRenderer;
+  speech: FakeSpeech;
+  health: FakeHealth;
+  secureStorage: FakeSecureStorage;
   storage: FakeKeyValueStorage;
 };
 
@@ -33,6 +52,16 @@ export function createFakeServices(http: AxiosInstance, storedValues?: Record<st
     linkOpener: createFakeLinkOpener(),
     medicationSource: createBackendMedicationSource(http),
     notifications: createFakeNotifications(),
+    camera: createFakeCamera(),
+    mediaPicker: createFakeMediaPicker(),
+    textRecognition: createFakeTextRecognition(),
+    sharing: createFakeSharing(),
+    location: createFakeLocationProvider(),
+    map: createFakeMapRenderer(),
+    speech: createFakeSpeech(),
+    health: createFakeHealth(),
+    secureStorage: createFakeSecureStorage(),
+    restaurantSource: createBackendRestaurantSource(http),
     storage: createFakeKeyValueStorage(storedValues),
   };
 }

@@ -4,8 +4,12 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from './dependencies.ts';
+import { accountRoutes } from './features/accounts/index.ts';
+import { diningRoutes } from './features/dining/index.ts';
 import { healthRoutes } from './features/health/index.ts';
 import { medicationRoutes } from './features/medications/index.ts';
+import { productRoutes } from './features/products/index.ts';
+import { syncRoutes } from './features/sync/index.ts';
 import { ApiError } from './http/api-error.ts';
 import { handleError } from './http/error-handler.ts';
 
@@ -34,5 +38,9 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
 
   app.register(healthRoutes, dependencies);
   app.register(medicationRoutes, dependencies);
+  app.register(productRoutes, dependencies);
+  app.register(diningRoutes, dependencies);
+  app.register(accountRoutes, dependencies);
+  app.register(syncRoutes, dependencies);
   return app;
 }

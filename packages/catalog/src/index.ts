@@ -1,1 +1,3 @@
+export * from './dining/index.ts';
 export * from './medications/index.ts';
+export * from './products/index.ts';

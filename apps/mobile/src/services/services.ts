@@ -1,16 +1,26 @@
 import type { AxiosInstance } from 'axios';
 import { createContext, use } from 'react';
 
+import type { Camera } from './camera.ts';
 import type { Clock } from './clock.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DatePicker } from './date-picker.ts';
 import type { Dialer } from './dialer.ts';
 import type { Haptics } from './haptics.ts';
+import type { Health } from './health.ts';
 import type { IdGenerator } from './id-generator.ts';
 import type { KeyValueStorage } from './key-value-storage.ts';
 import type { LinkOpener } from './link-opener.ts';
+import type { LocationProvider } from './location.ts';
+import type { MapRenderer } from './map.ts';
+import type { MediaPicker } from './media-picker.ts';
 import type { MedicationSource } from './medication-source.ts';
 import type { Notifications } from './notifications.ts';
+import type { RestaurantSource } from './restaurant-source.ts';
+import type { SecureStorage } from './secure-storage.ts';
+import type { Sharing } from './sharing.ts';
+import type { Speech } from './speech.ts';
+import type { TextRecognition } from './text-recognition.ts';
 
 /** Everything that the app needs from the device and the backend. An entry point supplies it. */
 export type Services = {
@@ -24,6 +34,16 @@ export type Services = {
   linkOpener: LinkOpener;
   medicationSource: MedicationSource;
   notifications: Notifications;
+  camera: Camera;
+  mediaPicker: MediaPicker;
+  textRecognition: TextRecognition;
+  sharing: Sharing;
+  location: LocationProvider;
+  map: MapRenderer;
+  speech: Speech;
+  health: Health;
+  secureStorage: SecureStorage;
+  restaurantSource: RestaurantSource;
   storage: KeyValueStorage;
 };
 

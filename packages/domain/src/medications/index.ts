@@ -4,7 +4,7 @@ export { getExposure } from './exposure.ts';
 export { getFormulationKey } from './formulation-key.ts';
 export { resolveMedication } from './resolve-medication.ts';
 export * from './search/find-medications.ts';
-export { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, normalizeQuery } from './search/normalize-query.ts';
+export { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, normalizeQuery, padNdc } from './search/normalize-query.ts';
 export { type MedicationCandidate, rankMedications } from './search/rank-medications.ts';
 export { createSearchEntry, type SearchEntry } from './search/search-entry.ts';
 export { isNsaid, isUrgentTreatment } from './treatment-notes.ts';

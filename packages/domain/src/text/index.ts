@@ -1,2 +1,3 @@
 export { formatCount } from './format-count.ts';
+export * from './phrase-index.ts';
 export { splitWords } from './split-words.ts';

@@ -1,0 +1,5 @@
+import type { Camera } from '../services/camera.ts';
+
+export function createCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Health } from '../services/health.ts';
+
+export function createHealth(): Health {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationProvider } from '../services/location.ts';
+
+export function createLocationProvider(): LocationProvider {
+  return {};
+}

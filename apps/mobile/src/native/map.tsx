@@ -1,0 +1,5 @@
+import type { MapRenderer } from '../services/map.ts';
+
+export function createMapRenderer(): MapRenderer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaPicker } from '../services/media-picker.ts';
+
+export function createMediaPicker(): MediaPicker {
+  return {};
+}

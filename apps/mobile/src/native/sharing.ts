@@ -1,0 +1,5 @@
+import type { Sharing } from '../services/sharing.ts';
+
+export function createSharing(): Sharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TextRecognition } from '../services/text-recognition.ts';
+
+export function createTextRecognition(): TextRecognition {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { AxiosInstance } from 'axios';
+
+export type RestaurantSource = object;
+
+export function createBackendRestaurantSource(_http: AxiosInstance): RestaurantSource {
+  return {};
+}

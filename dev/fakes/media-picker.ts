@@ -1,0 +1,7 @@
+import type { MediaPicker } from '../../apps/mobile/src/services/media-picker.ts';
+
+export type FakeMediaPicker = MediaPicker;
+
+export function createFakeMediaPicker(): FakeMediaPicker {
+  return {};
+}
