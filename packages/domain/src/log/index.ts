@@ -1,1 +1,2 @@
-export {};
+export { splitTranscript } from './split-transcript.ts';
+export * from './types.ts';

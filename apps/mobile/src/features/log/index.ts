@@ -1,3 +1,1 @@
-import type { Collection } from '../../store/index.ts';
-
-export const logCollections: Collection[] = [];
+export { logCollections } from './records.ts';
