@@ -1,5 +1,16 @@
+import { requireNativeModule } from 'expo';
+import { NativeModules, Platform } from 'react-native';
+
 import type { TextRecognition } from '../services/text-recognition.ts';
 
+/** iOS uses Apple Vision, because ML Kit reports to Google there and that cannot be turned off. */
 export function createTextRecognition(): TextRecognition {
-  return {};
+  return {
+    async recognizeText(imageUri) {
+      if (Platform.OS === 'ios') {
+        return requireNativeModule<TextRecognition>('VisionTextRecognition').recognizeText(imageUri);
+      }
+      return (await NativeModules.TextRecognition.recognize(imageUri, 'Latin')).text;
+    },
+  };
 }

@@ -1,1 +1,2 @@
-export {};
+export { computeCheckDigit, formatGtin, hasValidCheckDigit, parseGtin } from './gtin.ts';
+export * from './types.ts';

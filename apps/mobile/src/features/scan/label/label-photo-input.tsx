@@ -1,0 +1,114 @@
+import { Image } from 'expo-image';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, darkColors, Footnote, Notice, radii, Row, TextField } from '../../../ui/index.ts';
+import { type PhotoError, type PhotoSource, useLabelPhoto } from './use-label-photo.ts';
+
+const ERROR_NOTICES: Record<PhotoError, { title: string; message: string }> = {
+  denied: {
+    title: 'Camera access is off',
+    message: 'Choose a photo from your gallery, or allow the camera in Settings.',
+  },
+  'no-text': {
+    title: 'No text in that photo',
+    message: 'Hold the label flat in good light, and fill the picture with the ingredient list.',
+  },
+  failed: { title: 'We couldn’t read that photo', message: 'Try another one, or type the ingredients.' },
+};
+
+type LabelPhotoInputProps = {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Called when a photo's text has been added to the value. */
+  onRecognize?: () => void;
+  /** Opens this source at once. */
+  initialSource?: PhotoSource;
+  error?: string;
+};
+
+/** Ingredient text that is typed, or read from photos and then edited. Each photo adds to the text. */
+export function LabelPhotoInput({
+  value,
+  onChangeText,
+  onRecognize,
+  initialSource,
+  error,
+}: LabelPhotoInputProps): ReactElement {
+  const {
+    photo,
+    pendingSource,
+    error: photoError,
+    readPhoto,
+  } = useLabelPhoto((text) => {
+    onChangeText(`${value.trim()}\n${text}`.trim());
+    onRecognize?.();
+  });
+  const openSource = useEffectEvent(readPhoto);
+  useEffect(() => {
+    if (initialSource) openSource(initialSource);
+  }, [initialSource]);
+
+  const getButtonProps = (
+    source: PhotoSource,
+  ): { onPress(): void; isBusy: boolean; isDisabled: boolean } => ({
+    onPress: () => readPhoto(source),
+    isBusy: pendingSource === source,
+    isDisabled: pendingSource !== null,
+  });
+
+  return (
+    <Column gap="lg">
+      {photo && (
+        <Image
+          source={photo.uri}
+          contentFit="contain"
+          accessibilityLabel="Your photo of the label"
+          style={[styles.photo, { aspectRatio: Math.max(photo.width / photo.height, 1) }]}
+        />
+      )}
+      <Row gap="md" align="stretch">
+        <Button
+          label="Camera"
+          icon={CameraIcon}
+          variant="secondary"
+          isFlexible
+          {...getButtonProps('camera')}
+        />
+        <Button
+          label="Gallery"
+          icon={ImageIcon}
+          variant="secondary"
+          isFlexible
+          {...getButtonProps('gallery')}
+        />
+      </Row>
+      {photoError && <Notice {...ERROR_NOTICES[photoError]} />}
+      <TextField
+        label="Ingredients"
+        placeholder="Type or paste the whole list"
+        value={value}
+        onChangeText={onChangeText}
+        error={error}
+        editable={pendingSource === null}
+        multiline
+        numberOfLines={Math.max(6, value.split('\n').length * 2)}
+        autoCorrect={false}
+        autoCapitalize="none"
+      />
+      <Footnote
+        message={
+          photo
+            ? 'A photo can miss words or whole lines. Compare this text with the package, and fix it before you go on. Another photo adds to it.'
+            : 'Include any “Contains” line. Photos are read on this phone, and never uploaded.'
+        }
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radii.card, backgroundColor: darkColors.surface },
+});
