@@ -1,1 +1,1 @@
-export {};
+export { isDrugCode } from './drug-code.ts';

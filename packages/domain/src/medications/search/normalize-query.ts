@@ -59,7 +59,7 @@ export function padNdc(ndc: string): string {
 }
 
 /** Returns each padded NDC prefix that `term` can stand for, or null when it is not an NDC. */
-function parseNdcPrefixes(term: string): string[] | null {
+export function parseNdcPrefixes(term: string): string[] | null {
   const code = term
     .trim()
     .replace(/^ndc\W*/i, '')
