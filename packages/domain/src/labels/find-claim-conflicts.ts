@@ -1,0 +1,26 @@
+import { uniq } from 'es-toolkit';
+
+import { findIngredient } from '../ingredients/reference.ts';
+import type { ResolvedIngredient } from '../ingredients/types.ts';
+import type { ClaimConflict, Term } from './types.ts';
+
+/** A claim never lowers a verdict. Traces do not contradict one. */
+export function findClaimConflicts(
+  text: string,
+  terms: Term[],
+  ingredients: ResolvedIngredient[],
+): ClaimConflict[] {
+  const claims = terms.filter(({ definition }) => definition.excludedGroups);
+  if (claims.length === 0) return [];
+
+  const keys = uniq(ingredients.map(({ key }) => key)).filter((key) => !key.endsWith('-trace'));
+  return claims
+    .map(({ start, end, definition }) => ({
+      name: text.slice(start, end),
+      range: { start, end },
+      ingredientKeys: keys.filter((key) =>
+        definition.excludedGroups?.includes(findIngredient(key)?.group ?? ''),
+      ),
+    }))
+    .filter(({ ingredientKeys }) => ingredientKeys.length > 0);
+}

@@ -1,0 +1,42 @@
+import { combineWords } from './combine-words.ts';
+import type { WordClass } from './types.ts';
+
+/** Animals that are not mammals, and their products. */
+export const ANIMAL_CLASSES: WordClass[] = [
+  {
+    role: 'ingredient',
+    key: 'poultry',
+    qualifiers: ['poultry'],
+    isProtein: true,
+    phrases: `chicken, turkey, duck, goose, geese, quail, pheasant, partridge, ostrich, emu, hen, fowl, poultry, capon, squab
+      ${combineWords('white meat, dark meat', 'chicken, turkey')}`,
+  },
+  {
+    role: 'ingredient',
+    key: 'poultry',
+    phrases: 'egg, yolk, albumen, egg albumin, eggshell, lysozyme, mayonnaise, mayo, egg protein',
+  },
+  {
+    role: 'ingredient',
+    key: 'seafood',
+    qualifiers: ['seafood'],
+    isProtein: true,
+    phrases: `fish, seafood, shellfish, crustacean, mollusc, mollusk, marine, anchovy, albacore, bass, bonito, bream, carp, catfish, cod, codfish, eel, flounder, grouper
+      haddock, hake, halibut, herring, kipper, mackerel, mahi, menhaden, monkfish, perch, pike, pilchard, plaice, pollock, pollack, rockfish, salmon, sardine
+      shark, skipjack, smelt, snapper, sockeye, sole, sprat, sturgeon, swai, basa, pangasius, swordfish, tilapia, trout, tuna, whitefish, whiting, yellowfin
+      abalone, calamari, clam, cockle, conch, crab, crabmeat, crawfish, crayfish, cuttlefish, krill, langostino, lobster, mussel, octopus, oyster, prawn
+      scallop, shrimp, squid, surimi
+      ${combineWords('tuna, salmon, swordfish, fish, halibut', 'steak')}`,
+  },
+  {
+    role: 'ingredient',
+    key: 'seafood',
+    phrases: 'caviar, roe, isinglass, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
+  },
+  {
+    role: 'ingredient',
+    key: 'insect',
+    phrases:
+      'honey, honeycomb, beeswax, bee, royal jelly, propolis, shellac, lac, carmine, cochineal, cricket, confectioners glaze, resinous glaze, confectionery glaze',
+  },
+];

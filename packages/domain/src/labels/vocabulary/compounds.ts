@@ -1,0 +1,37 @@
+import { combineWords } from './combine-words.ts';
+import type { WordClass } from './types.ts';
+
+const COMPOUND = { role: 'compound', key: 'unlisted-compound' } as const;
+
+/** Foods whose recipes vary, and often hold dairy, lard, meat or gelatin. Only a sub-list clears one. */
+export const COMPOUND_CLASSES: WordClass[] = [
+  // Sauces, spreads and mixes
+  {
+    ...COMPOUND,
+    phrases: `sauce, seasoning, dressing, marinade, base, dip, spread, margarine, vinaigrette, aioli, soup, stew, chowder, bisque, roux, rub
+      filling, topping, coating, glaze, stuffing, batter, breading, garnish, compound, condiment, marinara, mole, gumbo, pate, refried beans, baked beans`,
+  },
+  // Bakery
+  {
+    ...COMPOUND,
+    phrases: `bread, breadcrumb, crumb, crouton, dough, crust, pastry, pie, tart, cake, cupcake, cookie, biscuit, cracker, wafer, waffle, pancake, crepe
+      brownie, muffin, scone, donut, doughnut, bagel, bun, roll, baguette, ciabatta, focaccia, flatbread, naan, pita, tortilla, wrap, wrapper, toast
+      pretzel, cone, crumble, streusel, sponge, cornbread, biscotti, pizza, granola, muesli, hamburger bun, hot dog bun, burger bun`,
+  },
+  // Confectionery
+  {
+    ...COMPOUND,
+    phrases: `chocolate, chocolatey, chocolaty, couverture, caramel, candy, confection, frosting, icing, fondant, nougat, praline, brittle, sprinkle, nonpareil
+      jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
+  },
+  // Dishes
+  {
+    ...COMPOUND,
+    phrases: `salad, coleslaw, slaw, sandwich, taco, burrito, enchilada, tamale, dumpling, gyoza, wonton, ravioli, tortellini, lasagna, gnocchi, risotto, omelet, omelette
+      patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
+      artificial butter flavor, animal cracker, buffalo
+      ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')}
+      ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')}
+      ${combineWords('impossible, beyond', 'sausage, meat, beef, meatball')}`,
+  },
+];

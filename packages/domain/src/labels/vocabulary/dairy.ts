@@ -1,0 +1,35 @@
+import { combineWords } from './combine-words.ts';
+import type { WordClass } from './types.ts';
+
+export const DAIRY_CLASSES: WordClass[] = [
+  // Foods that have plant imitations, such as "vegan cheddar".
+  {
+    role: 'ingredient',
+    key: 'dairy',
+    acceptedQualifiers: ['dairy-free', 'dairy-animal'],
+    phrases: `milk, cream, butter, cheese, yogurt, yoghurt, yogourt, kefir, buttermilk, sour cream, cream cheese, ice cream, icecream
+      half and half, creme fraiche, crema, milk chocolate, white chocolate, milkshake, buttercream, cheesecake, gelato, eggnog, cheesy
+      cheddar, mozzarella, parmesan, parmigiano, reggiano, parm, romano, pecorino, asiago, provolone, ricotta, mascarpone, feta, gouda, edam
+      brie, camembert, gruyere, emmental, emmentaler, emmenthal, gorgonzola, roquefort, stilton, havarti, muenster, munster, colby, fontina, manchego
+      monterey jack, pepper jack, pepperjack, cotija, queso, asadero, paneer, halloumi, burrata, neufchatel, grana padano, chevre, comte, taleggio
+      quark, skyr, labneh, lassi, raita, tzatziki, dulce de leche, cajeta, tres leches`,
+  },
+  {
+    role: 'ingredient',
+    key: 'dairy',
+    phrases: `dairy, whey, casein, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin, lactoperoxidase, lactitol, lactulose, colostrum
+      curd, ghee, milkfat, butterfat, butteroil, sweetcream, buttered, creamery, khoa, recaldent, galactooligosaccharide, galacto oligosaccharide
+      from cows, cows not treated, treated cows, fed cows
+      ${combineWords('cows, goats, sheeps, ewes, buffalo, water buffalo, camel, yak', 'milk, cheese, butter, yogurt, mozzarella')}
+      lait, laitier, laitiere, lactoserum, beurre, babeurre, fromage, yaourt, leche, mantequilla, suero, lactosa, milch, vollmilch
+      vollmilchpulver, magermilchpulver, milchpulver, sahne, molke, kase, melk, kaas, burro, formaggio, leite, queijo`,
+  },
+  // Foods whose usual recipe is dairy; a sub-list can show otherwise.
+  {
+    role: 'compound',
+    key: 'dairy',
+    acceptedQualifiers: ['dairy-free'],
+    phrases: `creme, creamer, custard, alfredo, bechamel, hollandaise, bearnaise, carbonara, ranch, ganache, toffee, butterscotch, fudge, latte
+      cappuccino, macchiato, sherbet, sundae, flan, tiramisu, shortbread, brioche, croissant, quesadilla, gratin, pesto, nutella`,
+  },
+];

@@ -1,0 +1,62 @@
+import { once } from 'es-toolkit';
+
+import { createPhraseIndex, type PhraseIndex } from '../../text/phrase-index.ts';
+import { tokenizeLabel } from '../tokenize-label.ts';
+import { ADDITIVE_CLASSES } from './additives.ts';
+import { ANIMAL_CLASSES } from './animals.ts';
+import { ANNOTATIONS } from './annotations.ts';
+import { COMPOUND_CLASSES } from './compounds.ts';
+import { DAIRY_CLASSES } from './dairy.ts';
+import { DERIVATIVE_CLASSES } from './derivatives.ts';
+import { MEAT_CLASSES } from './meat.ts';
+import { MODIFIER_CLASSES } from './modifiers.ts';
+import { PLANT_CLASSES } from './plants.ts';
+import { STATEMENT_CLASSES } from './statements.ts';
+import type { Definition, PhraseList, WordClass } from './types.ts';
+
+type Vocabulary = { phraseIndex: PhraseIndex<Definition>; knownWords: Set<string> };
+
+export const WORD_CLASSES: WordClass[] = [
+  ...MODIFIER_CLASSES,
+  ...STATEMENT_CLASSES,
+  ...PLANT_CLASSES,
+  ...ANIMAL_CLASSES,
+  ...ADDITIVE_CLASSES,
+  ...COMPOUND_CLASSES,
+  ...DERIVATIVE_CLASSES,
+  ...DAIRY_CLASSES,
+  ...MEAT_CLASSES,
+];
+
+export const getVocabulary = once((): Vocabulary => {
+  const definitions = new Map<string, Definition>();
+  for (const { phrases, ...definition } of WORD_CLASSES) {
+    for (const phrase of normalizePhrases(phrases)) definitions.set(phrase, definition);
+  }
+  for (const { phrases, qualifiers = [], ...properties } of ANNOTATIONS) {
+    for (const phrase of normalizePhrases(phrases)) {
+      const definition = definitions.get(phrase);
+      if (!definition) throw new Error(`Annotated phrase "${phrase}" is in no word class`);
+      definitions.set(phrase, {
+        ...definition,
+        ...properties,
+        qualifiers: [...(definition.qualifiers ?? []), ...qualifiers],
+      });
+    }
+  }
+  const splitPhrase = (phrase: string): string[] => phrase.split(' ');
+  return {
+    phraseIndex: createPhraseIndex(definitions, splitPhrase),
+    knownWords: new Set([...definitions.keys()].flatMap(splitPhrase)),
+  };
+});
+
+/** Phrases pass through the label tokenizer, so that both have the same form. */
+export function normalizePhrases(phrases: PhraseList): string[] {
+  return tokenizeLabel(phrases.replaceAll('\n', ','))
+    .map(({ text }) => text)
+    .join(' ')
+    .split(',')
+    .map((phrase) => phrase.trim())
+    .filter((phrase) => phrase !== '');
+}

@@ -1,0 +1,62 @@
+import { combineWords } from './combine-words.ts';
+import type { WordClass } from './types.ts';
+
+const MEAT_GROUPS = ['mammal-meat', 'gelatin'];
+
+export const STATEMENT_CLASSES: WordClass[] = [
+  { role: 'conjunction', phrases: 'and, or, nor, with, in, on, plus, including, over' },
+  { role: 'heading', phrases: 'ingredients, ingredient list, ingredient statement' },
+  {
+    role: 'quantifier',
+    phrases: `or less, less than, less of, not more than, no more than, one or more, at least one, any of
+      the following, each of, following ingredients, other ingredients, inactive ingredients`,
+  },
+  {
+    role: 'declaration',
+    phrases: 'contains, containing, allergens, allergen information, allergy information, allergy advice',
+  },
+  {
+    role: 'precaution',
+    phrases: `may contain, may also contain, might contain, can contain, could contain, may be present
+      traces of, trace amounts of, may contain traces, facility, factory, equipment, shared line, same line
+      production line, premises, in a plant, in a bakery, in a kitchen, in an environment
+      not suitable for, unsuitable for, cross contact, cross contamination, peut contenir, puede contener
+      ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
+  },
+  { role: 'negation-prefix', phrases: 'no, no added, without, without added, hold the' },
+  {
+    role: 'negation-list',
+    phrases: `free from, free of, contains no, does not contain, do not contain, made without
+      suitable for people with, suitable for those with`,
+  },
+  { role: 'negation-suffix', phrases: 'free' },
+  {
+    role: 'package-text',
+    phrases: `nutrition facts, supplement facts, nutrition information, nutritional information, typical values
+      serving size, servings per container, amount per serving, best before, best by, best if used by, use by
+      sell by, net wt, net weight, keep refrigerated, keep frozen, refrigerate after opening, store in
+      questions or comments, product of
+      ${combineWords('distributed, manufactured, produced, packed, imported, marketed', 'by, for')}`,
+  },
+  {
+    role: 'note',
+    qualifiers: ['vegetable', 'meat-free', 'dairy-free'],
+    excludedGroups: [...MEAT_GROUPS, 'dairy'],
+    phrases: 'vegan, plant based, suitable for vegans, animal free',
+  },
+  {
+    role: 'note',
+    qualifiers: ['vegetable', 'meat-free'],
+    excludedGroups: MEAT_GROUPS,
+    phrases: 'vegetarian, suitable for vegetarians, meatless, meat free',
+  },
+  {
+    role: 'note',
+    qualifiers: ['dairy-free'],
+    excludedGroups: ['dairy'],
+    phrases: `non dairy, nondairy, dairy free
+      ${combineWords('dairy and', 'gluten free, soy free, egg free, nut free, wheat free')}`,
+  },
+  { role: 'note', excludedGroups: ['gelatin'], phrases: 'gelatin free, gelatine free' },
+  { role: 'note', qualifiers: ['microbial'], phrases: 'non animal, microbial, fungal, bacterial' },
+];

@@ -1,0 +1,64 @@
+export type Role =
+  /** Has its `key` whatever its sub-list says: "salt", "pork", "whey". */
+  | 'ingredient'
+  /** Has its `key` unless a qualifier states its origin: "glycerin", "broth". */
+  | 'derivative'
+  /** Has its `key` unless a sub-list gives its recipe: "sauce", "marshmallow". */
+  | 'compound'
+  /** A compound whose sub-list counts only if it names the protein, since it may list only a cure. */
+  | 'meat-product'
+  /** A noun that needs an ingredient beside it or in its sub-list: "powder", "emulsifier". */
+  | 'generic'
+  /** A word that names no substance: "organic", "dried". */
+  | 'modifier'
+  /** A modifier that may stand alone after an ingredient: "sifted", "a preservative". */
+  | 'note'
+  | 'conjunction'
+  | 'quantifier'
+  | 'heading'
+  | 'declaration'
+  | 'precaution'
+  | 'negation-prefix'
+  | 'negation-list'
+  | 'negation-suffix'
+  | 'package-text'
+  | 'number'
+  | 'punctuation'
+  | 'unrecognized';
+
+/** What a word can say about the origin of the term beside it. */
+export type Qualifier =
+  | 'vegetable'
+  | 'plant'
+  | 'microbial'
+  | 'poultry'
+  | 'seafood'
+  | 'meat-substitute'
+  | 'meat-free'
+  | 'dairy-free'
+  | 'dairy-animal'
+  | 'mammal';
+
+export type Definition = {
+  role: Role;
+  /** Key in the ingredient reference. */
+  key?: string;
+  /** The qualifiers that apply to this term. */
+  acceptedQualifiers?: Qualifier[];
+  /** The qualifiers that this term provides. */
+  qualifiers?: Qualifier[];
+  /** For a claim, the ingredient groups that it rules out. */
+  excludedGroups?: string[];
+  /** Whether "Contains" and "May contain" statements name it. */
+  isAllergen?: boolean;
+  isProtein?: boolean;
+  curing?: 'introduction' | 'agent' | 'brine-additive';
+};
+
+/** Phrases separated by commas or line breaks. Case, accents, hyphens and plurals do not matter. */
+export type PhraseList = string;
+
+export type WordClass = Definition & { phrases: PhraseList };
+
+/** Adds properties to phrases that a word class defines. */
+export type Annotation = Partial<Definition> & { phrases: PhraseList };
