@@ -31,6 +31,27 @@ export const SOURCES = {
     title: 'Review of surgical products',
     url: 'https://www.pubmed.gov/38425598/',
   },
+  cdcAdditives: { title: 'CDC', url: 'https://www.cdc.gov/ticks/alpha-gal/products.html' },
+  antivenomStudy: {
+    title: 'Study of reactions to antivenom',
+    url: 'https://www.em-consulte.com/article/1755981/complements/prevalence-of-adverse-drug-reactions-comparing-cro',
+  },
+  amphadaseLabel: {
+    title: 'Amphadase label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=8396ea96-7cb5-4e26-87a4-90bca9c3c6dd',
+  },
+  defitelioLabel: {
+    title: 'Defitelio label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=2c3db989-d7ad-41ed-9ebf-698dcf6c24ec',
+  },
+  ruconestLabel: {
+    title: 'Ruconest label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=66d3fecb-32a4-7781-e053-2a91aa0a83ca',
+  },
+  cortrophinLabel: {
+    title: 'Cortrophin Gel label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f27544ee-a0e2-4d84-b193-1c9efdf9e34c',
+  },
 } as const satisfies Record<string, Source>;
 
 export type SourceKey = keyof typeof SOURCES;

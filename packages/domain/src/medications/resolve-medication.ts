@@ -1,43 +1,69 @@
-import type { Exposure, IngredientCompleteness, IngredientList } from '../ingredients/types.ts';
-import { getExposure } from './exposure.ts';
-import type { MedicationRecord } from './types.ts';
-import { EXCIPIENT_NAMES } from './vocabulary/excipients.ts';
+import { uniqBy } from 'es-toolkit';
 
-const GELATIN_KEY_BY_EXPOSURE: Record<Exposure, string> = {
-  swallowed: 'gelatin',
-  injected: 'gelatin-injected',
-  mucosal: 'gelatin-mucosal',
-  skin: 'gelatin',
+import type {
+  Exposure,
+  IngredientCompleteness,
+  IngredientList,
+  IngredientRole,
+  ResolvedIngredient,
+  UnrecognizedName,
+} from '../ingredients/types.ts';
+import { classifyName } from './classify-name.ts';
+import { getProductExposure } from './exposure.ts';
+import { findImpliedIngredients, hasNonGelatinShell } from './implied-ingredients.ts';
+import type { MedicationRecord } from './types.ts';
+
+/** Keys that replace the swallowed key, so that a food tolerance or a low level cannot clear them. */
+const KEYS_BY_EXPOSURE: Partial<Record<Exposure, Record<string, string>>> = {
+  injected: { gelatin: 'gelatin-injected', dairy: 'dairy-injected' },
+  mucosal: { gelatin: 'gelatin-mucosal' },
 };
 
-const keyByName = new Map(
-  Object.entries(EXCIPIENT_NAMES).flatMap(([key, names]) => names.map((name) => [name, key])),
-);
-
 export function resolveMedication(record: MedicationRecord): IngredientList {
-  const exposure = getExposure(record.route);
+  const exposure = getProductExposure(record);
+  const getExposureKey = (key: string): string => KEYS_BY_EXPOSURE[exposure]?.[key] ?? key;
+  const ingredients: ResolvedIngredient[] = [];
+  const unrecognizedNames: UnrecognizedName[] = [];
+
+  for (const entry of listEntries(record)) {
+    const { keys, isRecognized } = classifyName(entry.name);
+    for (const key of keys) ingredients.push({ ...entry, key: getExposureKey(key), exposure });
+    if (!isRecognized) unrecognizedNames.push(entry);
+  }
+  for (const implied of findImpliedIngredients(record)) {
+    const key = getExposureKey(implied.key);
+    const isListed = ingredients.some((ingredient) => ingredient.key === key);
+    if (!isListed) ingredients.push({ name: implied.name, role: 'implied', key, exposure });
+  }
+  return { ingredients, unrecognizedNames, completeness: getCompleteness(record, ingredients) };
+}
+
+function listEntries(record: MedicationRecord): { name: string; role: IngredientRole }[] {
   const entries = [
     ...record.activeIngredientNames.map((name) => ({ name, role: 'active' as const })),
     ...record.inactiveIngredientNames.map((name) => ({ name, role: 'inactive' as const })),
   ];
-
-  const list: IngredientList = { ingredients: [], unrecognizedNames: [], completeness: 'none' };
-  for (const entry of entries) {
-    const key = keyByName.get(entry.name.toLowerCase());
-    if (key === undefined) list.unrecognizedNames.push(entry);
-    else
-      list.ingredients.push({
-        ...entry,
-        key: key === 'gelatin' ? GELATIN_KEY_BY_EXPOSURE[exposure] : key,
-        exposure,
-      });
-  }
-  return { ...list, completeness: getCompleteness(record, list) };
+  return uniqBy(entries, ({ name }) => name.trim().toLowerCase());
 }
 
-function getCompleteness(record: MedicationRecord, list: IngredientList): IngredientCompleteness {
-  if (record.ingredientCompleteness !== 'complete') return record.ingredientCompleteness;
-  const hasUnknownShell =
-    /capsule/i.test(record.form ?? '') && !list.ingredients.some(({ key }) => key.startsWith('gelatin'));
-  return hasUnknownShell || record.inactiveIngredientNames.length === 0 ? 'partial' : 'complete';
+function getCompleteness(
+  record: MedicationRecord,
+  ingredients: ResolvedIngredient[],
+): IngredientCompleteness {
+  // A list of completeness `none` is never rated, which would hide a trigger in a kit's name.
+  if (record.ingredientCompleteness === 'none') {
+    return ingredients.some(({ role }) => role === 'implied') ? 'partial' : 'none';
+  }
+  const isKnownIncomplete =
+    record.activeIngredientNames.length === 0 ||
+    record.inactiveIngredientNames.length === 0 ||
+    hasUnknownShell(record, ingredients);
+  return isKnownIncomplete ? 'partial' : record.ingredientCompleteness;
+}
+
+function hasUnknownShell(record: MedicationRecord, ingredients: ResolvedIngredient[]): boolean {
+  const isCapsule = /capsule/i.test(record.form ?? '') || /\bcapsules?\b/i.test(record.name);
+  return (
+    isCapsule && !ingredients.some(({ key }) => key.startsWith('gelatin')) && !hasNonGelatinShell(record)
+  );
 }

@@ -16,6 +16,7 @@ const mammalDerivedDrugs = defineClass(
       name: 'Antivenom or animal antibodies',
       otherNames: ['CroFab', 'Anavip', 'Thymoglobulin', 'Atgam'],
       reason: 'Made from the blood of a horse, sheep or rabbit, which carries alpha-gal.',
+      sourceKey: 'antivenomStudy',
     },
     {
       key: 'pancrelipase',
@@ -36,6 +37,39 @@ const mammalDerivedDrugs = defineClass(
       otherNames: ['thrombin', 'lung surfactant', 'gut suture', 'animal hair extract'],
       reason: 'Made from the tissue, blood, milk or hair of a mammal, which can carry alpha-gal.',
       sourceKey: 'cdc',
+    },
+    {
+      key: 'animal-hyaluronidase',
+      name: 'Hyaluronidase from animals',
+      otherNames: ['Amphadase', 'Vitrase', 'Hydase'],
+      reason: 'An enzyme purified from the tissue of cattle or sheep.',
+      evidence: 'weak',
+      sourceKey: 'amphadaseLabel',
+    },
+    {
+      key: 'defibrotide',
+      name: 'Defibrotide',
+      otherNames: ['Defitelio'],
+      reason: 'Made from pig intestine.',
+      evidence: 'weak',
+      sourceKey: 'defitelioLabel',
+    },
+    {
+      key: 'conestat',
+      name: 'Conestat alfa',
+      otherNames: ['Ruconest'],
+      reason:
+        'Made from the milk of rabbits, and its label rules it out for people allergic to rabbit products.',
+      evidence: 'weak',
+      sourceKey: 'ruconestLabel',
+    },
+    {
+      key: 'corticotropin',
+      name: 'Corticotropin',
+      otherNames: ['Acthar Gel', 'Cortrophin Gel', 'ACTH'],
+      reason: 'Made from the pituitary glands of pigs, and given in gelatin.',
+      evidence: 'weak',
+      sourceKey: 'cortrophinLabel',
     },
   ],
 );
@@ -73,6 +107,24 @@ const reportedReactions = defineClass(
   ],
 );
 
+const unstudiedMaterials = defineClass(
+  { mammalRisk: 'possible', minLevelFlag: 1, isTolerable: false, evidence: 'weak', sourceKey: 'cdc' },
+  [
+    {
+      key: 'animal-extract',
+      name: 'Extract of an unnamed animal',
+      otherNames: ['chondroitin', 'keratin', 'elastin', 'placenta'],
+      reason: 'Made from animal tissue, and the label does not say whether the animal is a mammal.',
+    },
+    {
+      key: 'dairy-injected',
+      name: 'Milk protein, injected',
+      group: 'dairy',
+      reason: 'Made from the milk of a mammal, and here it reaches the body without being digested.',
+    },
+  ],
+);
+
 const limitedEvidence = defineClass(
   { mammalRisk: 'possible', minLevelFlag: 3, isTolerable: false, evidence: 'weak', sourceKey: 'commins' },
   [
@@ -97,11 +149,45 @@ const limitedEvidence = defineClass(
       reason: 'Made from the urine of horses.',
       sourceKey: 'cdc',
     },
+    {
+      key: 'bile-acid',
+      name: 'Bile acids',
+      otherNames: ['ursodiol', 'cholic acid', 'deoxycholate'],
+      reason: 'Often made from the bile of cattle or pigs, then purified; the label may not say.',
+      sourceKey: 'cdc',
+    },
+  ],
+);
+
+const purifiedCompounds = defineClass(
+  { mammalRisk: 'possible', minLevelFlag: 4, isTolerable: true, evidence: 'weak', sourceKey: 'cdc' },
+  [
+    {
+      key: 'amino-acid',
+      name: 'Amino acids in medications',
+      otherNames: ['cysteine', 'leucine', 'histidine'],
+      reason:
+        'Usually made by fermentation, but sometimes from animal protein; the label does not say which.',
+    },
+    {
+      key: 'purified-compound',
+      name: 'Cholesterol or hyaluronic acid',
+      otherNames: ['sodium hyaluronate', 'hydroxyapatite', 'glycogen'],
+      reason: 'A purified substance that can be made with or without animals; the label does not say which.',
+    },
+    {
+      key: 'fragrance',
+      name: 'Fragrance',
+      otherNames: ['parfum'],
+      reason: 'Nearly always synthetic or from plants, but the label does not list what is in it.',
+    },
   ],
 );
 
 export const MEDICAL_INGREDIENTS: Ingredient[] = [
   ...mammalDerivedDrugs,
   ...reportedReactions,
+  ...unstudiedMaterials,
   ...limitedEvidence,
+  ...purifiedCompounds,
 ];

@@ -1,0 +1,86 @@
+import { uniq } from 'es-toolkit';
+
+import { isTriggerKey } from './is-trigger-key.ts';
+import { findStemKey, matchTerms } from './match-terms.ts';
+import { STATED_ORIGINS } from './vocabulary/stated-origins.ts';
+import { getIngredientTermIndex, type Term } from './vocabulary/term-index.ts';
+import { splitTermList } from './vocabulary/term-list.ts';
+
+export type NameClassification = {
+  /** Every key that is not harmless; failing that, one harmless key when the name is recognized. */
+  keys: string[];
+  /** False when any word is unknown, or when no word gives an origin. */
+  isRecognized: boolean;
+};
+
+/** Classes that keep their own rating when the species is stated: "porcine gelatin", "goat milk". */
+const SPECIES_INDEPENDENT_KEYS = new Set([
+  'animal-hyaluronidase',
+  'animal-immune-globulin',
+  'bovine-serum',
+  'corticotropin',
+  'dairy',
+  'desiccated-thyroid',
+  'equine-estrogens',
+  'gelatin',
+  'heparin',
+  'lanolin',
+  'mammal-fat',
+  'pancrelipase',
+]);
+
+/** A catalog repeats about 13,000 names over a million times. */
+const MAX_CACHE_SIZE = 20_000;
+const classificationsByName = new Map<string, NameClassification>();
+
+export function classifyName(name: string): NameClassification {
+  let classification = classificationsByName.get(name);
+  if (!classification) {
+    if (classificationsByName.size >= MAX_CACHE_SIZE) classificationsByName.clear();
+    classification = computeClassification(name);
+    classificationsByName.set(name, classification);
+  }
+  return classification;
+}
+
+function computeClassification(name: string): NameClassification {
+  const match = matchTerms(name, getIngredientTermIndex());
+  const terms = match.terms.filter(({ kind }) => kind !== 'descriptor');
+  let hasUnknownWord = false;
+  for (const text of match.unknownWords) {
+    const key = findStemKey(text);
+    if (key) terms.push({ kind: 'substance', text, key });
+    else hasUnknownWord = true;
+  }
+
+  const statedOriginKey = hasUnknownWord ? undefined : findStatedOriginKey(terms);
+  if (statedOriginKey) return { keys: [statedOriginKey], isRecognized: true };
+
+  const hasKind = (kind: Term['kind']): boolean => terms.some((term) => term.kind === kind);
+  const hasUnsourcedPart = hasKind('part') && !hasKind('source') && !hasKind('species');
+  const isRecognized = terms.length > 0 && !hasUnknownWord && !hasUnsourcedPart;
+
+  const termKeys = uniq(terms.flatMap((term) => ('key' in term ? term.key : [])));
+  const triggerKeys = termKeys.filter(isTriggerKey);
+  if (hasKind('species')) return { keys: applySpecies(triggerKeys, isRecognized), isRecognized };
+  if (triggerKeys.length > 0) return { keys: triggerKeys, isRecognized };
+  return { keys: isRecognized ? termKeys.slice(-1) : [], isRecognized };
+}
+
+/** Applies only to a name of exactly one trigger and one origin, so a run-on list clears nothing. */
+function findStatedOriginKey(terms: Term[]): string | undefined {
+  const [first, second] = terms;
+  if (terms.length !== 2 || !first || !second || !('key' in first) || !('key' in second)) return undefined;
+  const [trigger, origin] = isTriggerKey(first.key) ? [first, second] : [second, first];
+  return splitTermList(STATED_ORIGINS[trigger.key] ?? '').includes(origin.text) ? origin.key : undefined;
+}
+
+/** A mammal's name makes the ingredient a mammal extract, unless it only qualifies a known class. */
+function applySpecies(triggerKeys: string[], isRecognized: boolean): string[] {
+  const isQualifier =
+    isRecognized &&
+    !triggerKeys.includes('animal-extract') &&
+    triggerKeys.some((key) => SPECIES_INDEPENDENT_KEYS.has(key));
+  if (isQualifier) return triggerKeys;
+  return uniq([...triggerKeys.filter((key) => key !== 'animal-extract'), 'mammal-extract']);
+}

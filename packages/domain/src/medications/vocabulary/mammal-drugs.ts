@@ -1,0 +1,60 @@
+import type { TermTable } from './term-list.ts';
+
+/** Drugs made from mammals or in mammal cells. These terms also count in a product's name. */
+export const MAMMAL_DRUGS: TermTable = {
+  cetuximab: `cetuximab`,
+  'animal-immune-globulin': `
+    anti thymocyte, antithymocyte, antitoxin, antivenin, antivenom, digoxin immune fab, immune fab,
+    immune f ab, lymphocyte immune globulin, thymocyte`,
+  pancrelipase: `chymotrypsin, pancreas, pancreatin, pancrelipase, pepsin, trypsin`,
+  'desiccated-thyroid': `desiccated thyroid, thyroglobulin, thyroid tablet, thyroid tablets, thyroidinum`,
+  'mammal-extract': `
+    antithrombin alfa, aprotinin, beractant, calfactant, catgut, chromic gut, eptacog beta, gut suture,
+    plain gut, poractant, poractant alfa, surgical gut, thrombin`,
+  'animal-hyaluronidase': `hyaluronidase`,
+  defibrotide: `defibrotide`,
+  conestat: `c esterase inhibitor recombinant, conestat, conestat alfa`,
+  corticotropin: `corticotrophin, corticotropin`,
+  heparin: `dalteparin, danaparoid, enoxaparin, heparin, heparinoid, tinzaparin`,
+  infliximab: `infliximab`,
+  abatacept: `abatacept`,
+  ustekinumab: `ustekinumab`,
+  'equine-estrogens': `conjugated estrogens, esterified estrogens, estrogens conjugated, estrogens esterified`,
+  'mammal-cell-biologic': `
+    aflibercept, agalsidase, agalsidase beta, alglucosidase, alteplase, andexanet, asfotase, atacicept,
+    avalglucosidase, belatacept, berahyaluronidase, choriogonadotropin alfa, cipaglucosidase, darbepoetin,
+    dornase, dulaglutide, efbemalenograstim, efgartigimod, efsitora, elosulfase, epoetin, epoetin beta,
+    erythropoietin, etanercept, follitropin, galsulfase, human recombinant hyaluronidase,
+    hyaluronidase human, hyaluronidase recombinant, idursulfase, imiglucerase, inbakicept,
+    interferon beta a, laronidase, lerodalcibep, luspatercept, nogapendekin, olipudase,
+    peginterferon beta a, recombinant human hyaluronidase, rilonacept, somatrogon, sotatercept,
+    tenecteplase, thrombin alfa, thrombin recombinant, thrombin topical recombinant, thyrotropin,
+    tividenofusp, velaglucerase, velmanase, vestronidase`,
+  human: `human thrombin, thrombin human, thrombin topical human`,
+};
+
+/** Brands whose listing may name no ingredient, as with kits, or may not name the mammal source. */
+export const MAMMAL_DRUG_BRANDS: TermTable = {
+  cetuximab: `erbitux`,
+  'animal-immune-globulin': `anascorp, anavip, atgam, crofab, digifab, thymoglobulin`,
+  pancrelipase: `creon, pancreaze, pertzye, viokace, zenpep`,
+  'desiccated-thyroid': `
+    adthyza, armour thyroid, evexithroid, nature throid, niva thyroid, np thyroid, renthyroid, westhroid,
+    wp thyroid`,
+  'mammal-extract': `atryn, curosurf, infasurf, obizur, sevenfact, survanta`,
+  'animal-hyaluronidase': `amphadase, hydase, vitrase`,
+  defibrotide: `defitelio`,
+  conestat: `ruconest`,
+  corticotropin: `acthar, cortrophin`,
+  heparin: `defencath, fragmin, lovenox`,
+  infliximab: `avsola, inflectra, remicade, renflexis, zymfentra`,
+  abatacept: `orencia`,
+  ustekinumab: `imuldosa, otulfi, pyzchiva, selarsdi, starjemza, stelara, steqeyma, wezlana, yesintek`,
+  'equine-estrogens': `duavee, menest, premarin, premphase, prempro`,
+  'mammal-cell-biologic': `
+    abrilada, activase, amjevita, avonex, cyltezo, enbrel, eylea, gonal, hadlima, herceptin, hulio, humira,
+    hylenex, hyqvia, hyrimoz, idacio, ocrevus, omvoh, plegridy, rebif, recothrom, simlandi, skyrizi, tnkase,
+    tremfya, winrevair, yuflyma, yusimry`,
+  gelatin: `floseal, gelatin, gelatine, gelfilm, gelfoam, surgiflo, surgifoam`,
+  'mammal-fat': `lard, tallow`,
+};
