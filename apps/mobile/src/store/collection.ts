@@ -87,7 +87,7 @@ export function defineCollection<Value extends StoredRecord>(
   return collection;
 }
 
-/** Removals from synced collections that the server has not acknowledged. */
+/** Removals from synced collections. They stay, so that a later save of the same id is stamped after them. */
 export const deletions: Collection<StoredRecord & { collectionName: string; recordId: string }> =
   defineCollection({
     name: 'deletions',

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { useServices } from '../services/index.ts';
+import { api } from './api.ts';
 import type { CollectionDefinition } from './record-storage.ts';
 import { createStore } from './store.ts';
 
@@ -20,6 +21,9 @@ export function StoreProvider({ collections, children }: StoreProviderProps): Re
       ),
     [store, connectivity],
   );
+
+  // Cancels the cache's expiry timers, which would otherwise outlive the store.
+  useEffect(() => () => void store.dispatch(api.util.resetApiState()), [store]);
 
   return <Provider store={store}>{children}</Provider>;
 }

@@ -3,7 +3,7 @@ import { capitalize, upperFirst } from 'es-toolkit';
 import type { MedicationRecord } from './types.ts';
 
 const UPPERCASE_WORDS = new Set(
-  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc mmr'.split(
+  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc mmr np yf ars'.split(
     ' ',
   ),
 );
@@ -51,10 +51,11 @@ export function formatLabeler(labeler: string): string {
   );
 }
 
-/** "CELLULOSE, MICROCRYSTALLINE" gives "Cellulose, microcrystalline". */
+/** Returns a name in sentence case, without a polymer's viscosity or weight grade. */
 export function formatIngredientName(name: string): string {
   const plainName = name
     .replace(/,? unspecified( form)?$/i, '')
+    .replace(/ \(\d[^()]*(mpa\.s|mw|cst)[^()]*\)$/i, '')
     .replaceAll(/\.(alpha|beta|gamma|delta)\./gi, '$1');
   return upperFirst(
     plainName
