@@ -1,10 +1,12 @@
 import { networkInterfaces } from 'node:os';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
 import { runCommand } from '../apps/server/src/commands/run-command.ts';
 import { createDatabaseIfAbsent, DATABASE_URL } from './server/databases.ts';
+import { startMailCatcher } from './server/mail-catcher.ts';
 import { startDevServer } from './server/start-dev-server.ts';
 
 const METRO_PORT = 8081;
@@ -17,8 +19,17 @@ await runCommand(async () => {
   const apiUrl = `http://${phoneHost}:${port}`;
 
   await createDatabaseIfAbsent();
-  const server = await startDevServer(DATABASE_URL, { host: values.lan ? '0.0.0.0' : '127.0.0.1', port });
-  console.log(`API      ${apiUrl}`);
+  const mailCatcher = await startMailCatcher((email, code) =>
+    console.log(`Sign-in code for ${email}: ${code}`),
+  );
+  const mediaDirectory = path.resolve(process.env.MEDIA_DIRECTORY ?? 'media');
+  const server = await startDevServer(
+    DATABASE_URL,
+    { host: values.lan ? '0.0.0.0' : '127.0.0.1', port },
+    { dependencyOverrides: { mailer: mailCatcher.mailer, mediaDirectory } },
+  );
+  console.log(`API      ${apiUrl} (described at /openapi.json)`);
+  console.log(`Mail     ${mailCatcher.url} (sign-in codes are printed here)`);
   console.log(`Metro    http://${phoneHost}:${METRO_PORT} (for a development build)`);
   console.log(`Preview  http://localhost:${PREVIEW_PORT} (the first load takes a minute)`);
 
@@ -40,6 +51,7 @@ await runCommand(async () => {
     () => 1,
   );
   await server.stop();
+  await mailCatcher.stop();
 });
 
 function getLanAddress(): string {

@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from './dependencies.ts';
-import { accountRoutes } from './features/accounts/index.ts';
+import { accountRoutes, registerAuthentication } from './features/accounts/index.ts';
 import { diningRoutes } from './features/dining/index.ts';
 import { healthRoutes } from './features/health/index.ts';
 import { medicationRoutes } from './features/medications/index.ts';
@@ -12,6 +12,10 @@ import { productRoutes } from './features/products/index.ts';
 import { syncRoutes } from './features/sync/index.ts';
 import { ApiError } from './http/api-error.ts';
 import { handleError } from './http/error-handler.ts';
+import { registerOpenApi } from './http/openapi.ts';
+import { registerWriteLimit } from './http/write-limit.ts';
+
+const MAX_BODY_BYTES = 1024 * 1024;
 
 /** Builds the API without listening. It logs only when given a `logStream`. */
 export function buildApp(dependencies: ServerDependencies, logStream?: Writable): FastifyInstance {
@@ -20,6 +24,8 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
     // Fastify's own request log holds the URL, which would record searches and coordinates.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: dependencies.trustedProxies,
     routerOptions: { maxParamLength: 600 },
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -35,6 +41,10 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
     );
     done();
   });
+
+  registerOpenApi(app);
+  registerWriteLimit(app, dependencies.clientLimits.writesPerMinute);
+  registerAuthentication(app, dependencies);
 
   app.register(healthRoutes, dependencies);
   app.register(medicationRoutes, dependencies);

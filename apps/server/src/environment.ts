@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MIN_SECRET_LENGTH = 32;
+
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -10,6 +12,17 @@ const databaseEnvironmentSchema = z.object({
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' }),
+  MAIL_FROM: z
+    .string({ error: 'must be a sender such as Alpha-Gal Safety <hello@example.com>' })
+    .includes('@'),
+  AUTH_SECRET: z
+    .string({ error: `must be at least ${MIN_SECRET_LENGTH} random characters; try openssl rand -hex 32` })
+    .min(MIN_SECRET_LENGTH),
+  MEDIA_DIRECTORY: z.string().min(1).default('media'),
+  TRUSTED_PROXIES: z.string().optional(),
+  CLIENT_WRITES_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  CLIENT_CODE_REQUESTS_PER_HOUR: z.coerce.number().int().positive().default(30),
 });
 
 export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema>;

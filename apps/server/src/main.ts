@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import closeWithGrace from 'close-with-grace';
 
 import { buildApp } from './app.ts';
@@ -5,7 +7,9 @@ import { prepareCatalog } from './catalog/prepare-catalog.ts';
 import { runCommand } from './commands/run-command.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import type { ServerDependencies } from './dependencies.ts';
 import { parseServerEnvironment } from './environment.ts';
+import { createSmtpMailer } from './mailer.ts';
 
 await runCommand(async () => {
   const environment = parseServerEnvironment(process.env);
@@ -13,7 +17,19 @@ await runCommand(async () => {
   await migrateDatabase(database);
   await prepareCatalog(database);
 
-  const app = buildApp({ database }, process.stdout);
+  const dependencies: ServerDependencies = {
+    database,
+    clock: { getCurrentDate: () => new Date() },
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    authSecret: environment.AUTH_SECRET,
+    mediaDirectory: path.resolve(environment.MEDIA_DIRECTORY),
+    clientLimits: {
+      writesPerMinute: environment.CLIENT_WRITES_PER_MINUTE,
+      codeRequestsPerHour: environment.CLIENT_CODE_REQUESTS_PER_HOUR,
+    },
+    trustedProxies: environment.TRUSTED_PROXIES,
+  };
+  const app = buildApp(dependencies, process.stdout);
   await app.listen({ host: environment.HOST, port: environment.PORT });
   closeWithGrace(async () => {
     await app.close();

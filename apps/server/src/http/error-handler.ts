@@ -9,17 +9,27 @@ const CONNECTION_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|08...|57P
 const CONNECTION_ERROR_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded when trying to connect)/;
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message } = toApiError(error);
+  const { statusCode, code, message, headers } = toApiError(error, request);
   if (statusCode >= 500) {
     // The message is left out, because a database error can quote the request's values.
     const stackFrames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
     request.log.error({ errorName: error.name, errorCode: error.code, stackFrames }, 'request failed');
   }
-  void reply.status(statusCode).send({ error: { code, message } } satisfies ErrorResponse);
+  void reply
+    .status(statusCode)
+    .headers(headers)
+    .send({ error: { code, message } } satisfies ErrorResponse);
 }
 
-function toApiError(error: FastifyError): ApiError {
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(
+      413,
+      'body_too_large',
+      `The body must be at most ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);
   }

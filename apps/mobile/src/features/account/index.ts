@@ -1,3 +1,3 @@
-import type { Collection } from '../../store/index.ts';
-
-export const accountCollections: Collection[] = [];
+export { accountCollections } from './records.ts';
+export { SyncStatus } from './sync-status.tsx';
+export { useSignedInUser } from './use-account.ts';

@@ -1,18 +1,14 @@
+import { type HealthProfile, healthProfileSchema, toleranceSchema } from '@alpha-gal/api';
 import type { SensitivityProfile } from '@alpha-gal/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { defineCollection, defineSetting, storedRecordSchema, useAppSelector } from '../../store/index.ts';
 
-export const MAX_NOTE_LENGTH = 500;
+export { type HealthProfile, MAX_TOLERANCE_NOTE_LENGTH as MAX_NOTE_LENGTH } from '@alpha-gal/api';
+
 export const STRICTEST_LEVEL = 4;
 
-const healthProfileSchema = z.object({
-  sensitivityLevel: z.literal([1, 2, 3, 4]),
-  anaphylaxisHistory: z.enum(['yes', 'no', 'unsure']),
-  disclaimerAcceptedAt: z.iso.datetime(),
-});
-export type HealthProfile = z.infer<typeof healthProfileSchema>;
 export type AnaphylaxisHistory = HealthProfile['anaphylaxisHistory'];
 
 /** Absent until onboarding is finished. */
@@ -23,18 +19,13 @@ export const healthProfile = defineSetting({
   isSynced: true,
 });
 
-/** The `id` is the ingredient's key, so that one ingredient never has two entries. */
-const toleranceSchema = storedRecordSchema.extend({
-  status: z.enum(['tolerated', 'reacts']),
-  note: z.string().max(MAX_NOTE_LENGTH),
-  observedOn: z.iso.date(),
-});
-export type Tolerance = z.infer<typeof toleranceSchema>;
+const storedToleranceSchema = storedRecordSchema.extend(toleranceSchema.shape);
+export type Tolerance = z.infer<typeof storedToleranceSchema>;
 
 export const tolerances = defineCollection({
   name: 'tolerances',
   label: 'your tolerances and reactions',
-  schema: toleranceSchema,
+  schema: storedToleranceSchema,
   isSynced: true,
 });
 

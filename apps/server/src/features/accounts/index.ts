@@ -1,7 +1,5 @@
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-
-import type { ServerDependencies } from '../../dependencies.ts';
-
-export type AccountTables = object;
-export const accountRoutes: FastifyPluginCallbackZod<ServerDependencies> = (_app, _dependencies, done) =>
-  done();
+export { findUser, getUser, registerAuthentication, USER_OPTIONAL, USER_REQUIRED } from './authentication.ts';
+export { getUserMediaDirectory } from './deletion.ts';
+export { countRequest, type RateLimit } from './rate-limits.ts';
+export { accountRoutes } from './routes.ts';
+export type { AccountTables } from './tables.ts';
