@@ -1,1 +1,10 @@
-export {};
+export { applyAgeLimit, isSourceOutdated, toLocalDay } from './age-limit.ts';
+export { type Brand, BRANDS } from './brands.ts';
+export { getCookingMethod } from './dish-kind.ts';
+export * from './geography.ts';
+export * from './menu.ts';
+export { resolveMenuItem } from './resolve-menu-item.ts';
+export * from './search-cities.ts';
+export * from './search-restaurants.ts';
+export type * from './types.ts';
+export { findStateCode } from './us-states.ts';

@@ -1,7 +1,3 @@
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-
-import type { ServerDependencies } from '../../dependencies.ts';
-
-export type DiningTables = object;
-export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (_app, _dependencies, done) =>
-  done();
+export { findRestaurant } from './queries.ts';
+export { diningRoutes } from './routes.ts';
+export type { DiningTables } from './tables.ts';

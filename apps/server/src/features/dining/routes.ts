@@ -1,0 +1,77 @@
+import {
+  chainListSchema,
+  cityListSchema,
+  citySearchRequestSchema,
+  diningIdSchema,
+  ingredientReferenceSchema,
+  menuRequestSchema,
+  menuResponseSchema,
+  restaurantPageSchema,
+  restaurantSchema,
+  restaurantSearchRequestSchema,
+} from '@alpha-gal/api';
+import {
+  BRANDS,
+  INGREDIENTS,
+  type Restaurant,
+  searchCities,
+  searchRestaurants,
+  SOURCES,
+} from '@alpha-gal/domain';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { ServerDependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { createCityIndex, findMenu, findRestaurant, listChains } from './queries.ts';
+import { createRestaurantIndex } from './restaurant-index.ts';
+
+export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, { database }, done) => {
+  async function getRestaurant(id: string): Promise<Restaurant> {
+    const restaurant = await findRestaurant(database, id);
+    if (!restaurant) throw new ApiError(404, 'not_found', `No restaurant has id ${id}`);
+    return restaurant;
+  }
+
+  app.get(
+    '/restaurants',
+    { schema: { querystring: restaurantSearchRequestSchema, response: { 200: restaurantPageSchema } } },
+    ({ query: { lat, lng, ...query } }) => {
+      const center = lat === undefined || lng === undefined ? undefined : { lat, lng };
+      return searchRestaurants({ ...query, center }, createRestaurantIndex(database));
+    },
+  );
+
+  app.get(
+    '/restaurants/:id',
+    { schema: { params: z.object({ id: diningIdSchema }), response: { 200: restaurantSchema } } },
+    ({ params }) => getRestaurant(params.id),
+  );
+
+  app.get('/chains', { schema: { response: { 200: chainListSchema } } }, async () => ({
+    chains: await listChains(database),
+  }));
+
+  app.get(
+    '/menuItems',
+    { schema: { querystring: menuRequestSchema, response: { 200: menuResponseSchema } } },
+    async ({ query: { restaurantId, chainKey = '' } }) => {
+      const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
+      const menu = await findMenu(database, key, new Date());
+      if (!menu) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
+      return menu;
+    },
+  );
+
+  app.get(
+    '/cities',
+    { schema: { querystring: citySearchRequestSchema, response: { 200: cityListSchema } } },
+    async ({ query }) => ({ cities: await searchCities(query.term, createCityIndex(database)) }),
+  );
+
+  app.get('/ingredients', { schema: { response: { 200: ingredientReferenceSchema } } }, () => ({
+    ingredients: INGREDIENTS.map((ingredient) => ({ ...ingredient, source: SOURCES[ingredient.sourceKey] })),
+    brands: BRANDS,
+  }));
+  done();
+};
