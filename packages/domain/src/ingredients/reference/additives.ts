@@ -79,6 +79,13 @@ const traceAdditives = defineClass(
       reason: 'Made with fatty acids from plants or animals; the label does not say which.',
     },
     {
+      key: 'amino-acid',
+      name: 'Cysteine and other amino acids',
+      otherNames: ['L-cysteine', 'glycine'],
+      reason: 'Made by fermentation or from animal material, and not shown to contain alpha-gal.',
+      sourceKey: 'cdc',
+    },
+    {
       key: 'lanolin',
       name: 'Lanolin',
       otherNames: ['wool wax', 'wool alcohol'],

@@ -25,18 +25,19 @@ export const ANIMAL_CLASSES: WordClass[] = [
       haddock, hake, halibut, herring, kipper, mackerel, mahi, menhaden, monkfish, perch, pike, pilchard, plaice, pollock, pollack, rockfish, salmon, sardine
       shark, skipjack, smelt, snapper, sockeye, sole, sprat, sturgeon, swai, basa, pangasius, swordfish, tilapia, trout, tuna, whitefish, whiting, yellowfin
       abalone, calamari, clam, cockle, conch, crab, crabmeat, crawfish, crayfish, cuttlefish, krill, langostino, lobster, mussel, octopus, oyster, prawn
-      scallop, shrimp, squid, surimi
+      mullet, milkfish, lumpfish, capelin, char, brisling, threadfin, scad, saury, yellowtail, wahoo, tongol, hoki, turbot, walleye, coho, chum, keta, snail, escargot, cephalopod, scallop, shrimp, squid, surimi
       ${combineWords('tuna, salmon, swordfish, fish, halibut', 'steak')}`,
   },
   {
     role: 'ingredient',
     key: 'seafood',
-    phrases: 'caviar, roe, isinglass, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
+    phrases:
+      'caviar, roe, isinglass, oncorhynchus, salmo salar, litopenaeus, penaeus, vannamei, portunus, pelagicus, katsuwonus, pelamis, thunnus, oreochromis, clupea, harengus, engraulis, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
   },
   {
     role: 'ingredient',
     key: 'insect',
     phrases:
-      'honey, honeycomb, beeswax, bee, royal jelly, propolis, shellac, lac, carmine, cochineal, cricket, confectioners glaze, resinous glaze, confectionery glaze',
+      'honey, creamed honey, honeycomb, carminic, beeswax, bee, royal jelly, propolis, shellac, lac, carmine, cochineal, cricket, confectioners glaze, resinous glaze, confectionery glaze',
   },
 ];

@@ -19,11 +19,11 @@ export const ANNOTATIONS: Annotation[] = [
   {
     curing: 'introduction',
     phrases:
-      'cured, cure, uncured, rubbed, solution, injected, basted, marinated, brined, coated with, prepared with, smoked with, seasoned with',
+      'cured, cure, uncured, rubbed, solution, injected, basted, marinated, brined, coated with, prepared, seasoned',
   },
   {
     curing: 'agent',
-    phrases: 'nitrite, sodium nitrite, sodium nitrate, potassium nitrate, cultured celery, curing salt',
+    phrases: 'nitrite, nitrate, e249, e250, e251, e252, cultured celery, curing salt',
   },
   { curing: 'brine-additive', phrases: 'celery powder, celery juice powder, celery extract' },
 ];

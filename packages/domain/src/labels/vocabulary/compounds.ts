@@ -9,26 +9,27 @@ export const COMPOUND_CLASSES: WordClass[] = [
   {
     ...COMPOUND,
     phrases: `sauce, seasoning, dressing, marinade, base, dip, spread, margarine, vinaigrette, aioli, soup, stew, chowder, bisque, roux, rub
-      filling, topping, coating, glaze, stuffing, batter, breading, garnish, compound, condiment, marinara, mole, gumbo, pate, refried beans, baked beans`,
+      filling, topping, coating, glaze, stuffing, batter, breading, garnish, compound, condiment, marinara, mole, gumbo, pate, refried beans, baked beans
+ curry, masala, teriyaki, barbecue, barbeque, bbq, adobo, chutney, guacamole, hummus, kimchi, chimichurri, tapenade, caesar, marinara sauce, predust, breader, breaded, battered, fried, prefried, stuffed, filled, coated, covered, glazed, frosted, topped, crusted, gum base`,
   },
   // Bakery
   {
     ...COMPOUND,
     phrases: `bread, breadcrumb, crumb, crouton, dough, crust, pastry, pie, tart, cake, cupcake, cookie, biscuit, cracker, wafer, waffle, pancake, crepe
       brownie, muffin, scone, donut, doughnut, bagel, bun, roll, baguette, ciabatta, focaccia, flatbread, naan, pita, tortilla, wrap, wrapper, toast
-      pretzel, cone, crumble, streusel, sponge, cornbread, biscotti, pizza, granola, muesli, hamburger bun, hot dog bun, burger bun`,
+      panko, crackermeal, sourdough, lavash, breadstick, gingerbread, shortcake, cornflake, tempura, oreo, macaroon, ladyfinger, phyllo, filo, puff, pretzel, cone, crumble, streusel, sponge, cornbread, biscotti, pizza, granola, muesli, hamburger bun, hot dog bun, burger bun`,
   },
   // Confectionery
   {
     ...COMPOUND,
     phrases: `chocolate, chocolatey, chocolaty, couverture, caramel, candy, confection, frosting, icing, fondant, nougat, praline, brittle, sprinkle, nonpareil
-      jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
+      truffle, mocha, choco, choc, lollipop, taffy, halva, decoration, confetti, frappe, horchata, jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
   },
   // Dishes
   {
     ...COMPOUND,
     phrases: `salad, coleslaw, slaw, sandwich, taco, burrito, enchilada, tamale, dumpling, gyoza, wonton, ravioli, tortellini, lasagna, gnocchi, risotto, omelet, omelette
-      patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
+      falafel, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, drumstick, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
       artificial butter flavor, animal cracker, buffalo
       ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')}
       ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')}

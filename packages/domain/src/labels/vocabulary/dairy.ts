@@ -12,7 +12,7 @@ export const DAIRY_CLASSES: WordClass[] = [
       cheddar, mozzarella, parmesan, parmigiano, reggiano, parm, romano, pecorino, asiago, provolone, ricotta, mascarpone, feta, gouda, edam
       brie, camembert, gruyere, emmental, emmentaler, emmenthal, gorgonzola, roquefort, stilton, havarti, muenster, munster, colby, fontina, manchego
       monterey jack, pepper jack, pepperjack, cotija, queso, asadero, paneer, halloumi, burrata, neufchatel, grana padano, chevre, comte, taleggio
-      quark, skyr, labneh, lassi, raita, tzatziki, dulce de leche, cajeta, tres leches`,
+      swiss cheese, mizithra, kasseri, jarlsberg, quark, skyr, labneh, lassi, raita, tzatziki, dulce de leche, cajeta, tres leches`,
   },
   {
     role: 'ingredient',
@@ -29,7 +29,7 @@ export const DAIRY_CLASSES: WordClass[] = [
     role: 'compound',
     key: 'dairy',
     acceptedQualifiers: ['dairy-free'],
-    phrases: `creme, creamer, custard, alfredo, bechamel, hollandaise, bearnaise, carbonara, ranch, ganache, toffee, butterscotch, fudge, latte
+    phrases: `creme, kreme, buttercreme, creamed, buttery, frappuccino, korma, creamer, custard, alfredo, bechamel, hollandaise, bearnaise, carbonara, ranch, ganache, toffee, butterscotch, fudge, latte
       cappuccino, macchiato, sherbet, sundae, flan, tiramisu, shortbread, brioche, croissant, quesadilla, gratin, pesto, nutella`,
   },
 ];

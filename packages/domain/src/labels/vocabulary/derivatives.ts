@@ -36,7 +36,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     key: 'enzymes',
     acceptedQualifiers: ['microbial', 'vegetable'],
     phrases:
-      'enzyme, rennet, rennin, chymosin, lipase, protease, catalase, transglutaminase, animal rennet, animal enzyme',
+      'enzyme, rennet, rennin, chymosin, lipase, protease, catalase, transglutaminase, phospholipase, peptidase, animal rennet, animal enzyme',
   },
   { role: 'ingredient', key: 'pancrelipase', phrases: 'pepsin, pancreatin, trypsin' },
   {
@@ -51,7 +51,8 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     role: 'derivative',
     key: 'oleic-acid',
     acceptedQualifiers: FAT_ORIGINS,
-    phrases: 'oleic acid, oleate, fatty acid, palmitic acid, myristic acid',
+    phrases:
+      'oleic acid, oleate, palmitate, fatty acid, caprylic, capric, lauric, palmitic acid, myristic acid',
   },
   {
     role: 'derivative',
@@ -64,7 +65,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     key: 'glycerides',
     acceptedQualifiers: FAT_ORIGINS,
     phrases: `glyceride, monoglyceride, diglyceride, monodiglyceride, triglyceride, glyceryl, monostearate, datem, polyglycerol, polyricinoleate, pgpr
-      monoester, diester, sucrose ester
+      lactoester, polyricinoleic, monoester, diester, sucrose ester
       ${combineWords('mono and, mono', 'diglycerides, di glycerides, diglycerides of fatty acids, di glycerides of fatty acids')}`,
   },
   {
@@ -72,6 +73,13 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     key: 'polysorbate',
     acceptedQualifiers: FAT_ORIGINS,
     phrases: 'polysorbate, sorbitan, sorbitan monostearate, sorbitan tristearate, tristearate, monooleate',
+  },
+  {
+    role: 'derivative',
+    key: 'amino-acid',
+    acceptedQualifiers: ['plant', 'vegetable', 'microbial'],
+    phrases: `amino acid, cysteine, cystine, alanine, arginine, glutamine, glycine, histidine, isoleucine, leucine, lysine, methionine,
+      threonine, tryptophan, tyrosine, valine, bcaa`,
   },
   { role: 'ingredient', key: 'lanolin', phrases: 'lanolin' },
   {

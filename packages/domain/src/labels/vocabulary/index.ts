@@ -8,8 +8,11 @@ import { ANNOTATIONS } from './annotations.ts';
 import { COMPOUND_CLASSES } from './compounds.ts';
 import { DAIRY_CLASSES } from './dairy.ts';
 import { DERIVATIVE_CLASSES } from './derivatives.ts';
+import { E_NUMBER_CLASSES } from './e-numbers.ts';
 import { MEAT_CLASSES } from './meat.ts';
+import { MICROBE_CLASSES } from './microbes.ts';
 import { MODIFIER_CLASSES } from './modifiers.ts';
+import { PLANT_PRODUCT_CLASSES } from './plant-products.ts';
 import { PLANT_CLASSES } from './plants.ts';
 import { STATEMENT_CLASSES } from './statements.ts';
 import type { Definition, PhraseList, WordClass } from './types.ts';
@@ -20,6 +23,9 @@ export const WORD_CLASSES: WordClass[] = [
   ...MODIFIER_CLASSES,
   ...STATEMENT_CLASSES,
   ...PLANT_CLASSES,
+  ...PLANT_PRODUCT_CLASSES,
+  ...MICROBE_CLASSES,
+  ...E_NUMBER_CLASSES,
   ...ANIMAL_CLASSES,
   ...ADDITIVE_CLASSES,
   ...COMPOUND_CLASSES,

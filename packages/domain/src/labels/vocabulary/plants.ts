@@ -1,60 +1,82 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
-const PLANT = { role: 'ingredient', key: 'plant' } as const;
-/** A plant that can be the origin of the next word, as in "pea protein" or "lemon flavor". */
-const SPECIES = { ...PLANT, qualifiers: ['plant'] } satisfies Partial<WordClass>;
+/** A plant can be the origin of the next word, as in "pea protein" or "lemon flavor". */
+const PLANT = { role: 'ingredient', key: 'plant', qualifiers: ['plant'] } satisfies Partial<WordClass>;
 
 export const PLANT_CLASSES: WordClass[] = [
   // Fruits
   {
-    ...SPECIES,
-    phrases: `fruit, berry, apple, apricot, avocado, banana, blackberry, blackcurrant, blueberry, cantaloupe, cherry, citrus, coconut, cranberry, currant, date
-      fig, grape, grapefruit, guava, kiwi, lemon, lime, mandarin, mango, melon, olive, orange, papaya, peach, pear, pineapple, plum, pomegranate, prune
-      raisin, raspberry, strawberry, tamarind, tangerine, watermelon, elderberry, acai, acerola, goji, passionfruit, plantain, lychee, sultana`,
+    ...PLANT,
+    phrases: `fruit, berry, acai, acerola, amla, apple, apricot, aronia, avocado, banana, baobab, barberry, bergamot, bilberry,
+      blackberry, blackcurrant, blueberry, boysenberry, breadfruit, calamansi, camu, cantaloupe, cherimoya, cherry, chokeberry, citron, citrus,
+      clementine, coconut, coffeeberry, coffeefruit, cranberry, cupuacu, currant, date, dragonfruit, durian, elderberry, fig, goji, goldenberry,
+      gooseberry, grape, grapefruit, guanabana, guava, hawthorn, honeydew, huckleberry, jackfruit, jujube, kiwi, kiwifruit, kumquat, lemon, lime,
+      lingonberry, litchi, loganberry, longan, loquat, lucuma, lychee, macapuno, mamey, mandarin, mango, mangosteen, maqui, marionberry, mayhaw,
+      melon, monk fruit, monkfruit, luo han guo, lo han guo, lo han, mulberry, muscadine, nectarine, noni, olive, orange, papaya, passion fruit, passionfruit, peach, pear,
+      persimmon, physalis, pineapple, pitaya, plantain, plum, pomegranate, pomelo, prune, quince, raisin, rambutan, raspberry, redcurrant,
+      rhubarb, rosehip, rose hip, schisandra, sea buckthorn, soursop, starfruit, strawberry, sudachi, sultana, superfruit, tamarind, tangerine, ume,
+      watermelon, wildberry, wolfberry, yumberry, yuzu, kalamata, calamata, manzanilla, castelvetrano, medjool, deglet noor, maraschino`,
   },
-  // Vegetables and legumes
+  // Vegetables, roots and seaweeds
   {
-    ...SPECIES,
-    phrases: `vegetable, veggie, plant, artichoke, arugula, asparagus, bean, beet, beetroot, broccoli, cabbage, carrot, cassava, cauliflower, celery, chard, chickpea
-      chicory, collard, cucumber, edamame, eggplant, garbanzo, garlic, horseradish, jalapeno, kale, leek, lentil, lettuce, lupin, okra, onion, pea, pepper
-      pimento, pimiento, potato, pumpkin, radish, romaine, scallion, shallot, soy, soya, soybean, spinach, squash, tomatillo, tomato, turnip, yam, zucchini
-      butternut, chile, chili, chilies, chilli, chillies, chipotle, habanero, poblano, serrano, seaweed, kelp, algae`,
+    ...PLANT,
+    phrases: `vegetable, veggie, veg, plant, alfalfa, aloe, aloe vera, arrowroot, artichoke, arugula, asparagus, aubergine, bamboo, beet, beetroot,
+      bok choy, pak choi, choy, broccoli, broccolini, broccoli rabe, burdock, butternut, cabbage, cactus, carrot, cassava, cauliflower, celeriac, celery,
+      chard, chayote, chicory, collard, cornichon, courgette, cress, cucumber, daikon, dandelion, eggplant, endive, escarole, frisee, garlic,
+      gherkin, gourd, greens blend, horseradish, jicama, kale, kohlrabi, komatsuna, konjac, leek, lettuce, lolla rosa, lollo rossa, lolla rossa, lollo rosso,
+      lotus, maca, mache, manioc, microgreen, mirepoix, mizuna, moringa, nopal, nopales, okra, onion, parsnip, potato, pumpkin, radicchio, radish,
+      rapini, rocket, romaine, rutabaga, scallion, escallion, shallot, sorrel, spinach, sprout, squash, sunchoke, swede, sweetcorn, taro, tatsoi,
+      tomatillo, tomato, turnip, ube, wasabi, watercress, wheatgrass, yacon, yam, yuca, yucca, zucchini, mixed greens, salad greens,
+      seaweed, algae, algal, arame, chlorella, dulse, hijiki, kelp, kombu, laver, nori, spirulina, wakame`,
   },
-  // Grains, nuts and seeds
+  // Peppers
   {
-    ...SPECIES,
-    phrases: `grain, cereal, amaranth, barley, buckwheat, corn, durum, maize, malt, millet, oat, quinoa, rice, rye, sorghum, spelt, wheat, nut, tree nut, almond, brazil nut, cashew
-      chestnut, filbert, hazelnut, macadamia, peanut, pecan, pine nut, pistachio, walnut, seed, canola, chia, cottonseed, flax, flaxseed, hemp, palm, poppy, rapeseed
-      safflower, sesame, shea, sunflower, cacao, cocoa, carob, coffee, tea`,
+    ...PLANT,
+    phrases: `pepper, aji, ancho, arbol, chile de arbol, bhut jolokia, capsicum, cascabel, cayenne, chile, chili, chilies, chilli, chillies, chilly, chipotle,
+      cubanelle, gochugaru, guajillo, habanero, jalapeno, morita, pasilla, peperoncini, pepperoncini, pequin, piquin, peri peri, pimento, pimiento, piquillo,
+      poblano, rocoto, scotch bonnet, serrano, shishito, tabasco`,
+  },
+  // Legumes
+  {
+    ...PLANT,
+    phrases: `legume, adzuki, azuki, bean, borlotti, cannellini, chana, chick pea, chickpea, dal, edamame, faba, fava, flageolet, garbanzo, gram flour,
+      haricot, lentil, lupin, lupine, lupini, matpe, moong, mung, pea, soy, soya, soyabean, soybean, soynut, urad, tofu, tempeh`,
+  },
+  // Grains
+  {
+    ...PLANT,
+    phrases: `grain, multigrain, wholegrain, cereal, amaranth, barley, basmati, buckwheat, bulgar, bulgur, corn, durum, einkorn, emmer, farro, fonio, freekeh,
+      gluten, hominy, kamut, kaniwa, khorasan, maize, malt, millet, oat, quinoa, rice, rye, seitan, sorghum, spelt, teff, triticale, wheat, wholewheat, wheatberry`,
+  },
+  // Nuts and seeds
+  {
+    ...PLANT,
+    phrases: `nut, tree nut, treenut, acorn, almond, brazil nut, candlenut, cashew, cashewnut, chestnut, filbert, groundnut, hazelnut, macadamia, nutmeat,
+      peanut, pecan, pignoli, pignolia, pine nut, pinenut, pistachio, tigernut, tiger nut, walnut,
+      seed, canola, castor, chia, cotton, cottonseed, flax, flaxseed, grapeseed, hemp, hempseed, illipe, kokum, linseed, nigella, palm, pepita, poppy, poppyseed, psyllium,
+      rape, rapeseed, sacha inchi, safflower, saviseed, sesame, shea, sheanut, sunflower, cacao, cocoa, carob`,
   },
   // Herbs and spices
   {
-    ...SPECIES,
-    phrases: `herb, spice, allspice, anise, basil, bay, caper, caraway, cardamom, cayenne, chamomile, chive, cilantro, cinnamon, clove, coriander, cumin, dill, fennel, fenugreek
-      ginger, hibiscus, lemongrass, marjoram, mint, mustard, nutmeg, oregano, paprika, parsley, peppercorn, peppermint, rosemary, saffron, sage, spearmint, tarragon
-      thyme, turmeric, vanilla, maple, smoke, hickory, mesquite`,
+    ...PLANT,
+    phrases: `herb, herbal, spice, achiote, ajwain, allspice, anise, aniseed, asafetida, asafoetida, basil, bay, bayleaf, caper, caperberry, caraway, cardamom,
+      cardamon, carom, cassia, chervil, chive, cilantro, cinnamon, clove, comino, coriander, culantro, cumin, curcuma, dill, dillweed, epazote, fennel, fenugreek,
+      galangal, ginger, juniper, kalonji, laurel, lemongrass, licorice, liquorice, lovage, mace, marjoram, mint, mustard, nutmeg, oregano, pandan, paprika,
+      parsley, peppercorn, peppermint, perilla, rosemary, saffron, sage, shiso, spearmint, sumac, tarragon, thyme, tumeric, turmeric, vanilla, wintergreen,
+      curry powder, curry leaf, curry leaves, garam masala, herbes de provence, zaatar, summer savory`,
   },
-  // Products of plants
+  // Teas, flowers and botanicals
   {
     ...PLANT,
-    phrases: `sugar, cane, syrup, molasses, agave, stevia, dextrose, glucose, fructose, sucrose, maltose, maltodextrin, dextrin, flour, starch, cornstarch, cornmeal, cornflour
-      semolina, bran, germ, gluten, graham, oatmeal, popcorn, pasta, macaroni, noodle, tapioca, vinegar, wine, cider, beer, alcohol, rum, tofu, tempeh, seitan, miso, tahini
-      tamari, ketchup, salsa, pickle, relish, pit, lecithin, pectin, gum, guar, locust, acacia, agar, cellulose, inulin, fiber, fibre, annatto, carotene, carnauba, oleoresin, caffeine
-      soy sauce, soya sauce, tomato sauce, hot sauce, pepper sauce, apple sauce, applesauce, chocolate liquor, unsweetened chocolate, caramel color, caramel colour, caramel coloring`,
+    phrases: `coffee, espresso, arabica, robusta, tea, assam, chai, darjeeling, earl grey, matcha, oolong, pekoe, sencha, rooibos, honeybush, yerba mate, guayusa, guarana,
+      kola, coca, ashwagandha, astragalus, botanical, calendula, camellia, camomile, chamomile, chrysanthemum, clover, cornflower, echinacea, elder, elderflower, eleuthero,
+      eucalyptus, gardenia, gentian, ginkgo, ginseng, panax, gotu kola, hibiscus, honeysuckle, hop, jasmine, lavender, lemon balm, lily, linden, marigold, myrtle, nettle,
+      passionflower, peony, quillaia, quillaja, rhodiola, rose, sarsaparilla, sassafras, tulsi, valerian, verbena, violet, wildflower`,
   },
-  // Plant foods whose names hold a dairy or meat word
+  // Trees and their smoke
   {
     ...PLANT,
-    phrases: `${combineWords('almond, cashew, coconut, oat, rice, soy, soya, soybean, hemp, flax, pea, macadamia, hazelnut, nut, plant', 'milk')}
-      ${combineWords('almond, apple, cacao, cashew, cocoa, coconut, hazelnut, macadamia, mango, nut, peanut, pecan, pistachio, pumpkin, seed, sesame, shea, soy, sunflower, walnut', 'butter')}
-      almondmilk, soymilk, coconutmilk, oatmilk, cashewmilk, ricemilk, coconut cream, cream of coconut, cream of tartar, cream of wheat, butter bean, butter lettuce
-      bean curd, soybean curd, coconut meat, nut meat, kidney bean, blood orange, beefsteak tomato, beef tomato, lambs lettuce, milk thistle, hearts of palm, celery rib`,
-  },
-  {
-    role: 'ingredient',
-    key: 'microbial',
-    qualifiers: ['plant'],
-    phrases: 'yeast, mushroom, shiitake, mycoprotein, xanthan, gellan, culture, spirulina, amylase, lactase',
+    phrases:
+      'maple, smoke, alder, alderwood, applewood, beech, beechwood, birch, cedar, fruitwood, hardwood, hickory, mesquite, oak, pine, spruce, wood',
   },
 ];

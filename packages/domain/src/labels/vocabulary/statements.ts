@@ -4,7 +4,11 @@ import type { WordClass } from './types.ts';
 const MEAT_GROUPS = ['mammal-meat', 'gelatin'];
 
 export const STATEMENT_CLASSES: WordClass[] = [
-  { role: 'conjunction', phrases: 'and, or, nor, with, in, on, plus, including, over' },
+  {
+    role: 'conjunction',
+    phrases:
+      'and, or, nor, with, in, on, plus, including, over, fried in, stuffed with, stuffed in, filled with, topped with, coated with, coated in, covered with, covered in, encased in, glazed with',
+  },
   { role: 'heading', phrases: 'ingredients, ingredient list, ingredient statement' },
   {
     role: 'quantifier',
