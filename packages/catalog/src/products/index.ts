@@ -1,1 +1,5 @@
-export {};
+import type { ProductRecord } from '@alpha-gal/domain';
+
+import productRecords from './products.json' with { type: 'json' };
+
+export const CURATED_PRODUCTS: ProductRecord[] = productRecords;

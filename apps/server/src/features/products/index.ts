@@ -1,7 +1,2 @@
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-
-import type { ServerDependencies } from '../../dependencies.ts';
-
-export type ProductTables = object;
-export const productRoutes: FastifyPluginCallbackZod<ServerDependencies> = (_app, _dependencies, done) =>
-  done();
+export { productRoutes } from './routes.ts';
+export type { ProductTables } from './tables.ts';
