@@ -1,5 +1,6 @@
+import MlKitTextRecognition from '@react-native-ml-kit/text-recognition';
 import { requireNativeModule } from 'expo';
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { TextRecognition } from '../services/text-recognition.ts';
 
@@ -10,7 +11,7 @@ export function createTextRecognition(): TextRecognition {
       if (Platform.OS === 'ios') {
         return requireNativeModule<TextRecognition>('VisionTextRecognition').recognizeText(imageUri);
       }
-      return (await NativeModules.TextRecognition.recognize(imageUri, 'Latin')).text;
+      return (await MlKitTextRecognition.recognize(imageUri)).text;
     },
   };
 }
