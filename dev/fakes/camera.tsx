@@ -38,7 +38,7 @@ export function createFakeCamera(): FakeCamera {
 
   const camera: FakeCamera = {
     isPermitted: true,
-    sampleCode: { value: '015900002115', symbology: 'upc_a' },
+    sampleCode: { value: '070470003177', symbology: 'upc_a' },
     hasPermission: async () => camera.isPermitted,
     requestPermission: async () => camera.isPermitted,
     scan: scans.notify,

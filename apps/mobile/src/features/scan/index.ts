@@ -1,8 +1,9 @@
-import type { Collection } from '../../store/index.ts';
-
 export { BarcodeScanner } from './barcode/barcode-scanner.tsx';
 export { GTIN_ERROR_MESSAGES } from './barcode/gtin-error-messages.ts';
+export { IngredientLookupScreen } from './ingredient/ingredient-lookup-screen.tsx';
+export { LabelCheckScreen } from './label/label-check-screen.tsx';
 export { LabelPhotoInput } from './label/label-photo-input.tsx';
+export { ProductCheckScreen } from './product/product-check-screen.tsx';
 export { useProductLookup } from './product/use-product-lookup.ts';
-
-export const scanCollections: Collection[] = [];
+export { scanCollections } from './records.ts';
+export { ScanScreen } from './tab/scan-screen.tsx';

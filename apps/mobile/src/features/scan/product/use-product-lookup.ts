@@ -1,8 +1,17 @@
 import { productRecordSchema } from '@alpha-gal/api';
+import { CURATED_PRODUCTS } from '@alpha-gal/catalog';
 import type { ProductRecord } from '@alpha-gal/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { api, type Cached, fetchWithCache, getServices, isErrorKind } from '../../../store/index.ts';
+import {
+  api,
+  type Cached,
+  fetchWithCache,
+  getServices,
+  isErrorKind,
+  type RootState,
+} from '../../../store/index.ts';
+import { foodChecks } from '../records.ts';
 
 export type ProductLookup =
   | { status: 'idle' | 'loading' | 'not-found' }
@@ -12,13 +21,21 @@ export type ProductLookup =
 const { useGetProductQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getProduct: build.query<Cached<ProductRecord>, string>({
-      queryFn(gtin, queryApi) {
+      async queryFn(gtin, queryApi) {
+        const bundledProduct = CURATED_PRODUCTS.find((product) => product.gtin === gtin);
+        if (bundledProduct) return { data: { value: bundledProduct, cachedAt: null } };
+
         const services = getServices(queryApi);
-        return fetchWithCache(services, {
+        const result = await fetchWithCache(services, {
           key: `product/${gtin}`,
           schema: productRecordSchema,
           request: async () => productRecordSchema.parse((await services.http.get(`/products/${gtin}`)).data),
         });
+        if ('data' in result || result.error.kind === 'not-found') return result;
+
+        // A recent check can outlive its cache entry. RTK Query types only its own part of the state.
+        const check = foodChecks.selectById(queryApi.getState() as RootState, gtin);
+        return check?.product ? { data: { value: check.product, cachedAt: check.readAt } } : result;
       },
     }),
   }),

@@ -1,0 +1,1 @@
+export { IngredientLookupScreen as default } from '../../features/scan/index.ts';

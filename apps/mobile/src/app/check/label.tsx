@@ -1,0 +1,1 @@
+export { LabelCheckScreen as default } from '../../features/scan/index.ts';

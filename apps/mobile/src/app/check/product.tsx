@@ -1,0 +1,1 @@
+export { ProductCheckScreen as default } from '../../features/scan/index.ts';

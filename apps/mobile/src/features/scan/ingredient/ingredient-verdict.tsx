@@ -1,0 +1,71 @@
+import { describeRating, type Rating, searchTriggers } from '@alpha-gal/domain';
+import { uniqBy, upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { useOpenUrl } from '../../../services/index.ts';
+import {
+  Column,
+  FindingCard,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Text,
+  VerdictChip,
+} from '../../../ui/index.ts';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+type IngredientVerdictProps = { term: string; rating: Rating; onSelectName: (name: string) => void };
+
+export function IngredientVerdict({ term, rating, onSelectName }: IngredientVerdictProps): ReactElement {
+  const openUrl = useOpenUrl();
+  const suggestions = rating.findings.length === 0 ? suggestNames(term) : [];
+  const summary = describeVerdict(rating);
+  return (
+    <>
+      <Column gap="md">
+        <Row isSpaced>
+          <Text role="heading" variant="subtitle">
+            {upperFirst(term)}
+          </Text>
+          <VerdictChip bucket={rating.bucket} subject="food" />
+        </Row>
+        {summary !== '' && <Text color="secondaryText">{summary}</Text>}
+        {uniqBy(rating.findings, ({ key }) => key).map((finding) => (
+          <FindingCard
+            key={finding.key}
+            finding={finding}
+            title={finding.ingredient.name}
+            onOpenSource={openUrl}
+          />
+        ))}
+      </Column>
+      {suggestions.length > 0 && (
+        <Section title="Did you mean">
+          <ListCard>
+            {suggestions.map((name) => (
+              <ListRow key={name} title={upperFirst(name)} isPlain onPress={() => onSelectName(name)} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function describeVerdict(rating: Rating): string {
+  if (rating.findings.length > 0) return describeRating(rating).join(' ');
+  return rating.bucket === 'safe'
+    ? 'This doesn’t come from a mammal. A product that contains it can still have other ingredients that do.'
+    : 'We don’t recognize this name, so we can’t call it safe. Check the spelling, or ask the maker where it comes from.';
+}
+
+function suggestNames(term: string): string[] {
+  const prefix = term.toLowerCase();
+  const names = searchTriggers(term)
+    .flatMap(({ name, otherNames }) => [name, ...otherNames])
+    .map((name) => name.toLowerCase())
+    .filter((name) => name.startsWith(prefix) && name !== prefix);
+  return [...new Set(names)].slice(0, MAX_SUGGESTION_COUNT);
+}
