@@ -60,7 +60,7 @@ export function createFakeServices(http: AxiosInstance, storedValues?: Record<st
     map: createFakeMapRenderer(),
     speech: createFakeSpeech(),
     health: createFakeHealth(),
-    secureStorage: createFakeSecureStorage(),
+    secureStorage: createFakeSecureStorage(storedValues),
     restaurantSource: createBackendRestaurantSource(http),
     storage: createFakeKeyValueStorage(storedValues),
   };

@@ -1,12 +1,14 @@
 import path from 'node:path';
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../../dev/fakes/create-fake-services.ts';
 import { storeHealthProfile } from '../../../dev/fakes/stored-records.ts';
 import { getHttpDefaults } from '../src/services/http.ts';
 import { ServicesContext } from '../src/services/index.ts';
+
+const FRAME_DURATION_MS = 20;
 
 // The default build of axios would call the preset's mocked fetch.
 const nodeAxios = jest.requireActual('axios/dist/node/axios.cjs');
@@ -29,7 +31,9 @@ export async function renderApp(services, initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  // `renderRouter` installs fake timers, under which real requests would time out.
+  // `renderRouter` installs fake timers, under which real requests would time out. The store notifies
+  // its subscribers on the next frame, and never again if that frame is dropped with the fake timers.
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
   jest.useRealTimers();
 }
 

@@ -8,7 +8,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
-function describeError(error: unknown): string {
+export function describeError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
 }

@@ -25,4 +25,8 @@ export type MedicationRecord = {
   source?: { title: string; url: string };
   /** Other terms that find this product in search, such as a brand name for a generic. */
   searchNames?: string[];
+  /** True when the labeler has stopped marketing the product; absent when the source does not say. */
+  isDiscontinued?: boolean;
+  /** FDA's substance identifier (UNII) of each ingredient name, where the label gives one. */
+  uniiByIngredientName?: Record<string, string>;
 };
