@@ -32,6 +32,7 @@ export const SOURCES = {
     url: 'https://www.pubmed.gov/38425598/',
   },
   cdcAdditives: { title: 'CDC', url: 'https://www.cdc.gov/ticks/alpha-gal/products.html' },
+  cdcFactSheet: { title: 'CDC fact sheet', url: 'https://stacks.cdc.gov/view/cdc/131347' },
   antivenomStudy: {
     title: 'Study of reactions to antivenom',
     url: 'https://www.em-consulte.com/article/1755981/complements/prevalence-of-adverse-drug-reactions-comparing-cro',
@@ -51,6 +52,14 @@ export const SOURCES = {
   cortrophinLabel: {
     title: 'Cortrophin Gel label',
     url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=f27544ee-a0e2-4d84-b193-1c9efdf9e34c',
+  },
+  armourThyroidLabel: {
+    title: 'Armour Thyroid label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=56b41079-60db-4256-9695-202b3a65d13d',
+  },
+  premarinLabel: {
+    title: 'Premarin label',
+    url: 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=258e1602-a3cf-4ccc-ca80-73dbbfb812ff',
   },
 } as const satisfies Record<string, Source>;
 

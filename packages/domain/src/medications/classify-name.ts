@@ -1,5 +1,6 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 
+import { findIngredient } from '../ingredients/reference.ts';
 import { isTriggerKey } from './is-trigger-key.ts';
 import { findStemKey, matchTerms } from './match-terms.ts';
 import { STATED_ORIGINS } from './vocabulary/stated-origins.ts';
@@ -15,19 +16,25 @@ export type NameClassification = {
 
 /** Classes that keep their own rating when the species is stated: "porcine gelatin", "goat milk". */
 const SPECIES_INDEPENDENT_KEYS = new Set([
-  'animal-hyaluronidase',
-  'animal-immune-globulin',
   'bovine-serum',
-  'corticotropin',
   'dairy',
-  'desiccated-thyroid',
   'equine-estrogens',
   'gelatin',
   'heparin',
   'lanolin',
-  'mammal-fat',
-  'pancrelipase',
 ]);
+
+/** Chooses one key for a harmless name of mixed origin: "sodium starch glycolate" is `plant`. */
+const ORIGIN_PRECEDENCE = [
+  'human',
+  'poultry',
+  'seafood',
+  'insect',
+  'plant',
+  'microbial',
+  'synthetic',
+  'mineral',
+];
 
 /** A catalog repeats about 13,000 names over a million times. */
 const MAX_CACHE_SIZE = 20_000;
@@ -60,11 +67,14 @@ function computeClassification(name: string): NameClassification {
   const hasUnsourcedPart = hasKind('part') && !hasKind('source') && !hasKind('species');
   const isRecognized = terms.length > 0 && !hasUnknownWord && !hasUnsourcedPart;
 
-  const termKeys = uniq(terms.flatMap((term) => ('key' in term ? term.key : [])));
-  const triggerKeys = termKeys.filter(isTriggerKey);
+  const keys = uniq(terms.flatMap((term) => ('key' in term ? term.key : [])));
+  const triggerKeys = keys.filter(isTriggerKey);
   if (hasKind('species')) return { keys: applySpecies(triggerKeys, isRecognized), isRecognized };
-  if (triggerKeys.length > 0) return { keys: triggerKeys, isRecognized };
-  return { keys: isRecognized ? termKeys.slice(-1) : [], isRecognized };
+
+  const isHumanTissue = isRecognized && keys.includes('human');
+  const remainingKeys = isHumanTissue ? without(triggerKeys, 'animal-extract') : triggerKeys;
+  if (remainingKeys.length > 0 || !isRecognized) return { keys: remainingKeys, isRecognized };
+  return { keys: ORIGIN_PRECEDENCE.filter((key) => keys.includes(key)).slice(0, 1), isRecognized };
 }
 
 /** Applies only to a name of exactly one trigger and one origin, so a run-on list clears nothing. */
@@ -77,10 +87,11 @@ function findStatedOriginKey(terms: Term[]): string | undefined {
 
 /** A mammal's name makes the ingredient a mammal extract, unless it only qualifies a known class. */
 function applySpecies(triggerKeys: string[], isRecognized: boolean): string[] {
+  const classKeys = without(triggerKeys, 'animal-extract');
+  const isAlreadyLikely = classKeys.some((key) => findIngredient(key)?.mammalRisk === 'likely');
   const isQualifier =
     isRecognized &&
     !triggerKeys.includes('animal-extract') &&
-    triggerKeys.some((key) => SPECIES_INDEPENDENT_KEYS.has(key));
-  if (isQualifier) return triggerKeys;
-  return uniq([...triggerKeys.filter((key) => key !== 'animal-extract'), 'mammal-extract']);
+    classKeys.some((key) => SPECIES_INDEPENDENT_KEYS.has(key));
+  return isAlreadyLikely || isQualifier ? classKeys : [...classKeys, 'mammal-extract'];
 }

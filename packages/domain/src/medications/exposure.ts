@@ -15,12 +15,13 @@ const ROUTES_BY_EXPOSURE: Record<Exclude<Exposure, 'injected'>, string[]> = {
   skin: ['topical', 'cutaneous', 'transdermal'],
 };
 
-/** Products that are left in the body, although their route reads topical or dental. */
+/** Products that enter the body or are left in it, although their route reads topical or dental. */
 const SURGICAL_PATTERN =
-  /\b(absorbable|hemostats?|hemostatic|thrombin|fibrin|sutures?|graft|implant|cellular sheet|gelfoam|gelfilm|surgifoam|surgiflo|floseal|recothrom|(gelatin|collagen) (sponge|plug|membrane))\b/i;
+  /\b(injection|hemostats?|hemostatic|thrombin|fibrin|sutures?|graft|implant|cellular sheet|gelfoam|gelfilm|surgifoam|surgiflo|floseal|recothrom|(gelatin|collagen) (sponge|plug|membrane))\b/i;
 const WOUND_OR_MUCOSA_PATTERN =
-  /\b(wounds?|burns?|ulcers?|first aid|antibiotic|dressing|sponge|hemorrhoid\w*|rectal|anorectal|vaginal|suppository|enema|douche|nasal|ophthalmic|eye drops)\b/i;
-const MOUTH_PATTERN = /\b(dentifrice|toothpaste|mouthwash|lozenge|oral|dental|teething|denture|canker)\b/i;
+  /\b(wounds?|burns?|ulcers?|first aid(?! beauty)|antibiotic|dressing|sponge|hemorrhoid\w*|rectal|anorectal|vaginal|suppository|enema|douche|nasal|ophthalmic|eye drops)\b/i;
+const MOUTH_PATTERN =
+  /\b(dentifrice|toothpaste|mouthwash|lozenge|oral|dental|teething|denture|canker|fluoride)\b/i;
 
 /** A missing or unfamiliar route counts as injected, the strictest exposure. */
 export function getExposure(route: string | null): Exposure {
@@ -39,5 +40,7 @@ export function getProductExposure(record: MedicationRecord): Exposure {
   if (!isOral && SURGICAL_PATTERN.test(description)) return 'injected';
   if (routeExposure !== 'skin') return routeExposure;
   if (WOUND_OR_MUCOSA_PATTERN.test(description)) return 'mucosal';
-  return MOUTH_PATTERN.test(description) ? 'swallowed' : 'skin';
+  // Prescription dental pastes, such as triamcinolone, are often listed as topical.
+  const isDentalPaste = record.productType === 'prescription' && /^paste/i.test(record.form ?? '');
+  return isDentalPaste || MOUTH_PATTERN.test(description) ? 'swallowed' : 'skin';
 }

@@ -1,11 +1,12 @@
 import { isTriggerKey } from './is-trigger-key.ts';
-import { findStemKey, matchTerms } from './match-terms.ts';
+import { matchTerms } from './match-terms.ts';
 import type { MedicationRecord } from './types.ts';
 import { getProductTermIndex } from './vocabulary/term-index.ts';
 
 type ImpliedIngredient = { name: string; key: string };
 
-const FREE_FROM_PATTERN = /\b(?:no|non|without)[ -]\w+|\w+[ -]free\b/gi;
+const FREE_FROM_PATTERN = /\b(?:no|non|without)[ -]\w+|\b\w+[ -]free\b/gi;
+const ANTIBODY_NAME_PATTERN = /[iu]mab$/;
 const GELATIN_SHELL_NAME_PATTERN = /\b(soft ?-?gels?|gel ?-?(caps?|tabs?)|liqui(d)? ?-?(gels?|caps?))\b/i;
 const SOLID_DOSE_FORM_PATTERN = /capsule|tablet|pill|kit|insert/i;
 const NON_GELATIN_SHELL_PATTERN =
@@ -13,7 +14,9 @@ const NON_GELATIN_SHELL_PATTERN =
 
 /** Returns the triggers that the product's name, form or combination of active ingredients establishes. */
 export function findImpliedIngredients(record: MedicationRecord): ImpliedIngredient[] {
-  const implied = findNameTriggers(record.name);
+  // A listed ingredient is more exact than the name: "Hyaluronidase" may list the recombinant kind.
+  const activeText = record.activeIngredientNames.join(' ').toLowerCase();
+  const implied = findNameTriggers(record.name).filter(({ name }) => !activeText.includes(name));
   if (hasThyroidHormonePair(record)) implied.push({ name: 'Desiccated thyroid', key: 'desiccated-thyroid' });
   if (hasGelatinShell(record)) implied.push({ name: 'Gelatin', key: 'gelatin' });
   return implied;
@@ -29,11 +32,10 @@ function findNameTriggers(productName: string): ImpliedIngredient[] {
     productName.replaceAll(FREE_FROM_PATTERN, ''),
     getProductTermIndex(),
   );
-  // Other stems would match ordinary words of a brand name.
-  const antibodyNames = unknownWords.filter((word) => /[iu]mab$/.test(word));
+  const antibodyNames = unknownWords.filter((word) => ANTIBODY_NAME_PATTERN.test(word));
   return [
     ...terms.flatMap((term) => ('key' in term ? { name: term.text, key: term.key } : [])),
-    ...antibodyNames.map((name) => ({ name, key: findStemKey(name) ?? 'mammal-cell-biologic' })),
+    ...antibodyNames.map((name) => ({ name, key: 'mammal-cell-biologic' })),
   ].filter(({ key }) => isTriggerKey(key));
 }
 

@@ -46,7 +46,7 @@ const mucosal = defineClass(
     minLevelFlag: 1,
     isTolerable: false,
     evidence: 'moderate',
-    sourceKey: 'commins',
+    sourceKey: 'cdcAdditives',
     group: 'gelatin',
   },
   [

@@ -30,13 +30,14 @@ const mammalDerivedDrugs = defineClass(
       name: 'Desiccated thyroid',
       otherNames: ['Armour Thyroid', 'NP Thyroid'],
       reason: 'Made from dried animal thyroid glands, usually from pigs.',
+      sourceKey: 'armourThyroidLabel',
     },
     {
       key: 'mammal-extract',
       name: 'Mammal tissue or extract',
       otherNames: ['thrombin', 'lung surfactant', 'gut suture', 'animal hair extract'],
       reason: 'Made from the tissue, blood, milk or hair of a mammal, which can carry alpha-gal.',
-      sourceKey: 'cdc',
+      sourceKey: 'cdcAdditives',
     },
     {
       key: 'animal-hyaluronidase',
@@ -89,7 +90,7 @@ const reportedReactions = defineClass(
       key: 'infliximab',
       name: 'Infliximab',
       otherNames: ['Remicade'],
-      reason: 'Made in mouse cells, it carries a little alpha-gal, and a few people have reacted.',
+      reason: 'Made in mammal cells, it carries a little alpha-gal, and a few people have reacted.',
     },
     {
       key: 'abatacept',
@@ -140,14 +141,20 @@ const limitedEvidence = defineClass(
       name: 'Bovine serum',
       otherNames: ['calf serum', 'bovine albumin'],
       reason: 'Traces of cow serum can remain from the way a vaccine is grown.',
-      sourceKey: 'vaccineStudy',
+      sourceKey: 'cdcAdditives',
+    },
+    {
+      key: 'vaccine-culture',
+      name: 'Traces from growing a vaccine',
+      reason: 'Some vaccines are grown with material from cows, and the ingredient list may leave it out.',
+      sourceKey: 'cdcAdditives',
     },
     {
       key: 'equine-estrogens',
       name: 'Conjugated estrogens',
       otherNames: ['Premarin'],
       reason: 'Made from the urine of horses.',
-      sourceKey: 'cdc',
+      sourceKey: 'premarinLabel',
     },
     {
       key: 'bile-acid',
@@ -171,8 +178,8 @@ const purifiedCompounds = defineClass(
     },
     {
       key: 'purified-compound',
-      name: 'Cholesterol or hyaluronic acid',
-      otherNames: ['sodium hyaluronate', 'hydroxyapatite', 'glycogen'],
+      name: 'Cholesterol and other purified compounds',
+      otherNames: ['hyaluronic acid', 'sodium hyaluronate', 'hydroxyapatite', 'glycogen'],
       reason: 'A purified substance that can be made with or without animals; the label does not say which.',
     },
     {
@@ -180,6 +187,7 @@ const purifiedCompounds = defineClass(
       name: 'Fragrance',
       otherNames: ['parfum'],
       reason: 'Nearly always synthetic or from plants, but the label does not list what is in it.',
+      sourceKey: 'comminsIngredients',
     },
   ],
 );

@@ -30,7 +30,7 @@ const nonMammal = defineClass(
       key: 'human',
       name: 'Human protein',
       reason: 'People do not make alpha-gal, so human proteins do not carry it.',
-      sourceKey: 'commins',
+      sourceKey: 'cdcFactSheet',
     },
   ],
 );

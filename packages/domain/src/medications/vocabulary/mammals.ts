@@ -18,25 +18,28 @@ export const MAMMAL_SPECIES: TermList = `
 
 /** Body parts and fluids. Without a species they may come from any animal. */
 export const ANIMAL_TISSUES: TermList = `
-  adipose, adrenal, amniotic, animal, bile, blood, bone, brain, cartilage, chondroitin, dander, elastin,
-  embryo, epithelia, epithelium, fat, fel, fetal, gland, glandular, glycosaminoglycan,
-  glycosaminoglycans, hair, heart, hemoglobin, hide, intestine, keratin, kidney, liver, lung, marrow,
-  meat, mucin, mucosa, muscle, ovary, pelt, peptone, pituitary, placenta, placental, plasma, serum,
-  spleen, testicle, thymus, tissue, umbilical, urine, wool`;
+  adipose, adrenal, albumin, amniotic, animal, bile, blood, bone, brain, cartilage, chondroitin,
+  chondroitin sulfate, chondroitin sulfate sodium, dander, elastin, embryo, epithelia, epithelium, fat, fel,
+  fetal, fibrin, fibrinogen, gland, glandular, globulin, glycosaminoglycan, glycosaminoglycans, hair, heart,
+  hemoglobin, hide, immunoglobulin, intestine, keratin, kidney, liver, lung, marrow, meat, mucin, mucosa,
+  muscle, ovary, pelt, peptone, pericardium, pituitary, placenta, placental, plasma, serum, spleen,
+  testicle, thymus, tissue, umbilical, urine, virus immune globulin, wool`;
 
 /** Materials that always or usually come from a mammal, and that other words can describe further. */
 export const MAMMAL_MATERIALS: TermTable = {
   gelatin: `atelocollagen, collagen, gelatin, gelatina, gelatine, gelfoam, polygeline, procollagen`,
   dairy: `
-    butterfat, buttermilk, casamino, casamino acids, casein, caseinate, cheese, colostrum, cream, ghee, kefir, lac,
-    lactalbumin, lactis proteinum, lactoferrin, lactoglobulin, lactoperoxidase, milk, milk fat, whey,
-    yoghurt, yogurt`,
+    butter, butterfat, buttermilk, casamino, casamino acids, casein, caseinate, cheese, colostrum, cream,
+    ghee, kefir, lac, lactalbumin, lactis proteinum, lactoferrin, lactoglobulin, lactoperoxidase, milk,
+    milk fat, whey, yoghurt, yogurt`,
   'mammal-fat': `adeps, adeps bovis, adeps suillus, lard, suet, tallow`,
   lanolin: `adeps lanae, lanolin, lanosterol, wool alcohol, wool alcohols, wool fat, wool wax`,
   'bovine-serum': `
-    albumin bovine, bovine albumin, bovine calf serum, bovine serum, calf serum, fetal bovine serum,
-    fetal calf serum, serum albumin bovine`,
+    albumin bovine, bovine albumin, bovine calf serum, bovine serum, bovine serum albumin, calf serum,
+    fetal bovine serum, fetal calf serum, serum albumin bovine`,
   carrageenan: `
-    carrageenan, carrageenin, chondrus, eucheuma, furcellaran, furcelleran, gigartina, hypnea, irish moss,
-    kappaphycus, mastocarpus, sea moss`,
+    ahnfeltiopsis, carrageenan, carrageenin, chondrus, eucheuma, furcellaran, furcelleran, gigartina,
+    hypnea, irish moss, kappaphycus, mastocarpus, sea moss`,
+  'flounder-roe': `flounder egg, flounder eggs, flounder roe`,
+  'vaccine-culture': `toxoid, vaccine, virus`,
 };

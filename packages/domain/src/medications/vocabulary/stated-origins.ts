@@ -13,13 +13,13 @@ const OIL_PLANTS = `
  * part of the molecule, as in "sucrose stearate".
  */
 export const STATED_ORIGINS: TermTable = {
-  gelatin: NON_MAMMAL_ANIMALS,
-  'animal-extract': `${NON_MAMMAL_ANIMALS}, human`,
+  gelatin: `${NON_MAMMAL_ANIMALS}, human`,
+  'animal-extract': `${NON_MAMMAL_ANIMALS}, egg, snail`,
   dairy: `almond, coconut, oat, rice, soy, soybean`,
   stearate: OIL_PLANTS,
   'oleic-acid': OIL_PLANTS,
   glycerin: OIL_PLANTS,
-  glycerides: OIL_PLANTS,
+  glycerides: `${OIL_PLANTS}, egg, fish`,
   'amino-acid': `corn, jojoba, oat, rice, silk, soy, wheat`,
   enzymes: `aspergillus, fungal, microbial, papaya, pineapple`,
 };
