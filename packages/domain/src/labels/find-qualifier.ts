@@ -4,21 +4,22 @@ import type { Qualifier } from './vocabulary/types.ts';
 /** Bounds the search, which keeps the time linear. */
 const MAX_QUALIFIER_DISTANCE = 4;
 const ORIGIN_PREPOSITIONS = new Set(['from', 'of']);
+/** "Chicken flavored broth" and "fish shaped gelatin" state no origin. */
+const BLOCKING_WORDS = new Set(['flavored', 'flavoured', 'style', 'type', 'shaped', 'fed', 'for']);
 
 export type QualifierMatch = { qualifier: Qualifier; terms: Term[] };
 
 /** Finds the words that state the origin of `item.terms[index]`: before it, after it or in brackets. */
 export function findQualifier(item: Item, index: number): QualifierMatch | undefined {
-  const { role, acceptedQualifiers } = item.terms[index]?.definition ?? {};
+  const { terms } = item;
+  const { role, acceptedQualifiers } = terms[index]?.definition ?? {};
   if (!acceptedQualifiers) return undefined;
-  const precedingMatch = findAdjacentQualifier(item.terms, index, -1, acceptedQualifiers);
-  if (precedingMatch || role === 'compound' || role === 'meat-product') return precedingMatch;
+  const precedingMatch = findAdjacentQualifier(terms, index, -1, acceptedQualifiers);
+  if (precedingMatch || role === 'compound') return precedingMatch;
 
-  const hasPreposition = item.terms
-    .slice(index + 1, index + 3)
-    .some(({ text }) => ORIGIN_PREPOSITIONS.has(text));
-  if (hasPreposition) return findAdjacentQualifier(item.terms, index, 1, acceptedQualifiers);
-  return index === item.terms.length - 1 ? findBracketedQualifier(item, acceptedQualifiers) : undefined;
+  const hasPreposition = terms.slice(index + 1, index + 3).some(({ text }) => ORIGIN_PREPOSITIONS.has(text));
+  if (hasPreposition) return findAdjacentQualifier(terms, index, 1, acceptedQualifiers);
+  return index === terms.length - 1 ? findBracketedQualifier(item, acceptedQualifiers) : undefined;
 }
 
 function findAdjacentQualifier(
@@ -31,36 +32,37 @@ function findAdjacentQualifier(
     const term = terms[index + direction * distance];
     if (!term || term.section === 'negation') return undefined;
     const qualifier = getQualifier(term, acceptedQualifiers);
-    if (qualifier)
-      return hasAlternative(terms, index + direction * distance, direction)
-        ? undefined
-        : { qualifier, terms: [term] };
-    // "Natural" starts a name of its own, as in "lemon natural flavor".
-    if (!isTransparent(term) || term.text === 'natural') return undefined;
+    if (qualifier) {
+      const isAmbiguous = hasMammalAlternative(terms, index + direction * distance, direction);
+      return isAmbiguous ? undefined : { qualifier, terms: [term] };
+    }
+    if (!isTransparent(term)) return undefined;
   }
   return undefined;
 }
 
 /** In "gelatin from fish or pork", the nearer origin does not decide. */
-function hasAlternative(terms: Term[], index: number, direction: 1 | -1): boolean {
+function hasMammalAlternative(terms: Term[], index: number, direction: 1 | -1): boolean {
   const isJoined = terms[index + direction]?.definition.role === 'conjunction';
   return isJoined && terms[index + 2 * direction]?.definition.qualifiers?.includes('mammal') === true;
 }
 
-/** The brackets must hold origins and nothing else, as in "glycerin (palm and soy oil)". */
+/** The brackets must hold origins and no other food, as in "shortening (palm and soy oil, TBHQ)". */
 function findBracketedQualifier(item: Item, acceptedQualifiers: Qualifier[]): QualifierMatch | undefined {
-  const terms = item.children
-    .flatMap((child) => child.terms)
-    .filter(
-      (term) =>
-        getQualifier(term, acceptedQualifiers) ??
-        (term.definition.key !== undefined || term.definition.role === 'unrecognized'),
-    );
-  const qualifiers = terms.map((term) =>
-    term.section === 'list' ? getQualifier(term, acceptedQualifiers) : undefined,
-  );
-  const qualifier = qualifiers.includes('mammal') ? 'mammal' : qualifiers[0];
-  return qualifier && !qualifiers.includes(undefined) ? { qualifier, terms } : undefined;
+  // Any plant in brackets may be an allergen note, as in "flavoring (celery)".
+  const originQualifiers = acceptedQualifiers.filter((qualifier) => qualifier !== 'plant');
+  const match: QualifierMatch = { qualifier: 'mammal', terms: [] };
+  for (const term of item.children.flatMap((child) => child.terms)) {
+    const { key, role } = term.definition;
+    const qualifier = term.section === 'list' ? getQualifier(term, originQualifiers) : undefined;
+    if (qualifier) {
+      if (match.terms.length === 0 || qualifier === 'mammal') match.qualifier = qualifier;
+      match.terms.push(term);
+    } else if (role === 'unrecognized' || (key !== undefined && key !== 'synthetic')) {
+      return undefined;
+    }
+  }
+  return match.terms.length > 0 ? match : undefined;
 }
 
 function getQualifier({ definition }: Term, acceptedQualifiers: Qualifier[]): Qualifier | undefined {
@@ -68,6 +70,7 @@ function getQualifier({ definition }: Term, acceptedQualifiers: Qualifier[]): Qu
 }
 
 /** Whether a qualifier reaches across the term, as across "breast" in "chicken breast meat". */
-function isTransparent({ definition: { role } }: Term): boolean {
+function isTransparent({ text, definition: { role } }: Term): boolean {
+  if (BLOCKING_WORDS.has(text)) return false;
   return role === 'modifier' || role === 'note' || role === 'generic' || role === 'derivative';
 }

@@ -16,5 +16,5 @@ export function findTriggers(text: string): ResolvedIngredient[] {
       const isTaste = key === 'natural-flavor' && term.text !== 'natural';
       return ingredient !== undefined && isTrigger(ingredient) && !isTaste;
     })
-    .map((resolved) => ({ key: resolved.key, ...quoteRange(text, resolved) }));
+    .map(({ key, term }) => ({ key, ...quoteRange(text, term) }));
 }

@@ -1,5 +1,7 @@
 import type { Item, Term } from './types.ts';
 
+const MAX_PARENT_TERM_COUNT = 8;
+
 type Scope = { parent: Item | undefined; opener: '(' | ':' };
 
 /** Groups `terms` into items, each parent before its children. A stack replaces recursion. */
@@ -17,7 +19,7 @@ export function groupItems(terms: Term[]): Item[] {
   for (const term of terms) {
     const { role } = term.definition;
     if (role !== 'punctuation') {
-      if (!current || isAfterBracket || role === 'quantifier' || role === 'precaution') {
+      if (!current || isAfterBracket || role === 'quantifier') {
         const parent = scopes.at(-1)?.parent;
         current = { terms: [], parent, children: [], isContinuation: isAfterBracket, sentenceIndex };
         parent?.children.push(current);
@@ -50,4 +52,9 @@ export function groupItems(terms: Term[]): Item[] {
 /** False for an introduction such as "contains 2% or less of". */
 function isNamed({ terms }: Item): boolean {
   return terms.some(({ definition }) => definition.key !== undefined || definition.role === 'generic');
+}
+
+/** Returns the end of the parent's name. The bound keeps the time linear under a very long name. */
+export function getParentTerms({ parent }: Item): Term[] {
+  return parent?.terms.slice(-MAX_PARENT_TERM_COUNT) ?? [];
 }

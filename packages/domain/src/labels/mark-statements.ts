@@ -1,46 +1,53 @@
-import type { Section, Term } from './types.ts';
-import type { Role } from './vocabulary/types.ts';
+import type { Term } from './types.ts';
 
-const SECTION_BY_ROLE: Partial<Record<Role, Section>> = {
-  declaration: 'declaration',
-  precaution: 'precaution',
-  'negation-list': 'negation',
-};
+const LIST_JOINERS = new Set([',', ':', 'and', 'or', 'nor']);
 
-/**
- * Marks "Contains", "May contain" and "Free from" statements. A statement ends with its sentence or
- * bracket, and at the first food that is not an allergen, so a missing period cannot hide a list.
- */
+/** Marks the terms of "Contains" and "May contain" statements. */
 export function markStatements(terms: Term[]): void {
-  let section: Section | undefined;
-  let depth = 0;
-  for (const [index, term] of terms.entries()) {
-    const { role, key, isAllergen } = term.definition;
-    if (term.text === '(') depth += 1;
-    if (term.text === ')') depth -= 1;
-    const isOtherFood = key !== undefined && !isAllergen;
-    if (term.text === '.' || depth < 0 || isOtherFood || role === 'heading' || role === 'quantifier') {
-      section = undefined;
+  terms.forEach(({ definition: { role } }, startIndex) => {
+    if (role !== 'declaration' && role !== 'precaution') return;
+    const endIndex = findStatementEnd(terms, startIndex);
+    // In "dates may contain pits, milk, sugar", the list goes on after the first comma.
+    const isInsideList = isOtherFood(terms[endIndex]) && isMidSentence(terms, startIndex);
+    for (const term of terms.slice(startIndex, endIndex)) {
+      if (isInsideList && term.text === ',') break;
+      if (term.section !== 'negation') term.section = role;
     }
-    // In the middle of a list, "free from gluten, milk" may go on with ingredients.
-    const isMidListNegation = role === 'negation-list' && !isSentenceStart(terms, index);
-    if (SECTION_BY_ROLE[role]) {
-      section = isMidListNegation ? undefined : SECTION_BY_ROLE[role];
-      depth = 0;
-    }
-    if (section && term.section !== 'negation') term.section = section;
-  }
+  });
 }
 
-/** Marks the term that "no", "without" or "-free" negates, and no other. */
+/** Marks the terms that "no", "free from" and "-free" negate. */
 export function markNegations(terms: Term[]): void {
-  for (const [index, { definition }] of terms.entries()) {
-    if (definition.role === 'negation-suffix') negateTerm(terms[index - 1]);
-    if (definition.role === 'negation-prefix' || definition.role === 'negation-list') {
+  terms.forEach(({ definition: { role } }, index) => {
+    if (role === 'negation-suffix') negateTerm(terms[index - 1]);
+    if (role === 'negation-prefix' || role === 'negation-list') {
       let targetIndex = index + 1;
       while (negateTerm(terms[targetIndex]) && terms[targetIndex + 1]?.text === 'or') targetIndex += 2;
     }
+    if (role === 'negation-list' && (index === 0 || terms[index - 1]?.text === '.'))
+      negateAllergenList(terms, index + 1);
+  });
+}
+
+/** A statement also ends at the first food that is no allergen, so a missing period cannot hide a list. */
+function findStatementEnd(terms: Term[], startIndex: number): number {
+  let depth = 0;
+  for (let index = startIndex + 1; index < terms.length; index += 1) {
+    const term = terms[index];
+    if (term?.text === '(') depth += 1;
+    if (term?.text === ')') depth -= 1;
+    if (term?.text === '.' || depth < 0 || isOtherFood(term) || isIntroduction(term)) return index;
   }
+  return terms.length;
+}
+
+/** Only a sentence of nothing but allergens is a claim: "Free from gluten, milk, sugar" may be a list. */
+function negateAllergenList(terms: Term[], startIndex: number): void {
+  let endIndex = startIndex;
+  while (terms[endIndex]?.definition.isAllergen ?? LIST_JOINERS.has(terms[endIndex]?.text ?? ''))
+    endIndex += 1;
+  if (endIndex === terms.length || terms[endIndex]?.text === '.')
+    terms.slice(startIndex, endIndex).forEach(negateTerm);
 }
 
 function negateTerm(term: Term | undefined): boolean {
@@ -49,6 +56,20 @@ function negateTerm(term: Term | undefined): boolean {
   return isNegatable;
 }
 
-function isSentenceStart(terms: Term[], index: number): boolean {
-  return index === 0 || terms[index - 1]?.text === '.';
+function isOtherFood(term: Term | undefined): boolean {
+  return term?.definition.key !== undefined && !term.definition.isAllergen;
+}
+
+function isIntroduction(term: Term | undefined): boolean {
+  const role = term?.definition.role;
+  return role === 'declaration' || role === 'precaution' || role === 'heading' || role === 'quantifier';
+}
+
+/** Whether the term directly follows part of a list. */
+function isMidSentence(terms: Term[], index: number): boolean {
+  const previous = terms[index - 1];
+  return (
+    previous !== undefined &&
+    (previous.text === ',' || previous.text === ')' || previous.definition.key !== undefined)
+  );
 }

@@ -1,12 +1,13 @@
 import { findLongestPhrase } from '../text/phrase-index.ts';
 import { tokenizeLabel } from './tokenize-label.ts';
-import type { Term } from './types.ts';
+import type { Term, Token } from './types.ts';
 import { getVocabulary } from './vocabulary/index.ts';
+import { MISREAD_PATTERNS } from './vocabulary/misread-triggers.ts';
 import type { Definition } from './vocabulary/types.ts';
 
+const MODIFIER: Definition = { role: 'modifier' };
 const NUMBER: Definition = { role: 'number' };
 const PUNCTUATION: Definition = { role: 'punctuation' };
-const UNRECOGNIZED: Definition = { role: 'unrecognized' };
 
 /** Splits `text` into terms, taking the longest vocabulary phrase at each word. */
 export function matchPhrases(text: string): Term[] {
@@ -17,19 +18,29 @@ export function matchPhrases(text: string): Term[] {
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
     const match = findLongestPhrase(phraseIndex, words, index);
-    index += match?.wordCount ?? 1;
+    const wordCount = match?.wordCount ?? 1;
+    const definition = match?.value ?? getFallbackDefinition(token);
+    const isFalseHeading =
+      definition.role === 'heading' && !isHeadingPosition(words[index - 1], words[index + wordCount]);
+    index += wordCount;
     terms.push({
       text: token.text,
       start: token.start,
       end: (tokens[index - 1] ?? token).end,
-      definition: match?.value ?? getFallbackDefinition(token.text),
+      definition: isFalseHeading ? MODIFIER : definition,
       section: 'list',
     });
   }
   return terms;
 }
 
-function getFallbackDefinition(tokenText: string): Definition {
-  if (',.:()'.includes(tokenText)) return PUNCTUATION;
-  return /^[\d¼½¾⅓⅔⅛]/.test(tokenText) ? NUMBER : UNRECOGNIZED;
+function getFallbackDefinition({ text }: Token): Definition {
+  if (',.:()'.includes(text)) return PUNCTUATION;
+  if (/^[\d¼½¾⅓⅔⅛]/.test(text)) return NUMBER;
+  return { role: 'unrecognized', key: MISREAD_PATTERNS.find(({ pattern }) => pattern.test(text))?.key };
+}
+
+/** "Ingredients" is an ordinary noun in "modified milk ingredients". */
+function isHeadingPosition(previousWord: string | undefined, nextWord: string | undefined): boolean {
+  return nextWord === ':' || previousWord === undefined || previousWord === '.';
 }

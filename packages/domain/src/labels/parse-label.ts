@@ -1,12 +1,11 @@
-import { findIngredient, isTrigger } from '../ingredients/reference.ts';
-import type { ResolvedIngredient } from '../ingredients/types.ts';
 import { findClaimConflicts } from './find-claim-conflicts.ts';
 import { findCure } from './find-cure.ts';
 import { findUnrecognizedRanges } from './find-unrecognized.ts';
 import { isCutOff } from './is-cut-off.ts';
+import { listIngredients } from './list-ingredients.ts';
 import { quoteRange } from './quote-range.ts';
 import { readItems } from './read-items.ts';
-import { type ResolvedTerm, resolveTerms } from './resolve-terms.ts';
+import { resolveTerms } from './resolve-terms.ts';
 import type { ParsedLabel } from './types.ts';
 
 export const MAX_LABEL_LENGTH = 20_000;
@@ -20,16 +19,14 @@ export function parseLabel(text: string): ParsedLabel {
     throw new RangeError(`text must have at most ${MAX_LABEL_LENGTH} characters, received ${text.length}`);
   }
   const { terms, items } = readItems(text);
-  const resolvedTerms = resolveTerms(items).filter(isReported);
-  const ingredients = resolvedTerms.map((resolved): ResolvedIngredient => ({
-    key: resolved.key,
-    ...quoteRange(text, resolved),
-  }));
+  const resolvedTerms = resolveTerms(items);
+  const ingredients = listIngredients(text, resolvedTerms);
   const cure = findCure(terms);
   if (cure) ingredients.push({ key: 'unstated-meat', role: 'implied', ...quoteRange(text, cure) });
-  const unrecognizedNames = findUnrecognizedRanges(items).map((range) => quoteRange(text, range));
+  const unrecognizedNames = findUnrecognizedRanges(text, items).map((range) => quoteRange(text, range));
 
   const isTextCutOff = isCutOff(text, terms);
+  // A "Contains" statement alone is not the list.
   const hasList = resolvedTerms.some(({ term }) => term.section === 'list') || unrecognizedNames.length > 0;
   const isEmpty = ingredients.length + unrecognizedNames.length === 0;
   return {
@@ -39,11 +36,4 @@ export function parseLabel(text: string): ParsedLabel {
     isCutOff: isTextCutOff,
     claimConflicts: findClaimConflicts(text, terms, ingredients),
   };
-}
-
-/** Package text can add meat, dairy or gelatin, and nothing else. */
-function isReported({ key, term }: ResolvedTerm): boolean {
-  if (term.section !== 'package') return true;
-  const ingredient = findIngredient(key);
-  return ingredient !== undefined && isTrigger(ingredient) && ingredient.minLevelFlag <= 2;
 }

@@ -1,95 +1,77 @@
-import type { TextRange } from '../ingredients/types.ts';
+import { classifySubList, type SubListKind } from './classify-sub-list.ts';
 import { findQualifier, type QualifierMatch } from './find-qualifier.ts';
+import { getParentTerms } from './group-items.ts';
 import type { Item, Term } from './types.ts';
 import type { Qualifier } from './vocabulary/types.ts';
 
-export const UNLISTED_KEY = 'unlisted-compound';
-
+const UNLISTED_KEY = 'unlisted-compound';
+const MAMMAL_QUALIFIERS = new Set<Qualifier>(['mammal', 'dairy-animal', 'dairy']);
 const KEY_BY_ORIGIN: Partial<Record<Qualifier, string>> = {
-  vegetable: 'plant',
-  plant: 'plant',
   microbial: 'microbial',
   poultry: 'poultry',
   seafood: 'seafood',
 };
-const MIN_SUB_LIST_LENGTH = 2;
 
 /** A term with the reference key that it has in its context. */
-export type ResolvedTerm = TextRange & { key: string; term: Term };
+export type ResolvedTerm = { key: string; term: Term; item: Item };
 
 /** Gives each term its key, after qualifiers, sub-lists and statements. */
 export function resolveTerms(items: Item[]): ResolvedTerm[] {
   const resolvedTerms: ResolvedTerm[] = [];
   const absorbedTerms = new Set<Term>();
   for (const item of items) {
-    const subListStartIndex = findSubListOwnerStart(item);
-    const subList = describeSubList(item);
-    for (const [index, term] of item.terms.entries()) {
-      if (term.definition.key === undefined || term.section === 'negation') continue;
-      const match = findQualifier(item, index);
-      if (match && isMammalOrigin(match)) {
-        // "Beef broth" is reported as beef alone; "pork gelatin" and "goat milk" are not meat.
-        const originTerms = term.definition.key.startsWith('unstated-') ? [term] : match.terms;
-        for (const originTerm of originTerms) absorbedTerms.add(originTerm);
+    const subListOwnerIndex = findSubListOwnerIndex(item);
+    const subListKind = classifySubList(item);
+    item.terms.forEach((term, index) => {
+      if (term.definition.key === undefined || term.section === 'negation') return;
+      let match = findQualifier(item, index);
+      if (match && MAMMAL_QUALIFIERS.has(match.qualifier)) {
+        for (const absorbedTerm of getAbsorbedTerms(term, match)) absorbedTerms.add(absorbedTerm);
+        match = undefined;
       }
-      const key = getKey(term, term.definition.key, match, index >= subListStartIndex ? subList : 'none');
-      if (key) resolvedTerms.push({ key, term, start: term.start, end: term.end });
-    }
+      const key = getKey(term, item, match?.qualifier, index >= subListOwnerIndex ? subListKind : 'none');
+      if (key === undefined || (key === UNLISTED_KEY && isNameOfFlavor(item, index))) return;
+      resolvedTerms.push({ key, term, item });
+    });
   }
-  return resolvedTerms.filter(({ term }) => !absorbedTerms.has(term));
+  return absorbedTerms.size > 0
+    ? resolvedTerms.filter(({ term }) => !absorbedTerms.has(term))
+    : resolvedTerms;
 }
 
-type SubList = 'none' | 'recipe' | 'recipe-with-protein';
-
+/** Returns undefined for a term that its sub-list replaces. */
 function getKey(
   term: Term,
-  defaultKey: string,
-  match: QualifierMatch | undefined,
-  subList: SubList,
+  item: Item,
+  qualifier: Qualifier | undefined,
+  subListKind: SubListKind,
 ): string | undefined {
-  const { role } = term.definition;
-  if (term.section === 'precaution') return getTraceKey(term, defaultKey);
-  if (match && !isMammalOrigin(match)) {
-    if (role === 'derivative') return KEY_BY_ORIGIN[match.qualifier] ?? 'plant';
-    // An imitation such as "vegan cheese" is a compound like any other.
-    return subList === 'none' ? UNLISTED_KEY : undefined;
-  }
-  const isDecidedByRecipe = role === 'compound' || (role === 'derivative' && defaultKey === UNLISTED_KEY);
-  if (isDecidedByRecipe && subList !== 'none') return undefined;
-  const isDecidedByProtein =
-    role === 'meat-product' || (role === 'derivative' && defaultKey === 'unstated-meat');
-  return isDecidedByProtein && subList === 'recipe-with-protein' ? undefined : defaultKey;
+  const { key, role, replacedBy, plantParents } = term.definition;
+  if (key === 'dairy' && term.section === 'precaution') return 'dairy-trace';
+  if (plantParents && getParentTerms(item).some(({ text }) => plantParents.includes(text))) return 'plant';
+  if (qualifier && role === 'derivative') return KEY_BY_ORIGIN[qualifier] ?? 'plant';
+  // An imitation such as "vegan cheese" is a compound like any other.
+  if (qualifier) return subListKind === 'none' ? UNLISTED_KEY : undefined;
+  const isReplaced = replacedBy === subListKind || (replacedBy === 'recipe' && subListKind === 'protein');
+  return isReplaced ? undefined : key;
 }
 
-function getTraceKey({ definition }: Term, defaultKey: string): string | undefined {
-  if (defaultKey === 'dairy') return 'dairy-trace';
-  return definition.isAllergen ? undefined : defaultKey;
+/** "Beef broth" is reported as beef alone, while "pork gelatin" and "goat milk" are not meat. */
+function getAbsorbedTerms(term: Term, match: QualifierMatch): Term[] {
+  const { key } = term.definition;
+  return key === 'gelatin' || key === 'dairy' ? match.terms : [term];
 }
 
-function isMammalOrigin({ qualifier }: QualifierMatch): boolean {
-  return qualifier === 'mammal' || qualifier === 'dairy-animal';
+/** "Caramel flavor" is a flavor and no caramel. */
+function isNameOfFlavor({ terms }: Item, index: number): boolean {
+  return index === terms.length - 2 && terms[index + 1]?.definition.key === 'natural-flavor';
 }
 
 /** In "bread with sauce (…)", the sub-list belongs to the sauce alone. */
-function findSubListOwnerStart({ terms, children }: Item): number {
+function findSubListOwnerIndex({ terms, children }: Item): number {
   if (children.length === 0) return terms.length;
   const lastNameIndex = terms.findLastIndex(({ definition }) => definition.key !== undefined);
   return terms.findLastIndex(
     ({ definition }, index) => index < lastNameIndex && definition.role === 'conjunction',
   );
-}
-
-/** Brackets with one word or with allergens only, as in "bread (contains wheat, soy)", are no recipe. */
-function describeSubList({ children }: Item): SubList {
-  if (children.length === 0) return 'none';
-  const foods = children.flatMap(({ terms }) =>
-    terms.filter(
-      ({ definition, section }) =>
-        section === 'list' && (definition.key !== undefined || definition.role === 'generic'),
-    ),
-  );
-  if (foods.length < MIN_SUB_LIST_LENGTH || foods.every(({ definition }) => definition.isAllergen))
-    return 'none';
-  const hasProtein = foods.slice(0, 4).some(({ definition }) => definition.isProtein);
-  return hasProtein ? 'recipe-with-protein' : 'recipe';
 }

@@ -32,7 +32,22 @@ const TEXT_BY_SYMBOL: Record<string, string> = {
   '+': 'and',
   '/': 'or',
 };
-const ABBREVIATIONS = new Set(['vit', 'l', 's', 'u', 'st', 'dr', 'var', 'oz', 'lb', 'lbs', 'tsp', 'tbsp']);
+const ABBREVIATIONS = new Set([
+  'vit',
+  'org',
+  'b',
+  'l',
+  's',
+  'u',
+  'st',
+  'dr',
+  'var',
+  'oz',
+  'lb',
+  'lbs',
+  'tsp',
+  'tbsp',
+]);
 const LINE_BREAK_HYPHEN_PATTERN = /^[-‐\u00ad]\s+$/;
 const RECIPE_LINE_PATTERN = /^[ \t]*[\d¼½¾⅓⅔⅛•*-]/;
 

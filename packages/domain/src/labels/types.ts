@@ -1,4 +1,4 @@
-import type { IngredientList, TextRange } from '../ingredients/types.ts';
+import type { IngredientList, ResolvedIngredient, TextRange } from '../ingredients/types.ts';
 import type { Definition } from './vocabulary/types.ts';
 
 /** A claim such as "vegan" that the label's own ingredients contradict. */
@@ -9,7 +9,13 @@ export type ClaimConflict = {
   ingredientKeys: string[];
 };
 
-export type ParsedLabel = IngredientList & {
+export type LabelIngredient = ResolvedIngredient & {
+  /** The nearest items whose sub-lists hold this one, outermost first. Absent for harmless entries. */
+  parentNames?: string[];
+};
+
+export type ParsedLabel = Omit<IngredientList, 'ingredients'> & {
+  ingredients: LabelIngredient[];
   /** True when the text appears to start or stop mid-list. The list is then `partial`. */
   isCutOff: boolean;
   claimConflicts: ClaimConflict[];

@@ -9,7 +9,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
   {
     ...MINERAL,
     phrases: `water, aqua, ice, seltzer, salt, seasalt, brine, curing salt, mineral, electrolyte, soda, baking powder, leavening, alkali, alum, ammonia, bentonite, carbon, carbonation,
-      charcoal, chalk, gypsum, hydrogen, limestone, mica, nigari, nitrogen, nitrous, oxygen, silica, talc, sulfur, sulphur, sulfur dioxide, sulphur dioxide, sulfiting`,
+      charcoal, chalk, gypsum, hydrogen, limestone, mica, nigari, nitrogen, nitrous, oxygen, silica, talc, co2, propellant, sulfur, sulphur, sulfur dioxide, sulphur dioxide, sulfiting`,
   },
   // Cations
   {
@@ -23,7 +23,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
     ...MINERAL,
     phrases: `aluminate, aluminosilicate, bicarbonate, bisulfate, bisulfite, bisulphite, bromate, carbonate, chloride, dihydrogen, dioxide, ferrocyanide, fluoride, hydrochloric,
       hydroxide, iodate, iodide, metabisulfate, metabisulfite, metabisulphite, molybdate, monoxide, oxide, peroxide, prussiate, selenate, selenite, silicate, silico, silicoaluminate,
-      sulfate, sulfite, sulfuric, sulphate, sulphite, thiosulfate, nitrite, nitrate,
+      sulfate, sulfite, sulfuric, sulphate, sulphite, thiosulfate, nitrite, nitrate, sodium phosphate,
       phosphate, phosphoric, diphosphate, hexametaphosphate, metaphosphate, monophosphate, orthophosphate, polyphosphate, pyrophosphate, triphosphate, tripolyphosphate`,
   },
   // Vitamins and nutrients
@@ -31,7 +31,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
     ...SYNTHETIC,
     phrases: `vitamin, vit, multivitamin, ascorbate, ascorbic, ascorbyl, biotin, choline, cobalamin, cyanocobalamin, methylcobalamin, ergocalciferol, folate, folic, folacin, niacin,
       niacinamide, nicotinamide, nicotinic, pantothenate, pantothenic, phylloquinone, phytonadione, pyridoxine, retinol, retinyl, riboflavin, riboflavine, thiamin, thiamine,
-      mononitrate, hydrochloride, monohydrochloride, hcl, tocopherol, tocopheryl, taurine, carnitine, creatine, glucuronolactone, picolinate, polynicotinate, glycinate, bisglycinate,
+      mononitrate, mono nitrate, hydrochloride, monohydrochloride, hcl, tocopherol, tocopheryl, taurine, carnitine, creatine, glucuronolactone, picolinate, polynicotinate, glycinate, bisglycinate,
       vitamin d2, vit d2, vitamin a palmitate, vit a palmitate, retinyl palmitate, ascorbyl palmitate, coenzyme q10,
       ${combineWords('b', '1, 2, 3, 5, 6, 7, 9, 12')}`,
   },
@@ -39,14 +39,14 @@ export const ADDITIVE_CLASSES: WordClass[] = [
   {
     ...SYNTHETIC,
     phrases: `acetate, acetic, diacetate, adipate, adipic, benzoate, benzoic, citrate, citric, erythorbate, erythorbic, isoascorbate, fumarate, fumaric, gluconate, gluconic, glucono, glucona,
-      gluconolactone, lactone, gdl, lactate, lactic, malate, malic, propionate, proprionate, propionic, sorbate, sorbic, succinate, succinic, tannic, tartaric, tartrate, bitartrate, isobutyrate`,
+      gluconolactone, lactone, gdl, lactate, lactic, malate, malic, propionate, proprionate, propionic, sorbate, sorbic, succinate, succinic, tannic, tartaric, tartrate, bitartrate, isobutyrate, sodium lactate, potassium lactate`,
   },
   // Preservatives, solvents and processing aids
   {
     ...SYNTHETIC,
     phrases: `bha, bht, edta, tbhq, gallate, ethoxyquin, paraben, methylparaben, propylparaben, azodicarbonamide, benzoyl, benzyl, butane, isobutane, propane, chlorine, dicarbonate, dimethyl,
       dimethylpolysiloxane, polydimethylsiloxane, dimethicone, silicone, dioctyl, sulfosuccinate, ethyl, triethyl, methyl, propyl, carboxymethyl, hydroxypropyl, propylene, polyethylene,
-      glycol, paraffin, petrolatum, polyvinylpyrrolidone, povidone, lauryl sulfate`,
+      glycol, paraffin, petrolatum, polyvinylpyrrolidone, povidone, butyl, hydroquinone, butylhydroquinone, butylated, hydroxytoluene, hydroxyanisole, chlorofluorocarbon, lauryl sulfate`,
   },
   // Sweeteners and flavor chemicals
   {

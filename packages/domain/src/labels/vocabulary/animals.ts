@@ -25,14 +25,14 @@ export const ANIMAL_CLASSES: WordClass[] = [
       haddock, hake, halibut, herring, kipper, mackerel, mahi, menhaden, monkfish, perch, pike, pilchard, plaice, pollock, pollack, rockfish, salmon, sardine
       shark, skipjack, smelt, snapper, sockeye, sole, sprat, sturgeon, swai, basa, pangasius, swordfish, tilapia, trout, tuna, whitefish, whiting, yellowfin
       abalone, calamari, clam, cockle, conch, crab, crabmeat, crawfish, crayfish, cuttlefish, krill, langostino, lobster, mussel, octopus, oyster, prawn
-      mullet, milkfish, lumpfish, capelin, char, brisling, threadfin, scad, saury, yellowtail, wahoo, tongol, hoki, turbot, walleye, coho, chum, keta, snail, escargot, cephalopod, scallop, shrimp, squid, surimi
+      mullet, milkfish, lumpfish, capelin, arctic char, white meat tuna, light meat tuna, white meat albacore, brisling, threadfin, scad, saury, yellowtail, wahoo, tongol, hoki, turbot, walleye, coho, chum, keta, snail, escargot, cephalopod, scallop, shrimp, squid, surimi
       ${combineWords('tuna, salmon, swordfish, fish, halibut', 'steak')}`,
   },
   {
     role: 'ingredient',
     key: 'seafood',
     phrases:
-      'caviar, roe, isinglass, oncorhynchus, salmo salar, litopenaeus, penaeus, vannamei, portunus, pelagicus, katsuwonus, pelamis, thunnus, oreochromis, clupea, harengus, engraulis, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
+      'caviar, roe, isinglass, oncorhynchus, salmo salar, litopenaeus, penaeus, vannamei, portunus, pelagicus, katsuwonus, pelamis, thunnus, oreochromis, clupea, harengus, engraulis, niloticus, callinectes, sapidus, homarus, americanus, placopecten, magellanicus, limanda, aspera, hypophthalmus, gadus, theragra, scomber, mytilus, edulis, nerka, gorbuscha, kisutch, alalunga, albacares, monodon, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
   },
   {
     role: 'ingredient',

@@ -1,29 +1,43 @@
 import type { Annotation } from './types.ts';
 
 export const ANNOTATIONS: Annotation[] = [
+  { qualifiers: ['vegetable'], phrases: 'vegetable, veggie, veg, plant' },
   {
-    qualifiers: ['vegetable'],
-    phrases:
-      'vegetable, veggie, plant, palm, soy, soya, soybean, coconut, sunflower, canola, rapeseed, cottonseed, corn, cellulose',
+    qualifiers: ['crop'],
+    phrases: `palm, soy, soya, soybean, coconut, sunflower, safflower, canola, rapeseed, cottonseed, corn, olive, peanut, shea, illipe, pea, wheat, rice, cellulose, alginate`,
   },
   { qualifiers: ['meat-substitute'], phrases: 'veggie, soy, soya, tofu, tempeh, seitan' },
   { qualifiers: ['dairy-animal'], phrases: 'cow, goat, sheep, ewe' },
-  { isProtein: true, phrases: 'soy, soya, tofu, tempeh, seitan, gluten, pea, mycoprotein, vegetable' },
+  { qualifiers: ['dairy'], phrases: 'milk, dairy, whey, butter, casein' },
+  {
+    isProtein: true,
+    phrases:
+      'soy, soya, soybean, tofu, tempeh, seitan, wheat, gluten, pea, bean, chickpea, lentil, mushroom, mycoprotein',
+  },
   {
     isAllergen: true,
-    phrases: `milk, dairy, lactose, cows milk, egg, wheat, gluten, soy, soya, soybean, peanut, nut, tree nut, almond, cashew
-      walnut, pecan, hazelnut, filbert, pistachio, macadamia, brazil nut, pine nut, chestnut, coconut, sesame, seed, mustard
-      celery, lupin, fish, shellfish, crustacean, mollusc, mollusk, shrimp, crab, lobster, anchovy, seafood, sulfite
-      sulphite, sulphur dioxide, sulfur dioxide, barley, rye, oat, spelt, cereal, pit`,
+    phrases: `milk, dairy, lactose, cows milk, gelatin, egg, wheat, gluten, soy, soya, soybean, peanut, nut, tree nut, treenut, almond, cashew,
+      walnut, pecan, hazelnut, filbert, pistachio, macadamia, brazil nut, brazil, pine nut, chestnut, coconut, sesame, seed, mustard,
+      celery, lupin, fish, shellfish, crustacean, mollusc, mollusk, shrimp, crab, lobster, anchovy, seafood, sulfite,
+      sulphite, sulphur dioxide, sulfur dioxide, barley, rye, oat, spelt, corn, cereals containing gluten, pit`,
   },
+  // In the sub-list of a color, of chocolate and of beans, these words have a narrower meaning.
+  { plantParents: ['color', 'colour', 'coloring', 'colouring'], phrases: 'caramel' },
+  { plantParents: ['chocolate'], phrases: 'chocolate' },
+  { plantParents: ['bean'], phrases: 'kidney' },
   {
     curing: 'introduction',
-    phrases:
-      'cured, cure, uncured, rubbed, solution, injected, basted, marinated, brined, coated with, prepared, seasoned',
+    phrases: `cured, cure, uncured, rubbed, solution, injected, basted, marinated, brined, enhanced, coated with, prepared with, seasoned with, glazed with,
+      seasoning ingredients, rub ingredients, marinade ingredients, glaze ingredients, brine ingredients`,
+  },
+  { curing: 'agent', phrases: 'nitrite, nitrate, e249, e250, e251, e252, cultured celery, curing salt' },
+  {
+    curing: 'additive',
+    phrases: `celery powder, celery juice, celery extract, sodium lactate, potassium lactate, diacetate, erythorbate, sodium phosphate, gallate`,
   },
   {
-    curing: 'agent',
-    phrases: 'nitrite, nitrate, e249, e250, e251, e252, cultured celery, curing salt',
+    curing: 'seasoning',
+    phrases:
+      'garlic, onion, pepper, chili, cayenne, celery, chard, cherry, acerola, lemon, citrus, corn, potato, beet, vegetable, fruit, yeast',
   },
-  { curing: 'brine-additive', phrases: 'celery powder, celery juice powder, celery extract' },
 ];

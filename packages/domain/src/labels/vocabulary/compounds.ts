@@ -1,7 +1,7 @@
 import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
-const COMPOUND = { role: 'compound', key: 'unlisted-compound' } as const;
+const COMPOUND = { role: 'compound', replacedBy: 'recipe', key: 'unlisted-compound' } as const;
 
 /** Foods whose recipes vary, and often hold dairy, lard, meat or gelatin. Only a sub-list clears one. */
 export const COMPOUND_CLASSES: WordClass[] = [
@@ -23,13 +23,13 @@ export const COMPOUND_CLASSES: WordClass[] = [
   {
     ...COMPOUND,
     phrases: `chocolate, chocolatey, chocolaty, couverture, caramel, candy, confection, frosting, icing, fondant, nougat, praline, brittle, sprinkle, nonpareil
-      truffle, mocha, choco, choc, lollipop, taffy, halva, decoration, confetti, frappe, horchata, jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
+      swirl, variegate, ripple, inclusion, drizzle, cluster, crunch, bar, snack, drink, beverage, cocktail, punch, ball, bite, chip, drop, morsel, parfait, apple crisp, cereal, truffle, mocha, choco, choc, lollipop, taffy, halva, decoration, confetti, frappe, horchata, jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
   },
   // Dishes
   {
     ...COMPOUND,
     phrases: `salad, coleslaw, slaw, sandwich, taco, burrito, enchilada, tamale, dumpling, gyoza, wonton, ravioli, tortellini, lasagna, gnocchi, risotto, omelet, omelette
-      falafel, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, drumstick, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
+      scrambled egg, onion ring, fish stick, chicken tender, turkey stick, chicken stick, tater tot, pad thai, lo mein, chow mein, falafel, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
       artificial butter flavor, animal cracker, buffalo
       ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')}
       ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')}

@@ -1,7 +1,7 @@
 import { combineWords } from './combine-words.ts';
 import type { Qualifier, WordClass } from './types.ts';
 
-const FAT_ORIGINS: Qualifier[] = ['vegetable', 'microbial'];
+const FAT_ORIGINS: Qualifier[] = ['vegetable', 'crop', 'microbial'];
 
 /** Substances that can come from a mammal, unless the label states another origin. */
 export const DERIVATIVE_CLASSES: WordClass[] = [
@@ -13,23 +13,30 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
   },
   {
     role: 'compound',
+    replacedBy: 'recipe',
     key: 'gelatin',
     acceptedQualifiers: ['meat-free'],
-    phrases: 'marshmallow, gummy, gummi, jello, jell o, panna cotta, softgel',
+    phrases: 'marshmallow, gummy, gummi, jello, jell o, panna cotta, softgel, fruit snack',
   },
   {
     role: 'ingredient',
     key: 'carrageenan',
     phrases:
-      'carrageenan, carageenan, carrageenin, carragenan, carrageen, irish moss, sea moss, chondrus, eucheuma, furcellaran',
+      'carrageenan, carageenan, carrageenin, carragenan, carrageen, carrageenen, carraghenane, irish moss, sea moss, chondrus, eucheuma, furcellaran',
   },
   { role: 'ingredient', key: 'flounder-roe', phrases: 'flounder roe, flounder egg' },
   {
     role: 'derivative',
     key: 'natural-flavor',
     acceptedQualifiers: ['plant', 'vegetable'],
-    phrases: `flavor, flavour, flavoring, flavouring, aroma
-      ${combineWords('natural, natural and artificial, natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
+    phrases: 'flavor, flavour, flavoring, flavouring, aroma',
+  },
+  // A plant before these is another item that lost its comma, as in "spices natural flavor".
+  {
+    role: 'derivative',
+    key: 'natural-flavor',
+    acceptedQualifiers: ['vegetable'],
+    phrases: `wonf, ${combineWords('natural, natural and artificial, natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
   },
   {
     role: 'derivative',
@@ -77,7 +84,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
   {
     role: 'derivative',
     key: 'amino-acid',
-    acceptedQualifiers: ['plant', 'vegetable', 'microbial'],
+    acceptedQualifiers: ['vegetable', 'crop', 'plant', 'microbial'],
     phrases: `amino acid, cysteine, cystine, alanine, arginine, glutamine, glycine, histidine, isoleucine, leucine, lysine, methionine,
       threonine, tryptophan, tyrosine, valine, bcaa`,
   },
@@ -91,8 +98,9 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
   {
     role: 'derivative',
     key: 'unlisted-compound',
-    acceptedQualifiers: ['plant', 'vegetable', 'poultry', 'seafood'],
+    replacedBy: 'recipe',
+    acceptedQualifiers: ['mammal', 'dairy', 'vegetable', 'crop', 'plant', 'poultry', 'seafood'],
     phrases:
-      'fat, shortening, grease, protein, peptide, heart, breast, thigh, leg, wing, fillet, filet, skin, capsule',
+      'fat, shortening, grease, protein, peptide, heart, breast, thigh, leg, wing, fillet, filet, skin, flesh, tail, chop, drumstick, drummette, capsule',
   },
 ];

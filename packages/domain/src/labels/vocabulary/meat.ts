@@ -29,7 +29,7 @@ export const MEAT_CLASSES: WordClass[] = [
     key: 'beef',
     acceptedQualifiers: ['meat-free'],
     phrases: `steak, beefsteak, sirloin, ribeye, rib eye, brisket, oxtail, filet mignon, prime rib, short rib, t bone, porterhouse
-      chuck roast, ground chuck, ground round, pot roast, tri tip, london broil, carne asada, barbacoa, birria, bulgogi, galbi, bresaola, biltong
+      chuck roast, ground chuck, ground round, pot roast, tri tip, eye round, eye of round, top round, bottom round, round roast, round tip, new york strip, flank, rump, silverside, topside, picanha, carpaccio, whopper, big mac, london broil, carne asada, barbacoa, birria, bulgogi, galbi, bresaola, biltong
       cheesesteak, steakburger, beefburger, au jus, demi glace, osso buco, bovril, beefy
       boeuf, ternera, carne de res, rindfleisch, manzo, rundvlees, veau`,
   },
@@ -37,7 +37,7 @@ export const MEAT_CLASSES: WordClass[] = [
     role: 'ingredient',
     key: 'pork',
     acceptedQualifiers: ['meat-free'],
-    phrases: `gammon, prosciutto, pancetta, guanciale, speck ham, lardon, lardo, capicola, capocollo, coppa, carnitas, chicharron
+    phrases: `gammon, prosciutto, pancetta, guanciale, speck, serrano ham, pork rind, pigskin, cotechino, lap cheong, tasso, lechon, cochinita, lardon, lardo, capicola, capocollo, coppa, carnitas, chicharron
       chicharrones, crackling, chitterlings, chitlins, fatback, sparerib, spare rib, baby back, porchetta, al pastor, char siu, scrapple
       spam, baconator, blt, chicken bacon, turkey bacon ranch, turkey bacon club, turkey bacon avocado
       porc, cerdo, puerco, jambon, jamon, tocino, schwein, schweinefleisch, schinken, maiale, suino, varkensvlees`,
@@ -52,39 +52,58 @@ export const MEAT_CLASSES: WordClass[] = [
     role: 'ingredient',
     key: 'mammal-meat',
     phrases:
-      'tripe, sweetbread, offal, bone marrow, black pudding, blood sausage, haggis, head cheese, headcheese, glandular, menudo, rocky mountain oyster',
+      'tripe, sweetbread, offal, bone marrow, black pudding, blood sausage, haggis, white pudding, morcilla, castoreum, velvet antler, head cheese, headcheese, glandular, menudo, rocky mountain oyster',
   },
   {
-    role: 'meat-product',
+    role: 'compound',
+    replacedBy: 'protein',
     key: 'pork',
     acceptedQualifiers: ['meat-free', 'meat-substitute'],
     phrases:
       'bacon, ham, pepperoni, salami, salame, mortadella, soppressata, sopressata, chorizo, nduja, andouille, linguica',
   },
   {
-    role: 'meat-product',
+    role: 'compound',
+    replacedBy: 'protein',
     key: 'beef',
     acceptedQualifiers: ['meat-free', 'meat-substitute'],
-    phrases: 'hamburger, cheeseburger, pastrami, bolognese, stroganoff, sloppy joe, reuben',
+    phrases: 'hamburger, cheeseburger, pastrami',
   },
   {
-    role: 'meat-product',
+    role: 'compound',
+    replacedBy: 'recipe',
+    key: 'beef',
+    acceptedQualifiers: ['meat-free', 'meat-substitute'],
+    phrases: 'bolognese, stroganoff, sloppy joe, reuben',
+  },
+  {
+    role: 'compound',
+    replacedBy: 'protein',
     key: 'unstated-meat',
     acceptedQualifiers: ['mammal', 'poultry', 'meat-free', 'meat-substitute'],
     phrases: `sausage, burger, meatball, meatloaf, meat ball, meat loaf, hot dog, hotdog, corn dog, corndog, chili dog, frank, frankfurter, wiener
       bratwurst, brat, kielbasa, knockwurst, liverwurst, braunschweiger, bologna, jerky, cold cut, charcuterie, gyro, kebab, kabob
-      doner, shawarma, schnitzel, gravy, con carne, mincemeat, ragu`,
+      doner, shawarma, schnitzel, con carne, mincemeat, mince, chipolata, banger, saveloy, wurst, boudin, merguez, kofta, cevapi, terrine, rillettes, luncheon, lunchmeat, meaty, salisbury, corned, ragu`,
+  },
+  {
+    role: 'compound',
+    key: 'unstated-meat',
+    replacedBy: 'recipe',
+    acceptedQualifiers: ['mammal', 'poultry', 'meat-free'],
+    phrases: 'gravy, jus, chili with beans, bowl of chili, pho',
   },
   {
     role: 'derivative',
     key: 'unstated-meat',
+    replacedBy: 'protein',
     acceptedQualifiers: ['mammal', 'poultry', 'seafood', 'meat-free'],
     phrases: `meat, rib, rib meat, with rib meat, with portion of rib meat, loin, tenderloin, shank, shoulder, belly, liver, kidney, tongue, brain, intestine
-      stomach, blood, plasma, bone, marrow, cartilage, dripping, cutlet, hock, trotter`,
+      stomach, blood, plasma, bone, marrow, cartilage, dripping, cutlet, hock, trotter, gland, spleen, lung, thymus, pancreas, adrenal, bile, tendon, gizzard, giblet, neck, cheek, snout, hide, trimmings`,
   },
   {
     role: 'derivative',
     key: 'unstated-meat',
+    replacedBy: 'recipe',
     acceptedQualifiers: ['mammal', 'poultry', 'seafood', 'vegetable'],
     phrases: 'broth, stock, bouillon, consomme',
   },
@@ -97,7 +116,7 @@ export const MEAT_CLASSES: WordClass[] = [
   {
     role: 'derivative',
     key: 'unstated-casing',
-    acceptedQualifiers: ['mammal', 'vegetable'],
+    acceptedQualifiers: ['mammal', 'vegetable', 'crop'],
     phrases: 'casing, natural casing, collagen casing, sausage casing, sausage skin, collagen film, boyau',
   },
 ];

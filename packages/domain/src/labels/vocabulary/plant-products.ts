@@ -22,7 +22,7 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
   {
     ...PLANT_PRODUCT,
     phrases: `pasta, noodle, couscous, ditalini, farfalle, fettuccine, fettuccini, fusilli, linguine, macaroni, orzo, penne, rigatoni, rotini, soba, spaghetti, tagliatelle,
-      udon, vermicelli, ziti, lasagna noodle, rice paper`,
+      udon, vermicelli, ziti, capellini, angel hair, bucatini, cavatappi, gemelli, orecchiette, pappardelle, linguini, lasagna noodle, rice paper`,
   },
   // Gums, waxes, colors and extracts
   {
@@ -30,7 +30,7 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
     phrases: `gum, acacia, agar, algin, alginate, alginic, arabic, guar, karaya, locust, tara, tragacanth, pectin, lecithin, lecithine, rosin, glycerol ester of wood rosin, carnauba, candelilla,
       palmolein, annatto, annato, anthocyanin, astaxanthin, betanin, carotene, betacarotene, carotenoid, chlorophyll, chlorophyllin, curcumin, lutein, lycopene, oleoresin,
       caffeine, quinine, menthol, theanine, catechin, polyphenol, quercetin, resveratrol, phytosterol, plant sterol, bromelain, papain, ficin, pit, mct, medium chain triglycerides,
-      chocolate liquor, cocoa liquor, unsweetened chocolate, chocolate extract, cultured celery, celery powder, celery juice powder, celery extract,
+      chocolate liquor, cocoa liquor, unsweetened chocolate, chocolate extract, cultured celery, celery powder, celery juice, chocolate processed with alkali, chocolate mass, caramel (color), caramel (colour), caramel (for color), caramel malt, glyceryl abietate, hydroxyethylcellulose, ethylcellulose, celery extract,
       ${combineWords('caramel, carmel', 'color, colour, coloring, colouring, colored')}
       ${combineWords('color, colour, coloring, colored with, plain, ammonia', 'caramel')}`,
   },
@@ -45,7 +45,10 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
   {
     ...PLANT_PRODUCT,
     phrases: `catsup, ketchup, dijon, gochujang, harissa, hoisin, miso, natto, shoyu, sriracha, tamari, tahini, tahina, salsa, pico de gallo, passata, pickle, relish, sauerkraut,
-      applesauce, marmalade, marzipan, coconut aminos, liquid aminos, icing sugar, bread flour, cake flour, pastry flour, pizza flour,
+      applesauce, marmalade, marzipan, coconut aminos, liquid aminos, icing sugar, candy sugar, cookie flour, salad oil, bean speck, vanilla speck, fruit cocktail, chili sauce, chilli sauce, nonpareil caper, swiss water,
+      ${combineWords('coconut, banana, apple, garlic, wood, oak, pickle', 'chips')}
+      ${combineWords('mushroom, carrot, celery, onion, kombu, seaweed, corn, bean, chickpea', 'broth, stock')}
+      aquafaba, bread flour, cake flour, pastry flour, pizza flour,
       ${combineWords('soy, soya, tamari, shoyu, tomato, hot, pepper, tabasco, sriracha, hoisin, apple, cranberry', 'sauce')}`,
   },
   // Plant foods whose names hold a dairy or meat word
@@ -56,7 +59,7 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
       ${combineWords('sesame, shea, soy, sunflower, sunflower seed, pumpkin seed, sesame seed, walnut, illipe, kokum', 'butter')}
       almondmilk, cashewmilk, coconutmilk, flaxmilk, hempmilk, nutmilk, oatmilk, ricemilk, soymilk, cocoabutter, peanutbutter, milk thistle,
       coconut cream, cream of coconut, creamed coconut, cream of tartar, cream tartar, cream of wheat, cream of rice, cream sherry,
-      butter bean, butter lettuce, butterhead, buttercrunch lettuce, butter squash, bean curd, soybean curd, soy curd, custard apple,
+      soynut butter, soy nut butter, sunbutter, seed butter, tahini butter, mango butter, pumpkin butter, sunflower meat, butter pea, butter lima, butter leaf, coco butter, cream of tarter, kidney red, cream soda, water kefir, hemp heart, butter bean, butter lettuce, butterhead, buttercrunch lettuce, butter squash, bean curd, soybean curd, soy curd, custard apple,
       coconut meat, nut meat, walnut meat, pecan meat, kidney bean, red kidney, white kidney, blood orange, beefsteak tomato, beef tomato, lambs lettuce, hearts of palm,
       celery rib, ribs celery, ribs of celery, pigeon pea, horse radish, horse gram, vegetable marrow, crab apple, marshmallow root, sugar snap`,
   },

@@ -15,7 +15,7 @@ export const PLANT_CLASSES: WordClass[] = [
       melon, monk fruit, monkfruit, luo han guo, lo han guo, lo han, mulberry, muscadine, nectarine, noni, olive, orange, papaya, passion fruit, passionfruit, peach, pear,
       persimmon, physalis, pineapple, pitaya, plantain, plum, pomegranate, pomelo, prune, quince, raisin, rambutan, raspberry, redcurrant,
       rhubarb, rosehip, rose hip, schisandra, sea buckthorn, soursop, starfruit, strawberry, sudachi, sultana, superfruit, tamarind, tangerine, ume,
-      watermelon, wildberry, wolfberry, yumberry, yuzu, kalamata, calamata, manzanilla, castelvetrano, medjool, deglet noor, maraschino`,
+      watermelon, wildberry, wolfberry, yumberry, yuzu, kalamata, calamata, manzanilla, castelvetrano, medjool, deglet noor, maraschino, tart cherry, tart apple, tart montmorency, tart red, tamarindo, ananas, superfood, pluot, feijoa, jabuticaba, saskatoon, cloudberry, haskap, tayberry, damson, satsuma, garcinia, cambogia`,
   },
   // Vegetables, roots and seaweeds
   {
@@ -26,7 +26,7 @@ export const PLANT_CLASSES: WordClass[] = [
       gherkin, gourd, greens blend, horseradish, jicama, kale, kohlrabi, komatsuna, konjac, leek, lettuce, lolla rosa, lollo rossa, lolla rossa, lollo rosso,
       lotus, maca, mache, manioc, microgreen, mirepoix, mizuna, moringa, nopal, nopales, okra, onion, parsnip, potato, pumpkin, radicchio, radish,
       rapini, rocket, romaine, rutabaga, scallion, escallion, shallot, sorrel, spinach, sprout, squash, sunchoke, swede, sweetcorn, taro, tatsoi,
-      tomatillo, tomato, turnip, ube, wasabi, watercress, wheatgrass, yacon, yam, yuca, yucca, zucchini, mixed greens, salad greens,
+      tomatillo, tomato, turnip, ube, wasabi, watercress, wheatgrass, yacon, yam, yuca, yucca, zucchini, mixed greens, swiss chard, arrow root, kalette, salsify, samphire, purslane, shungiku, fiddlehead, ramp, water chestnut, salad onion, salad greens,
       seaweed, algae, algal, arame, chlorella, dulse, hijiki, kelp, kombu, laver, nori, spirulina, wakame`,
   },
   // Peppers
@@ -45,8 +45,8 @@ export const PLANT_CLASSES: WordClass[] = [
   // Grains
   {
     ...PLANT,
-    phrases: `grain, multigrain, wholegrain, cereal, amaranth, barley, basmati, buckwheat, bulgar, bulgur, corn, durum, einkorn, emmer, farro, fonio, freekeh,
-      gluten, hominy, kamut, kaniwa, khorasan, maize, malt, millet, oat, quinoa, rice, rye, seitan, sorghum, spelt, teff, triticale, wheat, wholewheat, wheatberry`,
+    phrases: `grain, multigrain, wholegrain, amaranth, barley, basmati, buckwheat, bulgar, bulgur, corn, durum, einkorn, emmer, farro, fonio, freekeh,
+      gluten, hominy, kamut, kaniwa, khorasan, maize, malt, millet, oat, quinoa, rice, rye, seitan, sorghum, spelt, teff, triticale, wheat, wholewheat, wheatberry, cereal grain, cereals containing gluten, wheatflake, milo, malted cereal`,
   },
   // Nuts and seeds
   {
@@ -54,16 +54,17 @@ export const PLANT_CLASSES: WordClass[] = [
     phrases: `nut, tree nut, treenut, acorn, almond, brazil nut, candlenut, cashew, cashewnut, chestnut, filbert, groundnut, hazelnut, macadamia, nutmeat,
       peanut, pecan, pignoli, pignolia, pine nut, pinenut, pistachio, tigernut, tiger nut, walnut,
       seed, canola, castor, chia, cotton, cottonseed, flax, flaxseed, grapeseed, hemp, hempseed, illipe, kokum, linseed, nigella, palm, pepita, poppy, poppyseed, psyllium,
-      rape, rapeseed, sacha inchi, safflower, saviseed, sesame, shea, sheanut, sunflower, cacao, cocoa, carob`,
+      rape, rapeseed, sacha inchi, safflower, saviseed, sesame, shea, sheanut, sunflower, cacao, cocoa, carob, brazil, baru, pili, salba, salvia hispanica, camelina, babassu, murumuru, sal fat, mango kernel, mungbean, theobroma`,
   },
   // Herbs and spices
   {
     ...PLANT,
+    curing: 'seasoning',
     phrases: `herb, herbal, spice, achiote, ajwain, allspice, anise, aniseed, asafetida, asafoetida, basil, bay, bayleaf, caper, caperberry, caraway, cardamom,
       cardamon, carom, cassia, chervil, chive, cilantro, cinnamon, clove, comino, coriander, culantro, cumin, curcuma, dill, dillweed, epazote, fennel, fenugreek,
       galangal, ginger, juniper, kalonji, laurel, lemongrass, licorice, liquorice, lovage, mace, marjoram, mint, mustard, nutmeg, oregano, pandan, paprika,
       parsley, peppercorn, peppermint, perilla, rosemary, saffron, sage, shiso, spearmint, sumac, tarragon, thyme, tumeric, turmeric, vanilla, wintergreen,
-      curry powder, curry leaf, curry leaves, garam masala, herbes de provence, zaatar, summer savory`,
+      curry powder, curry leaf, curry leaves, garam masala, herbes de provence, zaatar, herbs de provence, pumpkin pie spice, apple pie spice, curry spice, italian seasoning, ras el hanout, mahlab, amchur, summer savory`,
   },
   // Teas, flowers and botanicals
   {
@@ -71,11 +72,12 @@ export const PLANT_CLASSES: WordClass[] = [
     phrases: `coffee, espresso, arabica, robusta, tea, assam, chai, darjeeling, earl grey, matcha, oolong, pekoe, sencha, rooibos, honeybush, yerba mate, guayusa, guarana,
       kola, coca, ashwagandha, astragalus, botanical, calendula, camellia, camomile, chamomile, chrysanthemum, clover, cornflower, echinacea, elder, elderflower, eleuthero,
       eucalyptus, gardenia, gentian, ginkgo, ginseng, panax, gotu kola, hibiscus, honeysuckle, hop, jasmine, lavender, lemon balm, lily, linden, marigold, myrtle, nettle,
-      passionflower, peony, quillaia, quillaja, rhodiola, rose, sarsaparilla, sassafras, tulsi, valerian, verbena, violet, wildflower`,
+      passionflower, peony, quillaia, quillaja, rhodiola, rose, sarsaparilla, sassafras, tulsi, valerian, verbena, violet, wildflower, sinensis, purpurea, angustifolia, officinalis, vulgaris, barbadensis, lycium, barbarum, saponaria, soapwort, senna, damiana, mate, puerh, pu erh, yarrow, borage, mallow, meadowsweet, slippery elm, catnip, chickweed, hyssop, angelica, cinchona, wormwood, kava, yaupon, lapsang, souchong`,
   },
   // Trees and their smoke
   {
     ...PLANT,
+    curing: 'seasoning',
     phrases:
       'maple, smoke, alder, alderwood, applewood, beech, beechwood, birch, cedar, fruitwood, hardwood, hickory, mesquite, oak, pine, spruce, wood',
   },

@@ -7,7 +7,7 @@ export const STATEMENT_CLASSES: WordClass[] = [
   {
     role: 'conjunction',
     phrases:
-      'and, or, nor, with, in, on, plus, including, over, fried in, stuffed with, stuffed in, filled with, topped with, coated with, coated in, covered with, covered in, encased in, glazed with',
+      'and, or, nor, with, in, on, plus, including, over, fried in, stuffed with, stuffed in, filled with, topped with, coated with, coated in, covered with, covered in, encased in, glazed with, containing, prepared with, seasoned with, breaded with, battered with, predusted with, battered and breaded with, breading set in, breading is set in, prebrowned in, prefried in, par fried in, but',
   },
   { role: 'heading', phrases: 'ingredients, ingredient list, ingredient statement' },
   {
@@ -17,14 +17,14 @@ export const STATEMENT_CLASSES: WordClass[] = [
   },
   {
     role: 'declaration',
-    phrases: 'contains, containing, allergens, allergen information, allergy information, allergy advice',
+    phrases: 'contains, allergens, allergen information, allergy information, allergy advice',
   },
   {
     role: 'precaution',
     phrases: `may contain, may also contain, might contain, can contain, could contain, may be present
-      traces of, trace amounts of, may contain traces, facility, factory, equipment, shared line, same line
+      traces of, trace amounts of, may contain traces, facility, a factory, same factory, equipment, shared line, same line
       production line, premises, in a plant, in a bakery, in a kitchen, in an environment
-      not suitable for, unsuitable for, cross contact, cross contamination, peut contenir, puede contener
+      not suitable for, unsuitable for, come in contact with, come into contact with, cross contact, cross contamination, peut contenir, puede contener
       ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
   },
   { role: 'negation-prefix', phrases: 'no, no added, without, without added, hold the' },
@@ -33,10 +33,12 @@ export const STATEMENT_CLASSES: WordClass[] = [
     phrases: `free from, free of, contains no, does not contain, do not contain, made without
       suitable for people with, suitable for those with`,
   },
+  // These introduce the list of one part of a meat product.
+  { role: 'note', phrases: combineWords('seasoning, rub, marinade, glaze, brine', 'ingredients') },
   { role: 'negation-suffix', phrases: 'free' },
   {
     role: 'package-text',
-    phrases: `nutrition facts, supplement facts, nutrition information, nutritional information, typical values
+    phrases: `nutrition facts, nutrition information, nutritional information, typical values
       serving size, servings per container, amount per serving, best before, best by, best if used by, use by
       sell by, net wt, net weight, keep refrigerated, keep frozen, refrigerate after opening, store in
       questions or comments, product of
@@ -52,7 +54,7 @@ export const STATEMENT_CLASSES: WordClass[] = [
     role: 'note',
     qualifiers: ['vegetable', 'meat-free'],
     excludedGroups: MEAT_GROUPS,
-    phrases: 'vegetarian, suitable for vegetarians, meatless, meat free',
+    phrases: 'vegetarian, suitable for vegetarians, meatless, meat free, non meat',
   },
   {
     role: 'note',

@@ -5,8 +5,7 @@ export type Role =
   | 'derivative'
   /** Has its `key` unless a sub-list gives its recipe: "sauce", "marshmallow". */
   | 'compound'
-  /** A compound whose sub-list counts only if it names the protein, since it may list only a cure. */
-  | 'meat-product'
+
   /** A noun that needs an ingredient beside it or in its sub-list: "powder", "emulsifier". */
   | 'generic'
   /** A word that names no substance: "organic", "dried". */
@@ -28,7 +27,11 @@ export type Role =
 
 /** What a word can say about the origin of the term beside it. */
 export type Qualifier =
+  /** Says "plant" in so many words. */
   | 'vegetable'
+  /** A crop that yields oil or protein. */
+  | 'crop'
+  /** Any plant. */
   | 'plant'
   | 'microbial'
   | 'poultry'
@@ -36,6 +39,7 @@ export type Qualifier =
   | 'meat-substitute'
   | 'meat-free'
   | 'dairy-free'
+  | 'dairy'
   | 'dairy-animal'
   | 'mammal';
 
@@ -51,8 +55,14 @@ export type Definition = {
   excludedGroups?: string[];
   /** Whether "Contains" and "May contain" statements name it. */
   isAllergen?: boolean;
+  /** Whether it can be the main ingredient of a sausage or burger. */
   isProtein?: boolean;
-  curing?: 'introduction' | 'agent' | 'brine-additive';
+  /** The sub-list that replaces it. That of a meat must start with a protein, since it may be only a cure. */
+  replacedBy?: 'recipe' | 'protein';
+  /** In the sub-list of one of these words, it is a plant product. */
+  plantParents?: string[];
+  /** Its part in the cure of a ham: an `agent` shows a cure by itself, an `additive` only in a brine. */
+  curing?: 'introduction' | 'agent' | 'additive' | 'seasoning';
 };
 
 /** Phrases separated by commas or line breaks. Case, accents, hyphens and plurals do not matter. */
