@@ -38,16 +38,25 @@ export function createChainTarget(database: Database, source: string): SourceTar
 }
 
 export function createRestaurantTarget(database: Database, source: string): SourceTarget<RestaurantRecord> {
-  const getId = ({ chainKey, sourceId, lat, lng }: RestaurantRecord): string =>
-    createId(chainKey, sourceId ?? `${lat.toFixed(4)},${lng.toFixed(4)}`);
   const createRow = (record: RestaurantRecord): DiningTables['restaurants'] => {
     const { chainKey, lat, lng, address, city, state, phone = null, sourceDate } = record;
-    return { id: getId(record), source, chainKey, lat, lng, address, city, state, phone, sourceDate };
+    return {
+      id: getRestaurantId(record),
+      source,
+      chainKey,
+      lat,
+      lng,
+      address,
+      city,
+      state,
+      phone,
+      sourceDate,
+    };
   };
   return {
     tableName: 'restaurants',
     source,
-    getId,
+    getId: getRestaurantId,
     writeRecords: (records) => upsertRows(database, 'restaurants', records.map(createRow)),
   };
 }
@@ -68,6 +77,10 @@ export function createMenuItemTarget(
         records.map((record) => createMenuItemRow(source, record, chains)),
       ),
   };
+}
+
+export function getRestaurantId({ chainKey, sourceId, lat, lng }: RestaurantRecord): string {
+  return createId(chainKey, sourceId ?? `${lat.toFixed(4)},${lng.toFixed(4)}`);
 }
 
 export function getMenuItemId({ chainKey, name }: MenuItemRecord): string {

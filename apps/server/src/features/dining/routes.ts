@@ -26,7 +26,11 @@ import { ApiError } from '../../http/api-error.ts';
 import { createCityIndex, findMenu, findRestaurant, listChains } from './queries.ts';
 import { createRestaurantIndex } from './restaurant-index.ts';
 
-export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, { database }, done) => {
+export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
+  app,
+  { database, clock },
+  done,
+) => {
   async function getRestaurant(id: string): Promise<Restaurant> {
     const restaurant = await findRestaurant(database, id);
     if (!restaurant) throw new ApiError(404, 'not_found', `No restaurant has id ${id}`);
@@ -57,7 +61,7 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, 
     { schema: { querystring: menuRequestSchema, response: { 200: menuResponseSchema } } },
     async ({ query: { restaurantId, chainKey = '' } }) => {
       const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
-      const menu = await findMenu(database, key, new Date());
+      const menu = await findMenu(database, key, clock.getCurrentDate());
       if (!menu) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
       return menu;
     },
