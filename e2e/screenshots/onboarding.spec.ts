@@ -19,3 +19,11 @@ defineScreenshot('onboarding-anaphylaxis', async (page) => {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Yes, I have', 'radio');
 });
+
+defineScreenshot('onboarding-vitals', async (page) => {
+  await openLevelStep(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'No, never', 'radio');
+  await pressButton(page, 'Continue');
+  await waitForText(page, 'Vitals beside your meals');
+});

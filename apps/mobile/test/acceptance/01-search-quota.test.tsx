@@ -14,6 +14,7 @@ test('a level 2 guest opens five ibuprofen results, and the sixth shows the payw
   await pressButton('Continue');
   await pressButton('No, never', 'radio');
   await pressButton('Continue');
+  await pressButton('Not now');
   await pressButton(/Search a medication/);
   await enterText('Search a medication', 'ibuprofen');
 

@@ -6,7 +6,7 @@ import { Button, Card, Column, Notice, Text } from '../../ui/index.ts';
 import { SECOND_DOSE_MINUTES, useDoseTimer } from './use-dose-timer.ts';
 
 export function DoseTimer(): ReactElement {
-  const { countdown, isAlarmUnavailable, startTimer, stopTimer } = useDoseTimer();
+  const { countdown, isAlarmUnavailable, isDoseLogged, startTimer, stopTimer } = useDoseTimer();
   if (!countdown)
     return (
       <Button variant="secondary" icon={TimerIcon} label="Dose given: start timer" onPress={startTimer} />
@@ -41,6 +41,11 @@ export function DoseTimer(): ReactElement {
         <Button variant="secondary" icon={TimerIcon} label="Another dose given" onPress={startTimer} />
       )}
       <Button variant="plain" label="Stop timer" onPress={stopTimer} />
+      {isDoseLogged && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          The dose is in your log. Add symptoms when you’re safe.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../services/index.ts';
 import type { Notifications } from '../../services/notifications.ts';
 import { useAppDispatch, useAppSelector } from '../../store/index.ts';
+import { recordEpinephrineDose } from '../log/index.ts';
 import { secondDoseDeadline } from './records.ts';
 
 export const SECOND_DOSE_MINUTES = 5;
@@ -18,6 +19,8 @@ type DoseTimer = {
   countdown: { deadline: Date; remainingSeconds: number } | null;
   /** True when the alarm could not be scheduled, so the user has to watch the screen. */
   isAlarmUnavailable: boolean;
+  /** True when the dose that was just marked is stored in the log. */
+  isDoseLogged: boolean;
   startTimer: () => void;
   stopTimer: () => void;
 };
@@ -30,6 +33,7 @@ export function useDoseTimer(): DoseTimer {
   const [deadline, setDeadline] = useState(savedDeadline ? new Date(savedDeadline) : null);
   const [currentDate, setCurrentDate] = useState(() => clock.getCurrentDate());
   const [isAlarmUnavailable, setIsAlarmUnavailable] = useState(false);
+  const [isDoseLogged, setIsDoseLogged] = useState(false);
 
   useEffect(() => {
     if (!deadline) return;
@@ -52,6 +56,8 @@ export function useDoseTimer(): DoseTimer {
     setCurrentDate(startDate);
     setDeadline(newDeadline);
     attempt(() => dispatch(secondDoseDeadline.save(newDeadline.toISOString())));
+    const [saveError] = attempt(() => dispatch(recordEpinephrineDose(startDate)));
+    setIsDoseLogged(saveError === null);
   }
 
   function stopTimer(): void {
@@ -67,7 +73,7 @@ export function useDoseTimer(): DoseTimer {
         remainingSeconds: Math.max(0, differenceInSeconds(deadline, currentDate, { roundingMethod: 'ceil' })),
       }
     : null;
-  return { countdown, isAlarmUnavailable, startTimer, stopTimer };
+  return { countdown, isAlarmUnavailable, isDoseLogged, startTimer, stopTimer };
 }
 
 async function scheduleAlarm(notifications: Notifications, deadline: Date): Promise<boolean> {

@@ -1,15 +1,53 @@
 import { format } from 'date-fns';
 import { router } from 'expo-router';
+import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
+import { ChefHatIcon } from 'phosphor-react-native/src/icons/ChefHat';
+import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 
 import { useCurrentDate, useIsOnline } from '../../services/index.ts';
 import { UnreadableRecordsNotice } from '../../store/index.ts';
-import { Column, IconButton, ListCard, OfflineNotice, Screen, Section, TabHeader } from '../../ui/index.ts';
+import {
+  Column,
+  Disclaimer,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  OfflineNotice,
+  Row,
+  Screen,
+  Section,
+  TabHeader,
+  Text,
+  TextLink,
+  useColors,
+} from '../../ui/index.ts';
+import { TodaysMeals } from '../log/index.ts';
 import { MedicationSearchButton } from '../medications/index.ts';
-import { LevelRow } from '../sensitivity/index.ts';
+import { LatestVitals } from '../vitals/index.ts';
+import { ActionTiles } from './action-tiles.tsx';
+
+const LINKS = [
+  { title: 'Chef card', subtitle: 'Show it to the kitchen', icon: ChefHatIcon, path: '/chef-card' },
+  {
+    title: 'Medical card',
+    subtitle: 'Show it to your care team',
+    icon: IdentificationCardIcon,
+    path: '/medical-card',
+  },
+  {
+    title: 'My medications',
+    subtitle: 'The ones you saved',
+    icon: BookmarkSimpleIcon,
+    path: '/medications/saved',
+  },
+] as const;
 
 export function HomeScreen(): ReactElement {
+  const colors = useColors();
   const currentDate = useCurrentDate();
   const isOnline = useIsOnline();
   return (
@@ -25,12 +63,36 @@ export function HomeScreen(): ReactElement {
         <UnreadableRecordsNotice />
         {!isOnline && <OfflineNotice message="You’re offline. Emergency help still works." />}
         <MedicationSearchButton />
+        <ActionTiles />
       </Column>
-      <Section title="Verdicts follow your level">
-        <ListCard>
-          <LevelRow />
-        </ListCard>
+      <Section title="Meals" accessory={<TextLink label="See log" onPress={() => router.navigate('/log')} />}>
+        <TodaysMeals />
       </Section>
+      <Section
+        title="Vitals"
+        accessory={
+          <Row gap="xs">
+            <LockSimpleIcon size={14} color={colors.secondaryText} weight="fill" />
+            <Text variant="caption" color="secondaryText">
+              Stays on this phone
+            </Text>
+          </Row>
+        }
+      >
+        <LatestVitals />
+      </Section>
+      <ListCard>
+        {LINKS.map(({ title, subtitle, icon, path }) => (
+          <ListRow
+            key={path}
+            leading={<IconTile icon={icon} />}
+            title={title}
+            subtitle={subtitle}
+            onPress={() => router.push(path)}
+          />
+        ))}
+      </ListCard>
+      <Disclaimer />
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import { exposureSchema, mealSchema, reactionSchema } from '@alpha-gal/api';
+import type { LogRecords } from '@alpha-gal/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-import { defineCollection, storedRecordSchema } from '../../store/index.ts';
+import { defineCollection, defineSetting, storedRecordSchema } from '../../store/index.ts';
 
 export const meals = defineCollection({
   name: 'meals',
@@ -23,4 +26,16 @@ export const exposures = defineCollection({
   isSynced: true,
 });
 
-export const logCollections = [meals, reactions, exposures];
+/** Not synced, because the notification permission belongs to one phone. */
+export const checkInsEnabled = defineSetting({
+  name: 'check-ins-enabled',
+  label: 'your check-in setting',
+  schema: z.boolean(),
+});
+
+export const logCollections = [meals, reactions, exposures, checkInsEnabled.collection];
+
+export const selectLogRecords = createSelector(
+  [meals.selectAll, reactions.selectAll, exposures.selectAll],
+  (meals, reactions, exposures): LogRecords => ({ meals, reactions, exposures }),
+);

@@ -11,6 +11,7 @@ import {
   healthProfile,
   LevelPicker,
 } from '../sensitivity/index.ts';
+import { ConnectHealthButton, VitalsRationale } from '../vitals/index.ts';
 import { DisclaimerStep } from './disclaimer-step.tsx';
 import { OnboardingHeader } from './onboarding-header.tsx';
 
@@ -43,7 +44,16 @@ export function OnboardingScreen(): ReactElement {
     },
     {
       content: <AnaphylaxisPicker value={anaphylaxisHistory} onChange={setAnaphylaxisHistory} />,
-      footer: <Button label="Continue" isDisabled={!anaphylaxisHistory} onPress={finishOnboarding} />,
+      footer: <Button label="Continue" isDisabled={!anaphylaxisHistory} onPress={showNextStep} />,
+    },
+    {
+      content: <VitalsRationale />,
+      footer: (
+        <>
+          <ConnectHealthButton onFinish={finishOnboarding} />
+          <Button label="Not now" variant="plain" onPress={finishOnboarding} />
+        </>
+      ),
     },
   ];
 

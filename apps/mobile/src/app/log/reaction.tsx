@@ -1,0 +1,1 @@
+export { ReactionFormScreen as default } from '../../features/log/index.ts';

@@ -1,0 +1,1 @@
+export { ReactionDetailScreen as default } from '../../../features/log/index.ts';

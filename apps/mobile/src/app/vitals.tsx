@@ -1,0 +1,1 @@
+export { VitalsAccessScreen as default } from '../features/vitals/index.ts';

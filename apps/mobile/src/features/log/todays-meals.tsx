@@ -1,0 +1,38 @@
+import { getDayInterval, getLogEntries } from '@alpha-gal/domain';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+
+import { useCurrentDate } from '../../services/index.ts';
+import { useAppSelector } from '../../store/index.ts';
+import { EmojiTile, formatRelativeTime, ListCard, ListRow } from '../../ui/index.ts';
+import { MEAL_EMOJI } from './entries/entry-emoji.ts';
+import { EntryRow } from './entries/entry-row.tsx';
+import { selectLogRecords } from './records.ts';
+
+export function TodaysMeals(): ReactElement {
+  const currentDate = useCurrentDate();
+  const records = useAppSelector(selectLogRecords);
+  const entries = useMemo(
+    () => getLogEntries(records, getDayInterval(currentDate, 1)).filter(({ kind }) => kind === 'meal'),
+    [records, currentDate],
+  );
+  return (
+    <ListCard>
+      {entries.map((entry) => (
+        <EntryRow
+          key={entry.record.id}
+          entry={entry}
+          timeLabel={formatRelativeTime(new Date(entry.time), currentDate)}
+        />
+      ))}
+      {entries.length === 0 && (
+        <ListRow
+          leading={<EmojiTile source={MEAL_EMOJI} />}
+          title="Nothing logged today"
+          subtitle="A log helps you look back after a reaction"
+          onPress={() => router.push('/log/meal')}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+
+import { openApp, pressButton, test, waitForText } from '../support/fixtures.ts';
+import { openAppWithLog, scrubChart } from '../support/sample-log.ts';
+
+test('a typed meal survives a reload, and a reaction looks back at it', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Log a meal');
+  await page.getByLabel('What did you eat?').fill('bacon and toast');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Meal saved');
+  await page.reload();
+
+  await pressButton(page, 'See log', 'link');
+  await pressButton(page, 'Add to your log');
+  await pressButton(page, /A reaction/);
+  await pressButton(page, 'Itching', 'checkbox');
+  await pressButton(page, 'Save');
+
+  await waitForText(page, /Bacon, Toast, (just before|1 min earlier)/);
+});
+
+test('the cursor reads both vitals and names the meal under it', async ({ page }) => {
+  await openAppWithLog(page, '/log');
+
+  await scrubChart(page, 0.525);
+
+  await waitForText(page, '12:35 PM · Chicken tacos');
+  await expect(page.getByText(/\d+ (bpm|ms) average/)).toHaveCount(2);
+});
