@@ -1,5 +1,7 @@
 import { findIngredient } from '../ingredients/reference.ts';
 import { classifyName } from './classify-name.ts';
+import { isTriggerKey } from './is-trigger-key.ts';
+import { findStemKey } from './match-terms.ts';
 import { listIngredientTerms } from './vocabulary/term-index.ts';
 
 function expectKeys(name: string, ...keys: string[]) {
@@ -18,6 +20,7 @@ describe('harmless names', () => {
   test.each([
     ['STARCH, PREGELATINIZED CORN', 'plant'],
     ['GALACTOSE', 'synthetic'],
+    ['ACETYLTRIBUTYL CITRATE', 'synthetic'],
     ['lactic acid', 'microbial'],
     ['pharmaceutical glaze', 'insect'],
     ['HORSE CHESTNUT', 'plant'],
@@ -140,6 +143,25 @@ describe('vocabulary', () => {
     const terms = listIngredientTerms().filter((term) => 'key' in term && !findIngredient(term.key));
 
     expect(terms).toEqual([]);
+  });
+
+  test('only these harmless terms override a trigger stem', () => {
+    const overridingTexts = listIngredientTerms()
+      .filter((term) => !('key' in term && isTriggerKey(term.key)) && findStemKey(term.text))
+      .map(({ text }) => text);
+
+    expect(overridingTexts.sort()).toEqual([
+      'brolucizumab',
+      'caplacizumab',
+      'certolizumab',
+      'cocoglycerides',
+      'monothioglycerol',
+      'moxetumomab',
+      'myristica',
+      'myristicin',
+      'nitroglycerin',
+      'ranibizumab',
+    ]);
   });
 
   test('no term is in two lists', () => {

@@ -2,6 +2,7 @@ import { isTriggerKey } from './is-trigger-key.ts';
 import { matchTerms } from './match-terms.ts';
 import type { MedicationRecord } from './types.ts';
 import { getProductTermIndex } from './vocabulary/term-index.ts';
+import { splitName } from './vocabulary/term-list.ts';
 
 type ImpliedIngredient = { name: string; key: string };
 
@@ -14,12 +15,10 @@ const NON_GELATIN_SHELL_PATTERN =
 
 /** Returns the triggers that the product's name, form or combination of active ingredients establishes. */
 export function findImpliedIngredients(record: MedicationRecord): ImpliedIngredient[] {
-  // A listed ingredient is more exact than the name: "Hyaluronidase" may list the recombinant kind.
-  const activeText = record.activeIngredientNames.join(' ').toLowerCase();
-  const implied = findNameTriggers(record.name).filter(({ name }) => !activeText.includes(name));
+  const implied: ImpliedIngredient[] = [];
   if (hasThyroidHormonePair(record)) implied.push({ name: 'Desiccated thyroid', key: 'desiccated-thyroid' });
   if (hasGelatinShell(record)) implied.push({ name: 'Gelatin', key: 'gelatin' });
-  return implied;
+  return [...implied, ...findNameTriggers(record.name).filter(({ name }) => !isListed(name, record))];
 }
 
 /** Hypromellose alone does not count, because it is also a binder and a coating inside gelatin capsules. */
@@ -37,6 +36,13 @@ function findNameTriggers(productName: string): ImpliedIngredient[] {
     ...terms.flatMap((term) => ('key' in term ? { name: term.text, key: term.key } : [])),
     ...antibodyNames.map((name) => ({ name, key: 'mammal-cell-biologic' })),
   ].filter(({ key }) => isTriggerKey(key));
+}
+
+/** A listed ingredient is more exact than the name: "Collagen Cream" may list marine collagen. */
+function isListed(phrase: string, record: MedicationRecord): boolean {
+  return [...record.activeIngredientNames, ...record.inactiveIngredientNames].some((name) =>
+    ` ${splitName(name).join(' ')} `.includes(` ${phrase} `),
+  );
 }
 
 /** Labels of desiccated thyroid often list only its two hormones. */

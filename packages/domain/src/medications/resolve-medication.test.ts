@@ -122,6 +122,12 @@ describe('implied ingredients', () => {
     expect(getImpliedKeys(overrides)).toEqual(['gelatin']);
   });
 
+  test('pregelatinized starch does not stand for the gelatin in a name', () => {
+    const inactiveIngredientNames = ['STARCH, PREGELATINIZED CORN'];
+
+    expect(getImpliedKeys({ name: 'Gelatin Chews', inactiveIngredientNames })).toEqual(['gelatin']);
+  });
+
   test('a name that says gelatin-free implies nothing', () => {
     expect(getImpliedKeys({ name: 'Gelatin-Free Pain Relief' })).toEqual([]);
   });

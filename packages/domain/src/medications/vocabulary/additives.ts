@@ -52,7 +52,7 @@ export const TRIGGER_STEMS: [stem: RegExp, key: string][] = [
   [/glycerid|glyceryl|phosphatidyl/, 'glycerides'],
   [/glycer/, 'glycerin'],
   [
-    /ole(ate|ic|in|yl|oyl|th|amid|ammon)|linolen|palmit|myrist|arachid|(hexa|octa)decyl|cetyl|ceteth|cetear/,
+    /ole(ate|ic|in|yl|oyl|th|amid|ammon)|linolen|palmit|myrist|arachid|(hexa|octa)decyl|(^|[^a])cetyl|ceteth|cetear/,
     'oleic-acid',
   ],
 ];

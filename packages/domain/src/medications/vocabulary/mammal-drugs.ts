@@ -36,8 +36,8 @@ export const MAMMAL_DRUGS: TermTable = {
   human: `human thrombin, thrombin human, thrombin topical human`,
 };
 
-/** Brands whose listing may name no ingredient, as with kits, or may not name the mammal source. */
-export const MAMMAL_DRUG_BRANDS: TermTable = {
+/** Brands and materials that count only in a product's name. A kit often lists no ingredient at all. */
+export const PRODUCT_NAME_TRIGGERS: TermTable = {
   cetuximab: `erbitux`,
   'animal-immune-globulin': `anascorp, anavip, atgam, crofab, digifab, thymoglobulin`,
   pancrelipase: `creon, pancreaze, pertzye, viokace, zenpep`,
@@ -59,6 +59,9 @@ export const MAMMAL_DRUG_BRANDS: TermTable = {
     eylea, gonal, hadlima, herceptin, hercessi, hulio, humira, hylenex, hyqvia, hyrimoz, idacio, imdelltra,
     ixinity, ocrevus, omvoh, ontruzant, plegridy, rebif, rebinyn, recombinate, recothrom, saizen, serostim,
     simlandi, skyrizi, thyrogen, tnkase, tremfya, winrevair, yuflyma, yusimry, zevalin, zorbtive`,
-  gelatin: `floseal, gelatin, gelatine, gelfilm, gelfoam, surgiflo, surgifoam`,
-  'mammal-fat': `lard, tallow`,
+  gelatin: `collagen, floseal, gelatin, gelatine, gelfilm, gelfoam, surgiflo, surgifoam`,
+  'mammal-fat': `horse oil, lard, mink oil, tallow`,
+  dairy: `camel milk, colostrum, cow milk, donkey milk, goat milk, goats milk`,
+  'animal-extract': `placenta`,
+  lanolin: `lanolin, sheep oil`,
 };

@@ -5,7 +5,7 @@ import { ACTIVE_DRUGS } from './active-drugs.ts';
 import { ADDITIVES } from './additives.ts';
 import { CHEMICALS } from './chemicals.ts';
 import { DESCRIPTORS, ORGANISM_PARTS, SPECIES_EPITHETS } from './descriptors.ts';
-import { MAMMAL_DRUG_BRANDS, MAMMAL_DRUGS } from './mammal-drugs.ts';
+import { PRODUCT_NAME_TRIGGERS, MAMMAL_DRUGS } from './mammal-drugs.ts';
 import { ANIMAL_TISSUES, MAMMAL_MATERIALS, MAMMAL_SPECIES } from './mammals.ts';
 import { NATURAL_SUBSTANCES } from './natural-substances.ts';
 import { ORGANISMS } from './organisms.ts';
@@ -27,7 +27,7 @@ export type Term =
 export const getIngredientTermIndex = once((): PhraseIndex<Term> => indexTerms(listIngredientTerms()));
 
 export const getProductTermIndex = once((): PhraseIndex<Term> =>
-  indexTerms([MAMMAL_DRUGS, MAMMAL_DRUG_BRANDS].flatMap((table) => createKeyedTerms('substance', table))),
+  indexTerms([MAMMAL_DRUGS, PRODUCT_NAME_TRIGGERS].flatMap((table) => createKeyedTerms('substance', table))),
 );
 
 export function listIngredientTerms(): Term[] {
