@@ -144,7 +144,6 @@ export const menuItemSchema = menuItemRecordSchema.extend({
   isDrink: z.boolean(),
   ingredientList: ingredientListSchema,
   completeUntil: z.string().nullable(),
-  ingredientCount: z.int(),
   nameMentions: z.array(z.string()),
 }) satisfies z.ZodType<MenuItem>;
 

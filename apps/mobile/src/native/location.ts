@@ -1,5 +1,34 @@
-import type { LocationProvider } from '../services/location.ts';
+import { withTimeout } from 'es-toolkit';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  type LocationPermissionResponse,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import type { LocationPermission, LocationProvider } from '../services/location.ts';
+
+const MAX_POSITION_AGE_MS = 120_000;
+const POSITION_TIMEOUT_MS = 15_000;
 
 export function createLocationProvider(): LocationProvider {
-  return {};
+  return {
+    getPermission: async () => toPermission(await getForegroundPermissionsAsync()),
+    requestPermission: async () => toPermission(await requestForegroundPermissionsAsync()),
+    async getPosition() {
+      const { coords } =
+        (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+        (await withTimeout(
+          () => getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
+          POSITION_TIMEOUT_MS,
+        ));
+      return { lat: coords.latitude, lng: coords.longitude };
+    },
+  };
+}
+
+function toPermission({ status }: LocationPermissionResponse): LocationPermission {
+  return status;
 }

@@ -1,6 +1,6 @@
 export { applyAgeLimit, isSourceOutdated, toLocalDay } from './age-limit.ts';
 export { type Brand, BRANDS } from './brands.ts';
-export { getCookingMethod } from './dish-kind.ts';
+export * from './chef-card.ts';
 export * from './geography.ts';
 export * from './menu.ts';
 export { resolveMenuItem } from './resolve-menu-item.ts';

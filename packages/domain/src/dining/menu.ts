@@ -8,14 +8,13 @@ import { applyAgeLimit } from './age-limit.ts';
 import { isDrink } from './dish-kind.ts';
 import { findNameTriggers } from './dish-name.ts';
 import { isStatement, resolveDatedList } from './resolve-menu-item.ts';
-import type { ChainRecord, DishGroup, MenuItem, MenuItemRecord } from './types.ts';
+import type { Chain, ChainRecord, DishGroup, MenuItem, MenuItemRecord } from './types.ts';
 
 export type RatedDish = { item: MenuItem; rating: Rating };
 export type BucketCounts = Record<Bucket, number>;
 
 export function createMenuItem(id: string, record: MenuItemRecord, chain: ChainRecord): MenuItem {
   const { ingredientList, completeUntil } = resolveDatedList(record, chain);
-  const names = [...ingredientList.ingredients, ...ingredientList.unrecognizedNames];
   const nameTriggers = ingredientList.completeness === 'none' ? findNameTriggers(record.name) : [];
   return {
     ...record,
@@ -24,7 +23,6 @@ export function createMenuItem(id: string, record: MenuItemRecord, chain: ChainR
     isDrink: isDrink(record),
     ingredientList: condenseList(ingredientList),
     completeUntil,
-    ingredientCount: new Set(names.map(({ name }) => name.toLowerCase())).size,
     nameMentions: uniq(nameTriggers.map(({ name }) => name)),
   };
 }
@@ -72,6 +70,11 @@ export function countDishGroups(
     counts[bucket] += dishCount;
   }
   return counts;
+}
+
+/** Without a complete list, a count of 0 safe dishes would describe our data and not the food. */
+export function hasIngredientData({ dishGroups }: Pick<Chain, 'dishGroups'>): boolean {
+  return dishGroups.some(({ completeness }) => completeness === 'complete');
 }
 
 /** Keeps each trigger's name once, and one harmless ingredient for each key. No rating changes. */

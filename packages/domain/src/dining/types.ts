@@ -69,8 +69,6 @@ export type MenuItem = MenuItemRecord &
   DatedIngredientList & {
     id: string;
     isDrink: boolean;
-    /** The length of the list before `ingredientList` was condensed. */
-    ingredientCount: number;
     /** For a dish without ingredient information, the triggers that its name mentions. */
     nameMentions: string[];
   };

@@ -4,6 +4,7 @@ import {
   type ChainRecord,
   createMenuItem,
   groupDishes,
+  hasIngredientData,
   type MenuItemRecord,
   type RestaurantRecord,
 } from '@alpha-gal/domain';
@@ -104,7 +105,7 @@ export async function rebuildChainSummaries(database: Database): Promise<void> {
   await database.deleteFrom('chainSummaries').execute();
   for (const chainKey of (await loadChains(database)).keys()) {
     const dishGroups = groupDishes((await selectMenu(database, chainKey)).map(({ item }) => item));
-    const hasCompleteDishes = dishGroups.some(({ completeness }) => completeness === 'complete');
+    const hasCompleteDishes = hasIngredientData({ dishGroups });
     await sql`
       insert into chain_summaries
       select ${chainKey}::text, count(*), ${hasCompleteDishes}, ${JSON.stringify(dishGroups)}

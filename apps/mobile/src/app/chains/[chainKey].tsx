@@ -1,0 +1,1 @@
+export { ChainScreen as default } from '../../features/dining/index.ts';

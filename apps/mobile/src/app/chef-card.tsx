@@ -1,0 +1,1 @@
+export { ChefCardScreen as default } from '../features/dining/index.ts';
