@@ -1,4 +1,16 @@
-import { MAX_QUERY_LENGTH, type MedicationRecord, MIN_QUERY_LENGTH } from '@alpha-gal/domain';
+import {
+  type Alternative,
+  type CodeLookup,
+  isEmergencyProduct,
+  MAX_DRUG_CODE_LENGTH,
+  MAX_MATCH_COUNT,
+  MAX_QUERY_LENGTH,
+  type MedicationDetail,
+  type MedicationMatchList,
+  type MedicationRecord,
+  type MedicationSearchPage,
+  MIN_QUERY_LENGTH,
+} from '@alpha-gal/domain';
 import { z } from 'zod';
 
 import { completenessSchema, ingredientListSchema } from './ingredients.ts';
@@ -34,19 +46,19 @@ export const medicationSchema = z.object({
   record: medicationRecordSchema,
   ingredientList: ingredientListSchema,
 });
-export type Medication = z.infer<typeof medicationSchema>;
 
 export const medicationDetailSchema = medicationSchema.extend({
-  /** Every product of the same formulation, this one included. */
   equivalentProducts: z.array(
     medicationRecordSchema.pick({ sourceId: true, name: true, labeler: true, packageNdcs: true }),
   ),
-});
-export type MedicationDetail = z.infer<typeof medicationDetailSchema>;
+}) satisfies z.ZodType<MedicationDetail>;
+
+export const medicationTermSchema = textSchema.trim().min(MIN_QUERY_LENGTH).max(MAX_QUERY_LENGTH);
+export const medicationCodeSchema = textSchema.min(1).max(MAX_DRUG_CODE_LENGTH);
 
 export const medicationSearchRequestSchema = z.object({
-  term: textSchema.trim().min(MIN_QUERY_LENGTH).max(MAX_QUERY_LENGTH),
-  offset: z.coerce.number().int().min(0).default(0),
+  term: medicationTermSchema,
+  offset: z.coerce.number().int().min(0).max(MAX_MATCH_COUNT).default(0),
 });
 
 export const medicationSearchResponseSchema = z.object({
@@ -54,8 +66,51 @@ export const medicationSearchResponseSchema = z.object({
   nextOffset: z.int().nullable(),
   correctedTerm: z.string().nullable(),
   isStrengthIgnored: z.boolean(),
-  /** The number of products that were searched, so that an empty result can state its scope. */
   catalogProductCount: z.int(),
+}) satisfies z.ZodType<MedicationSearchPage>;
+
+const keysSchema = z.array(z.string()).optional();
+const labelSchema = z.object({ labeler: z.string().nullable(), productNdc: z.string().nullable() });
+
+const summarySchema = labelSchema.extend({
+  sourceId: z.string(),
+  name: z.string(),
+  form: z.string().nullable(),
+  strength: z.string().nullable(),
+  isEmergency: z.boolean(),
+  digest: z.object({
+    // Strict, so that an exposure that only a newer server knows cannot drop a trigger.
+    keysByExposure: z.strictObject({
+      swallowed: keysSchema,
+      injected: keysSchema,
+      mucosal: keysSchema,
+      skin: keysSchema,
+    }),
+    hasUnrecognizedName: z.boolean(),
+    completeness: completenessSchema,
+  }),
 });
-export type MedicationSearchResponse = z.infer<typeof medicationSearchResponseSchema>;
-export type MedicationSearchResult = MedicationSearchResponse['results'][number];
+const formulationSummarySchema = summarySchema.extend({ labelerCount: z.int() });
+
+export const medicationMatchListSchema = z.object({
+  matches: z.array(formulationSummarySchema),
+  isOverLimit: z.boolean(),
+}) satisfies z.ZodType<MedicationMatchList>;
+
+export const medicationAlternativesSchema = z.array(
+  formulationSummarySchema.extend({ labels: z.array(labelSchema) }),
+) satisfies z.ZodType<Alternative[]>;
+
+export const medicationCodeLookupSchema = z.object({
+  products: z.array(summarySchema),
+  isExact: z.boolean(),
+}) satisfies z.ZodType<CodeLookup>;
+
+/** The records that ship in the app. A copy without a usable emergency list is invalid. */
+export const bundledMedicationsSchema = z.object({
+  emergency: z
+    .array(medicationRecordSchema.refine(isEmergencyProduct, 'must be an epinephrine product'))
+    .min(1),
+  highRisk: z.array(medicationRecordSchema),
+});
+export type BundledMedications = z.infer<typeof bundledMedicationsSchema>;

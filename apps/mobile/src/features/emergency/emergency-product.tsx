@@ -1,7 +1,7 @@
 import { formatIngredientName, formatMedicationTitle, type MedicationRecord } from '@alpha-gal/domain';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useOpenUrl } from '../../services/index.ts';
 import {
@@ -22,14 +22,16 @@ import { CallButton } from './call-button.tsx';
 
 const bandTextStyle = { color: bandColors.emergency.text };
 
+type EmergencyProductProps = { record: MedicationRecord; headerActions?: ReactNode };
+
 /** An epinephrine product. It is never rated, so that nothing on screen can delay its use. */
-export function EmergencyProduct({ record }: { record: MedicationRecord }): ReactElement {
+export function EmergencyProduct({ record, headerActions }: EmergencyProductProps): ReactElement {
   const openUrl = useOpenUrl();
   const ingredientNames = uniq([...record.activeIngredientNames, ...record.inactiveIngredientNames]);
   return (
     <BandScreen
       colors={bandColors.emergency}
-      header={<StackHeader />}
+      header={<StackHeader>{headerActions}</StackHeader>}
       band={
         <>
           <Text role="heading" variant="title" style={bandTextStyle}>

@@ -1,9 +1,12 @@
-import { EMERGENCY_MEDICATIONS } from '@alpha-gal/catalog';
+import { router } from 'expo-router';
+import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import type { ReactElement } from 'react';
 
+import { useAppSelector } from '../../store/index.ts';
 import {
   bandColors,
   BandScreen,
+  Button,
   Card,
   Column,
   Disclaimer,
@@ -13,6 +16,7 @@ import {
   StackHeader,
   Text,
 } from '../../ui/index.ts';
+import { selectBundledRecords } from './bundled-records.ts';
 import { CallButton, getCallFailureAdvice } from './call-button.tsx';
 import { DoseTimer } from './dose-timer.tsx';
 import { EmergencySteps, EmergencySymptoms } from './emergency-guidance.tsx';
@@ -24,6 +28,7 @@ const bandTextStyle = { color: bandColors.emergency.text };
 
 export function EmergencyScreen(): ReactElement {
   const emergencyNumber = useEmergencyNumber();
+  const products = useAppSelector(selectBundledRecords).emergency;
   return (
     <BandScreen
       colors={bandColors.emergency}
@@ -50,6 +55,12 @@ export function EmergencyScreen(): ReactElement {
       <Column gap="md">
         <DoseTimer />
         <EmergencySteps />
+        <Button
+          variant="secondary"
+          icon={IdentificationCardIcon}
+          label="Medical card"
+          onPress={() => router.push('/medical-card')}
+        />
       </Column>
       <EmergencySymptoms />
       <Section title="If the call fails">
@@ -62,7 +73,7 @@ export function EmergencyScreen(): ReactElement {
       </Section>
       <Section title="Epinephrine products">
         <ListCard>
-          {EMERGENCY_MEDICATIONS.map((record) => (
+          {products.map((record) => (
             <EmergencyProductRow key={record.sourceId} record={record} />
           ))}
         </ListCard>

@@ -1,3 +1,4 @@
+export { refreshBundledRecords, selectBundledRecords } from './bundled-records.ts';
 export { EmergencyNumberRow } from './emergency-number-row.tsx';
 export { EmergencyNumberScreen } from './emergency-number-screen.tsx';
 export { EmergencyProduct } from './emergency-product.tsx';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { useServices } from '../../services/index.ts';
 import { defineSetting, useAppSelector } from '../../store/index.ts';
+import { refreshedRecords } from './bundled-records.ts';
 
 export const customEmergencyNumber = defineSetting({
   name: 'emergency-number',
@@ -16,7 +17,11 @@ export const secondDoseDeadline = defineSetting({
   schema: z.iso.datetime(),
 });
 
-export const emergencyCollections = [customEmergencyNumber.collection, secondDoseDeadline.collection];
+export const emergencyCollections = [
+  customEmergencyNumber.collection,
+  secondDoseDeadline.collection,
+  refreshedRecords.collection,
+];
 
 export function useEmergencyNumber(): string {
   const { dialer } = useServices();

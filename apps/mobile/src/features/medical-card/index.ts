@@ -1,3 +1,7 @@
-import type { Collection } from '../../store/index.ts';
+import { medicalDetails } from './records.ts';
 
-export const medicalCardCollections: Collection[] = [];
+export { MedicalCardScreen } from './medical-card-screen.tsx';
+export { MedicalDetailsScreen } from './medical-details-screen.tsx';
+export { medicalDetails };
+
+export const medicalCardCollections = [medicalDetails.collection];

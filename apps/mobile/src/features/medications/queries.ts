@@ -1,17 +1,30 @@
 import {
-  type MedicationDetail,
+  medicationAlternativesSchema,
+  medicationCodeLookupSchema,
   medicationDetailSchema,
-  type MedicationSearchResponse,
   medicationSearchResponseSchema,
 } from '@alpha-gal/api';
+import type {
+  Alternative,
+  CodeLookup,
+  MedicationDetail,
+  MedicationMatchList,
+  MedicationSearchPage,
+} from '@alpha-gal/domain';
+import { attempt } from 'es-toolkit';
 
-import { api, type Cached, fetchWithCache, getServices } from '../../store/index.ts';
-import { bundledMedicationSource, isBundledMedication } from './bundled-medications.ts';
+import { toRequestError } from '../../services/index.ts';
+import { api, type Cached, fetchWithCache, getServices, type RootState } from '../../store/index.ts';
+import { selectBundledSource, selectIsBundled, selectLocalSource } from './bundled-medications.ts';
+import { markSavedMedicationDelisted, updateSavedMedication } from './saved/records.ts';
 
 /** `isBundledOnly` marks a page found without the server, among the bundled products alone. */
-export type SearchPage = Cached<MedicationSearchResponse> & { isBundledOnly?: boolean };
+export type SearchPage = Cached<MedicationSearchPage> & { isBundledOnly?: boolean };
 
-export const { useSearchMedicationsInfiniteQuery, useGetMedicationQuery } = api.injectEndpoints({
+/** `isLocalOnly` marks products found without the server, so that the code may also belong to others. */
+export type CodeLookupResult = Cached<CodeLookup> & { isLocalOnly?: boolean };
+
+export const medicationApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchMedications: build.infiniteQuery<SearchPage, string, number>({
       infiniteQueryOptions: {
@@ -27,25 +40,80 @@ export const { useSearchMedicationsInfiniteQuery, useGetMedicationQuery } = api.
         });
         if ('data' in result || offset > 0) return result;
 
-        const value = await bundledMedicationSource.searchMedications(term);
+        const value = await selectBundledSource(queryApi.getState() as RootState).searchMedications(term);
         // A correction among so few products would turn any other drug into a look-alike.
         const hasMatch = value.results.length > 0 && value.correctedTerm === null;
-        return hasMatch ? { data: { value, cachedAt: null, isBundledOnly: true } } : result;
+        return hasMatch
+          ? { data: { value: { ...value, nextOffset: null }, cachedAt: null, isBundledOnly: true } }
+          : result;
       },
+    }),
+
+    // Too large for the persisted cache.
+    listMedicationMatches: build.query<MedicationMatchList, string>({
+      queryFn: (term, queryApi) =>
+        getServices(queryApi)
+          .medicationSource.listMatches(term)
+          .then(
+            (data) => ({ data }),
+            (cause: unknown) => ({ error: toRequestError(cause) }),
+          ),
     }),
 
     getMedication: build.query<Cached<MedicationDetail>, string>({
       async queryFn(id, queryApi) {
-        if (isBundledMedication(id)) {
-          return { data: { value: await bundledMedicationSource.getIngredients(id), cachedAt: null } };
-        }
+        const services = getServices(queryApi);
+        const state = queryApi.getState() as RootState;
+        const result = selectIsBundled(state, id)
+          ? { data: { value: await selectBundledSource(state).getIngredients(id), cachedAt: null } }
+          : await fetchWithCache(services, {
+              key: `medication/${id}`,
+              schema: medicationDetailSchema,
+              request: () => services.medicationSource.getIngredients(id),
+            });
+        // A full disk must not fail a successful request.
+        attempt(() => {
+          if ('data' in result && result.data.cachedAt === null)
+            queryApi.dispatch(updateSavedMedication(result.data.value));
+          if ('error' in result && result.error.kind === 'not-found')
+            queryApi.dispatch(markSavedMedicationDelisted(id));
+        });
+        return result;
+      },
+    }),
+
+    listAlternatives: build.query<Cached<Alternative[]>, string>({
+      queryFn(id, queryApi) {
         const services = getServices(queryApi);
         return fetchWithCache(services, {
-          key: `medication/${id}`,
-          schema: medicationDetailSchema,
-          request: () => services.medicationSource.getIngredients(id),
+          key: `medication-alternatives/${id}`,
+          schema: medicationAlternativesSchema,
+          request: () => services.medicationSource.listAlternatives(id),
         });
+      },
+    }),
+
+    lookUpMedicationCode: build.query<CodeLookupResult, string>({
+      async queryFn(identifier, queryApi) {
+        const services = getServices(queryApi);
+        const result = await fetchWithCache(services, {
+          key: `medication-code/${identifier}`,
+          schema: medicationCodeLookupSchema,
+          request: () => services.medicationSource.lookUpCode(identifier),
+        });
+        if ('data' in result) return result;
+
+        const value = await selectLocalSource(queryApi.getState() as RootState).lookUpCode(identifier);
+        return value.isExact ? { data: { value, cachedAt: null, isLocalOnly: true } } : result;
       },
     }),
   }),
 });
+
+export const {
+  useGetMedicationQuery,
+  useListAlternativesQuery,
+  useListMedicationMatchesQuery,
+  useLookUpMedicationCodeQuery,
+  useSearchMedicationsInfiniteQuery,
+} = medicationApi;

@@ -4,22 +4,33 @@ import type { Database } from '../../database/connection.ts';
 
 /** Derives the search tables from `medications`. It deletes rather than truncates, to keep readers unblocked. */
 export async function rebuildSearchTables(database: Database): Promise<void> {
+  await rebuildWordTables(database);
+  await rebuildFormulations(database);
+  await sql`
+    delete from medication_codes;
+    insert into medication_codes select code, array_agg(id) from medications, unnest(codes) as code group by code order by code;
+
+    delete from medication_statistics;
+    insert into medication_statistics select count(*) from medications;
+  `.execute(database);
+}
+
+async function rebuildWordTables(database: Database): Promise<void> {
   await sql`
     delete from medication_candidates;
     delete from medication_postings;
     delete from medication_words;
-    delete from medication_ndcs;
-    delete from medication_statistics;
 
     -- A drug or formulation that many labelers sell is the one a user more likely holds.
+    -- The number follows the tie-breaks of rankMedications.
     create temporary table ranked_medications as
-    select (row_number() over (order by score desc, id))::integer as number, *
+    select (row_number() over (order by length(search_name), search_name, id))::integer as number, *
     from (
       select distinct on (formulation_id, search_name) *
       from (
-        select id, source, formulation_id, search_name, word_weights, numbers,
+        select id, source, formulation_id, search_name, words, word_weights, numbers,
           prominence
-            + round(12 * ln(count(*) over (partition by drug_name)))::integer
+            + round(12 * ln(count(*) over (partition by drug_id)))::integer
             + round(8 * ln(count(*) over (partition by formulation_id)))::integer as score
         from medications
       ) as scored
@@ -27,20 +38,39 @@ export async function rebuildSearchTables(database: Database): Promise<void> {
     ) as representatives;
 
     insert into medication_candidates
-    select number, id, formulation_id, search_name, array(select jsonb_object_keys(word_weights)), numbers, score
-    from ranked_medications;
+    select number, id, formulation_id, search_name, words, numbers, score from ranked_medications;
 
     insert into medication_postings
-    select word collate "C", score + weight::integer, number
-    from ranked_medications, jsonb_each_text(word_weights) as entry (word, weight)
+    select word collate "C", score + weight, number
+    from (select unnest(words) as word, unnest(word_weights) as weight, score, number from ranked_medications) as entries
     order by 1, 2 desc, 3;
 
     insert into medication_words
     select word, count(*), max(score) + round(30 * ln(count(*)))
     from medication_postings group by word;
 
-    insert into medication_ndcs select unnest(padded_ndcs), id from medications order by 1;
-    insert into medication_statistics select count(*) from medications;
     drop table ranked_medications;
+  `.execute(database);
+}
+
+/** Rows are written in the order of `substitution_id`, so that a product's alternatives share a few pages. */
+async function rebuildFormulations(database: Database): Promise<void> {
+  await sql`
+    delete from medication_formulations;
+
+    insert into medication_formulations
+    select formulation_id, substitution_id, count(*),
+      (array_agg(summary order by source = 'curated' desc, id))[1],
+      to_json((
+        array_agg(json_build_object('labeler', labeler, 'productNdc', product_ndc) order by source = 'curated' desc, id)
+      )[:3])
+    from (
+      select distinct on (substitution_id, formulation_id, lower(labeler))
+        id, source, formulation_id, substitution_id, labeler, product_ndc, summary
+      from medications
+      order by substitution_id, formulation_id, lower(labeler), source = 'curated' desc, id
+    ) as labels
+    group by substitution_id, formulation_id
+    order by substitution_id, formulation_id;
   `.execute(database);
 }

@@ -2,7 +2,9 @@ import { hash } from 'node:crypto';
 
 import {
   createSearchEntry,
+  createSummary,
   getFormulationKey,
+  getSubstitution,
   type MedicationRecord,
   resolveMedication,
 } from '@alpha-gal/domain';
@@ -52,18 +54,28 @@ export function writeMedications(
 
 function createRow(source: string, record: MedicationRecord): MedicationTables['medications'] {
   const ingredientList = resolveMedication(record);
+  const { wordWeights, ...searchEntry } = createSearchEntry(record, ingredientList);
+  const summary = createSummary(record, ingredientList);
+  const substitutionKey = getSubstitution(record).key;
+  const drugNames = record.activeIngredientNames.map((name) => name.toLowerCase()).sort();
   return {
     id: record.sourceId,
     source,
-    formulationId: hash('sha256', getFormulationKey(record, ingredientList), 'base64url').slice(0, 22),
-    drugName:
-      record.activeIngredientNames
-        .map((name) => name.toLowerCase())
-        .sort()
-        .join(';') || record.sourceId,
-    ...createSearchEntry(record, ingredientList),
+    // With the substitution key, a formulation never spans two release types.
+    formulationId: createId(`${getFormulationKey(record, ingredientList)} ${substitutionKey}`),
+    substitutionId: substitutionKey === undefined ? null : createId(substitutionKey),
+    drugId: createId(drugNames.join(';') || record.sourceId),
+    ...searchEntry,
+    words: Object.keys(wordWeights),
+    wordWeights: Object.values(wordWeights),
     labeler: record.labeler,
+    productNdc: summary.productNdc,
+    summary,
     record,
     ingredientList,
   };
+}
+
+function createId(key: string): string {
+  return hash('sha256', key, 'base64url').slice(0, 22);
 }

@@ -3,77 +3,91 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 
-const MAX_WORD_COUNT = 24;
-const MAX_CANDIDATE_COUNT = 300;
+const MAX_SIMILAR_WORD_COUNT = 24;
 
 export function createSearchIndex(database: Database): MedicationIndex {
-  const words = database.selectFrom('medicationWords').select(['word', 'productCount']).limit(MAX_WORD_COUNT);
+  const words = database.selectFrom('medicationWords').select(['word', 'productCount']);
   return {
-    findWordsByPrefix: (prefix) =>
+    findWordsByPrefix: (prefix, limit) =>
       words
         .where('word', '^@', prefix)
         .orderBy(sql`word = ${prefix}`, 'desc')
         .orderBy('score', 'desc')
         .orderBy('word')
+        .limit(limit)
         .execute(),
 
     findSimilarWords: (word) =>
       words
         .where(sql<boolean>`word % ${word}`)
         .orderBy(sql`similarity(word, ${word})`, 'desc')
+        .limit(MAX_SIMILAR_WORD_COUNT)
         .execute(),
 
-    findCandidates: (filter) => findCandidates(database, filter),
+    findCandidates: (filter, limit) => findCandidates(database, filter, limit),
 
-    findCandidatesByNdc: (ndcPrefixes) =>
+    findByCodes: (codes) =>
       database
-        .selectFrom('medicationNdcs')
-        .innerJoin('medications', 'id', 'medicationId')
-        .select(['id', 'formulationId', 'searchName', 'prominence as score'])
-        .distinct()
-        .where((builder) => builder.or(ndcPrefixes.map((prefix) => builder('paddedNdc', '^@', prefix))))
+        .selectFrom('medications')
+        .select(['record', 'ingredientList', 'formulationId'])
+        .where(
+          sql<boolean>`id = any(array(select unnest(medication_ids) from medication_codes where code = any(${codes})))`,
+        )
         .orderBy('id')
-        .limit(MAX_CANDIDATE_COUNT)
         .execute(),
   };
 }
 
 /** Reads each word's postings in score order, so a common word costs no more than a rare one. */
-async function findCandidates(database: Database, filter: CandidateFilter): Promise<MedicationCandidate[]> {
-  const matchesFilter = sql.join(
-    [
-      sql`candidate.numbers @> ${filter.numbers}::text[]`,
-      ...filter.otherWordGroups.map((group) => sql`candidate.words && ${group}::text[]`),
-    ],
-    sql` and `,
-  );
-  const limitPerWord = Math.ceil(MAX_CANDIDATE_COUNT / Math.sqrt(filter.selectiveWords.length));
+async function findCandidates(
+  database: Database,
+  filter: CandidateFilter,
+  limit: number,
+): Promise<MedicationCandidate[]> {
+  const conditions = [
+    ...(filter.numbers.length > 0 ? [sql`candidate.numbers @> ${filter.numbers}::text[]`] : []),
+    ...filter.otherWordGroups.map((group) => sql`candidate.words && ${group}::text[]`),
+  ];
+  const matchesFilter = sql.join([sql`true`, ...conditions], sql` and `);
+  // A scalar subquery keeps the planner from replacing the ordered scan with a join of whole tables.
+  const postingMatchesFilter =
+    conditions.length > 0
+      ? sql`(select ${matchesFilter} from medication_candidates as candidate where number = candidate_number)`
+      : sql`true`;
 
   const { rows } = await sql<MedicationCandidate>`
     (
-      select id, formulation_id, search_name, score
-      from medication_candidates as candidate
-      where search_name = ${filter.searchName} and ${matchesFilter}
-      order by score desc, number
-      limit ${MAX_CANDIDATE_COUNT}
+      select exact_match.*
+      from unnest(${filter.exactNames}::text[]) as exact (name)
+      cross join lateral (
+        select id, formulation_id, search_name, score, number, true as is_exact
+        from medication_candidates as candidate
+        where search_name = exact.name and ${matchesFilter}
+        order by score desc, number
+        limit ${limit}
+      ) as exact_match
     )
     union all
     (
-      select word_match.*
-      from unnest(${filter.selectiveWords}::text[]) as selective (word)
-      cross join lateral (
-        select candidate.id, candidate.formulation_id, candidate.search_name, posting.score
-        from medication_postings as posting
+      select id, formulation_id, search_name, best.score, number, false
+      from (
+        select candidate_number, max(score) as score
+        from unnest(${filter.selectiveWords}::text[]) as selective (word)
         cross join lateral (
-          select * from medication_candidates where number = posting.candidate_number limit 1
-        ) as candidate
-        where posting.word = selective.word and ${matchesFilter}
-        order by posting.score desc, posting.candidate_number
-        limit ${limitPerWord}
-      ) as word_match
-      order by score desc, id
-      limit ${MAX_CANDIDATE_COUNT}
+          select candidate_number, score from medication_postings
+          where word = selective.word and ${postingMatchesFilter}
+          order by score desc, candidate_number
+          limit ${limit}
+        ) as posting
+        group by candidate_number
+        order by score desc, candidate_number
+        limit ${limit}
+      ) as best
+      join medication_candidates on number = candidate_number
+      where search_name <> all(${filter.exactNames}::text[])
     )
+    order by is_exact desc, score desc, number
+    limit ${limit}
   `.execute(database);
   return rows;
 }

@@ -1,4 +1,4 @@
-import type { IngredientList, MedicationRecord } from '@alpha-gal/domain';
+import type { Alternative, IngredientList, MedicationRecord, MedicationSummary } from '@alpha-gal/domain';
 
 export type MedicationTables = {
   medications: {
@@ -6,16 +6,29 @@ export type MedicationTables = {
     /** The importer that wrote the row, or "curated". */
     source: string;
     formulationId: string;
-    /** The active ingredients; the number of products that share it measures popularity. */
-    drugName: string;
+    /** Equal for products that can be alternatives of each other. */
+    substitutionId: string | null;
+    /** Equal for the same active ingredients; the number of products that share it measures popularity. */
+    drugId: string;
     searchName: string;
-    wordWeights: Record<string, number>;
+    words: string[];
+    /** The weight of each of `words`. */
+    wordWeights: number[];
     numbers: string[];
-    paddedNdcs: string[];
+    codes: string[];
     prominence: number;
     labeler: string | null;
+    productNdc: string | null;
+    summary: MedicationSummary;
     record: MedicationRecord;
     ingredientList: IngredientList;
+  };
+  medicationFormulations: {
+    id: string;
+    substitutionId: string | null;
+    labelerCount: number;
+    summary: MedicationSummary;
+    labels: Alternative['labels'];
   };
   /** One product for each pair of formulation and name. */
   medicationCandidates: {
@@ -29,6 +42,6 @@ export type MedicationTables = {
   };
   medicationPostings: { word: string; score: number; candidateNumber: number };
   medicationWords: { word: string; productCount: number; score: number };
-  medicationNdcs: { paddedNdc: string; medicationId: string };
+  medicationCodes: { code: string; medicationIds: string[] };
   medicationStatistics: { productCount: number };
 };

@@ -1,19 +1,25 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { minBy, sumBy, uniq } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
-import { type MedicationQuery, normalizeQuery } from './normalize-query.ts';
+import type { IngredientList } from '../../ingredients/types.ts';
+import type { MedicationRecord } from '../types.ts';
+import { hasNdcPrefix, type MedicationQuery, normalizeQuery } from './normalize-query.ts';
 import { type MedicationCandidate, rankMedications } from './rank-medications.ts';
+import { getIndexCodes } from './search-entry.ts';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 /** Labels contain typos too, so a word that matches fewer products than this is still corrected. */
 const MIN_TRUSTED_PRODUCT_COUNT = 3;
 const MAX_CORRECTION_COUNT = 3;
+const DEFAULT_WORD_COUNT = 24;
+/** A formulation is a candidate once for each name that it is sold under. */
+const CANDIDATES_PER_FORMULATION = 3;
 
 export type IndexedWord = { word: string; productCount: number };
 
 export type CandidateFilter = {
-  /** The search name that ranks first. */
-  searchName: string;
+  /** The search names that rank first. */
+  exactNames: string[];
   /** A candidate has one of these words; they are the rarest group, so the selection starts here. */
   selectiveWords: string[];
   /** A candidate also has one word of each of these groups. */
@@ -24,10 +30,21 @@ export type CandidateFilter = {
 /** The selections that search needs from a database. */
 export type MedicationIndex = {
   /** The word equal to `prefix` first, then the most used words that start with it. */
-  findWordsByPrefix(prefix: string): Promise<IndexedWord[]>;
+  findWordsByPrefix(prefix: string, limit: number): Promise<IndexedWord[]>;
   findSimilarWords(word: string): Promise<IndexedWord[]>;
-  findCandidates(filter: CandidateFilter): Promise<MedicationCandidate[]>;
-  findCandidatesByNdc(ndcPrefixes: string[]): Promise<MedicationCandidate[]>;
+  /** At least the first `limit` candidates by the order of `rankMedications`, and no gap among those returned. */
+  findCandidates(filter: CandidateFilter, limit: number): Promise<MedicationCandidate[]>;
+  /** The products that have one of the `codes` of `getIndexCodes`, ordered by id. */
+  findByCodes(
+    codes: string[],
+  ): Promise<{ record: MedicationRecord; ingredientList: IngredientList; formulationId: string }[]>;
+};
+
+export type SearchLimits = {
+  /** The search stops once it has found this many formulations. */
+  formulationCount: number;
+  /** The number of indexed words that one typed prefix expands to. */
+  wordCount?: number;
 };
 
 export type MedicationMatches = {
@@ -41,18 +58,27 @@ export type MedicationMatches = {
 
 type WordExpansion = { indexedWords: IndexedWord[]; typedWord: string; correctedWord: string | null };
 
-export async function findMedications(term: string, index: MedicationIndex): Promise<MedicationMatches> {
+export async function findMedications(
+  term: string,
+  index: MedicationIndex,
+  limits: SearchLimits = { formulationCount: 100 },
+): Promise<MedicationMatches> {
   const query = normalizeQuery(term);
-  if (query.kind === 'text') return findByText(query, index);
-  const candidates = await index.findCandidatesByNdc(query.ndcPrefixes);
+  if (query.kind === 'text') return findByText(query, index, limits);
+
+  const products = await index.findByCodes(getIndexCodes(query.ndcPrefixes, []));
+  const candidates = products
+    .filter(({ record }) => hasNdcPrefix(record, query.ndcPrefixes))
+    .map(({ record, formulationId }) => ({ id: record.sourceId, formulationId, searchName: '', score: 0 }));
   return { candidates, correctedTerm: null, isStrengthIgnored: false };
 }
 
 async function findByText(
   query: Extract<MedicationQuery, { kind: 'text' }>,
   index: MedicationIndex,
+  { formulationCount, wordCount = DEFAULT_WORD_COUNT }: SearchLimits,
 ): Promise<MedicationMatches> {
-  const expansions = await Promise.all(query.words.map((word) => expandWord(word, index)));
+  const expansions = await Promise.all(query.words.map((word) => expandWord(word, index, wordCount)));
   const rarest = minBy(expansions, ({ indexedWords }) => countProducts(indexedWords));
   if (!rarest?.indexedWords.length) return { candidates: [], correctedTerm: null, isStrengthIgnored: false };
 
@@ -61,22 +87,38 @@ async function findByText(
     ? expansions.map(({ typedWord, correctedWord }) => correctedWord ?? typedWord).join(' ')
     : null;
   const filter: CandidateFilter = {
-    searchName: correctedTerm ?? query.searchName,
+    exactNames: uniq([correctedTerm ?? query.searchName, query.words.join(' ')]),
     selectiveWords: listWords(rarest),
     otherWordGroups: expansions.filter((expansion) => expansion !== rarest).map(listWords),
     numbers: query.numbers,
   };
 
-  let candidates = await index.findCandidates(filter);
+  let candidates = await findFormulations(index, filter, formulationCount);
   const isStrengthIgnored = candidates.length === 0 && query.numbers.length > 0;
-  if (isStrengthIgnored) candidates = await index.findCandidates({ ...filter, numbers: [] });
-
-  const exactNames = [filter.searchName, query.words.join(' ')];
-  return { candidates: rankMedications(candidates, exactNames), correctedTerm, isStrengthIgnored };
+  if (isStrengthIgnored)
+    candidates = await findFormulations(index, { ...filter, numbers: [] }, formulationCount);
+  return { candidates, correctedTerm, isStrengthIgnored };
 }
 
-async function expandWord(typedWord: string, index: MedicationIndex): Promise<WordExpansion> {
-  const prefixMatches = await index.findWordsByPrefix(typedWord);
+/** Returns at least the best `formulationCount` formulations, or all when there are fewer. */
+async function findFormulations(
+  index: MedicationIndex,
+  filter: CandidateFilter,
+  formulationCount: number,
+): Promise<MedicationCandidate[]> {
+  for (let limit = formulationCount * CANDIDATES_PER_FORMULATION; ; limit *= CANDIDATES_PER_FORMULATION) {
+    const candidates = await index.findCandidates(filter, limit);
+    const formulations = rankMedications(candidates, filter.exactNames);
+    if (formulations.length >= formulationCount || candidates.length < limit) return formulations;
+  }
+}
+
+async function expandWord(
+  typedWord: string,
+  index: MedicationIndex,
+  wordCount: number,
+): Promise<WordExpansion> {
+  const prefixMatches = await index.findWordsByPrefix(typedWord, wordCount);
   const productCount = countProducts(prefixMatches);
   if (typedWord.length < MIN_CORRECTABLE_LENGTH || productCount >= MIN_TRUSTED_PRODUCT_COUNT) {
     return { typedWord, indexedWords: prefixMatches, correctedWord: null };

@@ -12,7 +12,13 @@ export function createMemoryIndex(
 ): MedicationIndex {
   const entries = medications.map(({ record, ingredientList }) => {
     const entry = createSearchEntry(record, ingredientList);
-    return { ...entry, id: record.sourceId, wordWeights: new Map(Object.entries(entry.wordWeights)) };
+    return {
+      ...entry,
+      record,
+      ingredientList,
+      id: record.sourceId,
+      wordWeights: new Map(Object.entries(entry.wordWeights)),
+    };
   });
   const productCounts = countBy(
     entries.flatMap(({ wordWeights }) => [...wordWeights.keys()]),
@@ -43,11 +49,9 @@ export function createMemoryIndex(
         )
         .filter((entry) => numbers.every((number) => entry.numbers.includes(number)))
         .map((entry) => toCandidate(entry, selectiveWords)),
-    findCandidatesByNdc: async (ndcPrefixes) =>
+    findByCodes: async (codes) =>
       entries
-        .filter(({ paddedNdcs }) =>
-          paddedNdcs.some((ndc) => ndcPrefixes.some((prefix) => ndc.startsWith(prefix))),
-        )
-        .map((entry) => toCandidate(entry, [])),
+        .filter((entry) => entry.codes.some((code) => codes.includes(code)))
+        .map(({ id, record, ingredientList }) => ({ record, ingredientList, formulationId: id })),
   };
 }

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { splitWords } from '../../text/split-words.ts';
+import type { MedicationRecord } from '../types.ts';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
@@ -56,6 +57,10 @@ export function padNdc(ndc: string): string {
     .split('-')
     .map((segment, index) => segment.padStart(segmentLengths[index] ?? 0, '0'))
     .join('');
+}
+
+export function hasNdcPrefix({ packageNdcs }: MedicationRecord, ndcPrefixes: string[]): boolean {
+  return packageNdcs.map(padNdc).some((ndc) => ndcPrefixes.some((prefix) => ndc.startsWith(prefix)));
 }
 
 /** Returns each padded NDC prefix that `term` can stand for, or null when it is not an NDC. */

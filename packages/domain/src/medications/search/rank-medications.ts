@@ -19,9 +19,10 @@ export function rankMedications(
       ({ searchName }) => exactNames.includes(searchName),
       'score',
       ({ searchName }) => searchName.length,
+      'searchName',
       'id',
     ],
-    ['desc', 'desc', 'asc', 'asc'],
+    ['desc', 'desc', 'asc', 'asc', 'asc'],
   );
   return uniqBy(rankedCandidates, ({ formulationId }) => formulationId);
 }

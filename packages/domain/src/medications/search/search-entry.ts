@@ -1,10 +1,12 @@
 import { uniq } from 'es-toolkit';
 
 import type { IngredientList } from '../../ingredients/types.ts';
+import { getReleaseType } from '../../medication-choices/release-type.ts';
 import { getExposure } from '../exposure.ts';
 import type { MedicationRecord } from '../types.ts';
 import { getSearchTokens, isNumberToken, padNdc } from './normalize-query.ts';
 
+const PRODUCT_NDC_LENGTH = 9;
 const WORD_WEIGHTS = { wholeName: 400, firstNameWord: 300, nameWord: 200, activeIngredient: 200, form: 0 };
 
 /** What a database stores about one product in order to select it as a search candidate. */
@@ -13,7 +15,8 @@ export type SearchEntry = {
   /** Each searchable word, with a weight that is higher the better the word names the product. */
   wordWeights: Record<string, number>;
   numbers: string[];
-  paddedNdcs: string[];
+  /** See `getIndexCodes`. */
+  codes: string[];
   /** Orders equally good matches: medicines above sunscreens, known lists above unknown ones. */
   prominence: number;
 };
@@ -27,10 +30,9 @@ export function createSearchEntry(record: MedicationRecord, list: IngredientList
 
   // In ascending order of weight, so that a repeated word keeps its highest.
   const weightedTokens: [string, number][] = [
-    ...getSearchTokens(`${record.form ?? ''} ${record.route ?? ''}`).map((token): [string, number] => [
-      token,
-      WORD_WEIGHTS.form,
-    ]),
+    ...[...getSearchTokens(`${record.form ?? ''} ${record.route ?? ''}`), ...getReleaseWords(record)].map(
+      (token): [string, number] => [token, WORD_WEIGHTS.form],
+    ),
     ...ingredientTokens.map((token): [string, number] => [token, WORD_WEIGHTS.activeIngredient]),
     ...nameTokens.map((token): [string, number] => [token, WORD_WEIGHTS.nameWord]),
     ...getJoinedWords(record.name).map((token): [string, number] => [token, WORD_WEIGHTS.nameWord]),
@@ -41,9 +43,22 @@ export function createSearchEntry(record: MedicationRecord, list: IngredientList
     searchName: nameTokens.join(' '),
     wordWeights: Object.fromEntries(weightedTokens.filter(([token]) => !isNumberToken(token))),
     numbers: uniq([...nameTokens.filter(isNumberToken), ...getStrengthNumbers(record.strength ?? '')]),
-    paddedNdcs: uniq(record.packageNdcs.map(padNdc)),
+    codes: getIndexCodes(record.packageNdcs.map(padNdc), record.barcodes),
     prominence: getProminence(record, list),
   };
+}
+
+/** Returns the keys under which a product is found by code: its GTINs, and its NDCs without the package segment. */
+export function getIndexCodes(paddedNdcs: string[], gtins: string[]): string[] {
+  return uniq([...paddedNdcs.map((ndc) => ndc.slice(0, PRODUCT_NDC_LENGTH)), ...gtins]);
+}
+
+/** Makes a product findable as "metformin ER" when only its form says so. */
+function getReleaseWords(record: MedicationRecord): string[] {
+  const { timing, variants } = getReleaseType(record);
+  if (timing === 'delayed') return ['dr', 'ec'];
+  if (timing === 'immediate') return [];
+  return variants.length > 0 ? ['er'] : ['er', 'xr', 'xl', 'sr', 'cr', 'la', 'cd'];
 }
 
 /** Makes "Auvi-Q" and "M-M-R" findable as "auviq" and "mmr". */

@@ -1,5 +1,4 @@
-import type { MedicationDetail } from '@alpha-gal/api';
-import { formatLabeler, formatName } from '@alpha-gal/domain';
+import { formatLabeler, formatName, type MedicationDetail } from '@alpha-gal/domain';
 import { type ReactElement, useState } from 'react';
 
 import { Button, ListCard, ListRow, Section } from '../../../ui/index.ts';

@@ -2,8 +2,7 @@ import {
   canOpenDetail,
   countDetail,
   getRemainingDetailCount,
-  isEmergencyProduct,
-  type MedicationRecord,
+  type MedicationSummary,
   type SearchQuota,
 } from '@alpha-gal/domain';
 import { attempt } from 'es-toolkit';
@@ -12,7 +11,10 @@ import { z } from 'zod';
 import { useCurrentDate } from '../../../services/index.ts';
 import { type AppThunk, defineSetting, type RootState, useAppSelector } from '../../../store/index.ts';
 import { selectIsPremium } from '../../premium/index.ts';
-import { isBundledMedication } from '../bundled-medications.ts';
+import { selectIsBundled } from '../bundled-medications.ts';
+import { savedMedications } from '../saved/records.ts';
+
+export type QuotaSubject = Pick<MedicationSummary, 'sourceId' | 'isEmergency'>;
 
 const UNUSED_QUOTA: SearchQuota = { date: '', medicationIds: [] };
 
@@ -26,28 +28,35 @@ export function useRemainingDetailCount(): number {
   return getRemainingDetailCount(useAppSelector(selectQuota), useCurrentDate());
 }
 
-/** Returns whether the user may open the detail of `record` now. */
-export function checkDetailAccess(record: MedicationRecord): AppThunk<boolean> {
+/** Returns whether the user may open the detail of `product` now. */
+export function checkDetailAccess(product: QuotaSubject): AppThunk<boolean> {
   return (_dispatch, getState, { clock }) =>
-    isQuotaExempt(record) ||
-    selectIsPremium(getState(), clock.getCurrentDate()) ||
-    canOpenDetail(selectQuota(getState()), record.sourceId, clock.getCurrentDate());
+    isQuotaExempt(getState(), product, clock.getCurrentDate()) ||
+    canOpenDetail(selectQuota(getState()), product.sourceId, clock.getCurrentDate());
 }
 
-export function recordDetailOpened(record: MedicationRecord): AppThunk {
+export function recordDetailOpened(product: QuotaSubject): AppThunk {
   return (dispatch, getState, { clock }) => {
-    if (isQuotaExempt(record) || selectIsPremium(getState(), clock.getCurrentDate())) return;
+    const currentDate = clock.getCurrentDate();
+    if (isQuotaExempt(getState(), product, currentDate)) return;
     // A full disk must not hide a verdict.
     attempt(() =>
-      dispatch(
-        searchQuota.save(countDetail(selectQuota(getState()), record.sourceId, clock.getCurrentDate())),
-      ),
+      dispatch(searchQuota.save(countDetail(selectQuota(getState()), product.sourceId, currentDate))),
     );
   };
 }
 
-function isQuotaExempt(record: MedicationRecord): boolean {
-  return isEmergencyProduct(record) || isBundledMedication(record.sourceId);
+function isQuotaExempt(
+  state: RootState,
+  { sourceId, isEmergency }: QuotaSubject,
+  currentDate: Date,
+): boolean {
+  return (
+    isEmergency ||
+    selectIsBundled(state, sourceId) ||
+    savedMedications.selectById(state, sourceId) !== undefined ||
+    selectIsPremium(state, currentDate)
+  );
 }
 
 function selectQuota(state: RootState): SearchQuota {

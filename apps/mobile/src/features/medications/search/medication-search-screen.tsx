@@ -1,10 +1,13 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@alpha-gal/domain';
 import pillEmoji from '@lobehub/fluent-emoji-3d/assets/1f48a.webp';
+import { router } from 'expo-router';
+import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { type ReactElement, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import {
   BackButton,
+  Button,
   Column,
   Disclaimer,
   EmptyState,
@@ -12,12 +15,15 @@ import {
   Screen,
   ScreenContent,
   SearchField,
+  Touchable,
+  useColors,
 } from '../../../ui/index.ts';
 import { SearchResults } from './search-results.tsx';
 
 const TYPING_DELAY_MS = 150;
 
 export function MedicationSearchScreen(): ReactElement {
+  const colors = useColors();
   const [text, setText] = useState('');
   const [term] = useDebounce(text.trim().toLowerCase(), TYPING_DELAY_MS);
   return (
@@ -33,6 +39,11 @@ export function MedicationSearchScreen(): ReactElement {
               maxLength={MAX_QUERY_LENGTH}
               value={text}
               onChangeText={setText}
+              accessory={
+                <Touchable aria-label="Scan a package" onPress={openScanner} style={{ alignItems: 'center' }}>
+                  <BarcodeIcon size={24} color={colors.text} />
+                </Touchable>
+              }
             />
           </Column>
         </Row>
@@ -47,9 +58,20 @@ export function MedicationSearchScreen(): ReactElement {
             emoji={pillEmoji}
             title="Which medication?"
             message="Type a brand, an active ingredient, or the NDC number from the package. The NDC finds your exact product."
-          />
+          >
+            <Button variant="secondary" icon={BarcodeIcon} label="Scan the bottle" onPress={openScanner} />
+            <Button
+              variant="plain"
+              label="My medications"
+              onPress={() => router.push('/medications/saved')}
+            />
+          </EmptyState>
         </ScreenContent>
       )}
     </Screen>
   );
+}
+
+function openScanner(): void {
+  router.push('/medications/scan');
 }

@@ -1,45 +1,41 @@
-import { formatCount, type MedicationRecord } from '@alpha-gal/domain';
+import { formatCount, type MedicationFilter, rateMedication } from '@alpha-gal/domain';
 import searchEmoji from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CacheNotice, isErrorKind, useAppDispatch } from '../../../store/index.ts';
+import { CacheNotice, isErrorKind } from '../../../store/index.ts';
 import {
   Button,
   Column,
   EmptyState,
   ErrorState,
-  ListCardItem,
   ListSkeleton,
   Notice,
   OfflineNotice,
   Row,
-  SCREEN_MARGIN,
   ScreenContent,
-  spacing,
   Text,
 } from '../../../ui/index.ts';
+import { useSensitivityProfile } from '../../sensitivity/index.ts';
+import { MedicationList } from '../medication-list.tsx';
 import { type SearchPage, useSearchMedicationsInfiniteQuery } from '../queries.ts';
-import { checkDetailAccess } from '../quota/quota.ts';
 import { QuotaBadge } from '../quota/quota-badge.tsx';
-import { QuotaPaywall } from '../quota/quota-paywall.tsx';
-import { MedicationRow } from './medication-row.tsx';
+import { FilterBar, isFilterActive } from './filter-bar.tsx';
+import { FilteredResults } from './filtered-results.tsx';
 
 export function SearchResults({ term }: { term: string }): ReactElement {
-  const dispatch = useAppDispatch();
-  const [isPaywallOpen, setIsPaywallOpen] = useState(false);
+  const profile = useSensitivityProfile();
+  const [selection, setSelection] = useState<{ term: string; filter: MedicationFilter }>({
+    term,
+    filter: {},
+  });
   const { currentData, error, isFetching, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } =
     useSearchMedicationsInfiniteQuery(term);
   const firstPage = currentData?.pages[0];
   const results = currentData?.pages.flatMap((page) => page.value.results) ?? [];
-
-  function openDetail(record: MedicationRecord): void {
-    if (dispatch(checkDetailAccess(record)))
-      router.push({ pathname: '/medications/[id]', params: { id: record.sourceId } });
-    else setIsPaywallOpen(true);
-  }
+  // A form or strength belongs to one drug, so only the verdict outlives a new term.
+  const filter = selection.term === term ? selection.filter : { verdict: selection.filter.verdict };
+  const setFilter = (newFilter: MedicationFilter): void => setSelection({ term, filter: newFilter });
 
   if (!firstPage) {
     return (
@@ -60,29 +56,29 @@ export function SearchResults({ term }: { term: string }): ReactElement {
   }
   if (results.length === 0) return <NoResults page={firstPage} />;
 
+  const header = <ResultsHeader page={firstPage} />;
+  const canFilter = !firstPage.isBundledOnly;
   return (
     <>
-      <FlashList
-        key={term}
-        data={results}
-        keyExtractor={({ record }) => record.sourceId}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={<ResultsHeader page={firstPage} />}
-        ListFooterComponent={
-          isFetchNextPageError ? (
-            <Button variant="plain" label="Couldn’t load more. Try again" onPress={fetchNextPage} />
-          ) : null
-        }
-        onEndReached={hasNextPage ? fetchNextPage : undefined}
-        renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === results.length - 1}>
-            <MedicationRow result={item} onPress={() => openDetail(item.record)} />
-          </ListCardItem>
-        )}
-      />
-      {isPaywallOpen && <QuotaPaywall onClose={() => setIsPaywallOpen(false)} />}
+      {canFilter && <FilterBar term={term} filter={filter} onChange={setFilter} />}
+      {canFilter && isFilterActive(filter) ? (
+        <FilteredResults term={term} filter={filter} header={header} onClear={() => setFilter({})} />
+      ) : (
+        <MedicationList
+          key={term}
+          items={results.map((result) => {
+            const { summary, rating } = rateMedication(result, profile);
+            return { summary: { ...summary, labelerCount: result.labelerCount }, rating };
+          })}
+          header={header}
+          footer={
+            isFetchNextPageError ? (
+              <Button variant="plain" label="Couldn’t load more. Try again" onPress={fetchNextPage} />
+            ) : null
+          }
+          onEndReached={hasNextPage ? fetchNextPage : undefined}
+        />
+      )}
     </>
   );
 }
@@ -90,7 +86,7 @@ export function SearchResults({ term }: { term: string }): ReactElement {
 function ResultsHeader({ page }: { page: SearchPage }): ReactElement {
   const { correctedTerm, isStrengthIgnored } = page.value;
   return (
-    <Column gap="md" style={styles.header}>
+    <Column gap="md">
       <CacheNotice cachedAt={page.cachedAt} />
       {page.isBundledOnly && (
         <OfflineNotice message="Needs connection for the full catalog. These are the emergency and high-risk products that match." />
@@ -125,12 +121,13 @@ function NoResults({ page }: { page: SearchPage }): ReactElement {
         emoji={searchEmoji}
         title="Not in our catalog"
         message={`It covers ${formatCount(page.value.catalogProductCount, 'US medical product')}, but not supplements. Not being listed says nothing about safety. Try the active ingredient or the NDC, or ask your pharmacist for the ingredient list.`}
-      />
+      >
+        <Button
+          variant="secondary"
+          label="Type it into My medications"
+          onPress={() => router.push('/medications/typed')}
+        />
+      </EmptyState>
     </ScreenContent>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xl },
-  header: { paddingBottom: spacing.md },
-});

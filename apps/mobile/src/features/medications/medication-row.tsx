@@ -1,10 +1,7 @@
-import type { MedicationSearchResult } from '@alpha-gal/api';
 import {
   formatIngredientName,
   formatMedicationTitle,
-  isEmergencyProduct,
-  type MedicationRecord,
-  rateIngredients,
+  type MedicationSummary,
   type Rating,
 } from '@alpha-gal/domain';
 import type { Icon } from 'phosphor-react-native';
@@ -15,10 +12,9 @@ import { JarIcon } from 'phosphor-react-native/src/icons/Jar';
 import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { SprayBottleIcon } from 'phosphor-react-native/src/icons/SprayBottle';
 import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Badge, describeMedicationOrigin, IconTile, ListRow, VerdictChip } from '../../../ui/index.ts';
-import { useSensitivityProfile } from '../../sensitivity/index.ts';
+import { Badge, Column, describeMedicationOrigin, IconTile, ListRow, VerdictChip } from '../../ui/index.ts';
 
 const FORM_ICONS: [RegExp, Icon][] = [
   [/tablet|capsule|lozenge|pill/i, PillIcon],
@@ -28,26 +24,41 @@ const FORM_ICONS: [RegExp, Icon][] = [
   [/patch|sponge|dressing|suture/i, BandaidsIcon],
 ];
 
-type MedicationRowProps = { result: MedicationSearchResult; onPress: () => void };
+type MedicationRowProps = {
+  summary: MedicationSummary & { labelerCount?: number };
+  /** Null for an emergency product. */
+  rating: Rating | null;
+  /** Replaces the form and labeler. */
+  subtitle?: string;
+  /** Shown under the verdict. */
+  children?: ReactNode;
+  onPress?: () => void;
+};
 
 export function MedicationRow({
-  result: { record, ingredientList, labelerCount },
+  summary,
+  rating,
+  subtitle,
+  children,
   onPress,
 }: MedicationRowProps): ReactElement {
-  const rating = rateIngredients(ingredientList, useSensitivityProfile());
+  const { labelerCount = 1 } = summary;
   const otherLabelers = labelerCount > 1 ? ` and ${labelerCount - 1} more` : '';
   return (
     <ListRow
-      leading={<IconTile icon={getFormIcon(record)} />}
-      title={formatMedicationTitle(record)}
-      subtitle={describeMedicationOrigin(record) + otherLabelers}
+      leading={<IconTile icon={getFormIcon(summary)} />}
+      title={formatMedicationTitle(summary)}
+      subtitle={subtitle ?? describeMedicationOrigin(summary) + otherLabelers}
       onPress={onPress}
     >
-      {isEmergencyProduct(record) ? (
-        <Badge icon={FirstAidIcon} label="Emergency use · always free" />
-      ) : (
-        <VerdictChip bucket={rating.bucket} subject="medication" detail={getChipDetail(rating)} />
-      )}
+      <Column gap="xs" style={{ alignItems: 'flex-start', maxWidth: '100%' }}>
+        {rating ? (
+          <VerdictChip bucket={rating.bucket} subject="medication" detail={getChipDetail(rating)} />
+        ) : (
+          <Badge icon={FirstAidIcon} label="Emergency use · always free" />
+        )}
+        {children}
+      </Column>
     </ListRow>
   );
 }
@@ -57,6 +68,13 @@ function getChipDetail({ bucket, findings: [worstFinding] }: Rating): string | u
   return bucket === 'safe' ? 'at your level' : formatIngredientName(worstFinding.name).toLowerCase();
 }
 
-function getFormIcon({ form }: MedicationRecord): Icon {
+function getFormIcon({ form }: MedicationSummary): Icon {
   return FORM_ICONS.find(([pattern]) => pattern.test(form ?? ''))?.[1] ?? JarIcon;
+}
+
+/** The form and labeler, with the NDC on a line of its own. */
+export function describeWithNdc(summary: MedicationSummary): string {
+  return [describeMedicationOrigin(summary), summary.productNdc && `NDC ${summary.productNdc}`]
+    .filter(Boolean)
+    .join('\n');
 }

@@ -1,0 +1,1 @@
+export { MedicalDetailsScreen as default } from '../../features/medical-card/index.ts';

@@ -1,0 +1,1 @@
+export { MedicalCardScreen as default } from '../../features/medical-card/index.ts';

@@ -1,0 +1,1 @@
+export { PharmacistNoteScreen as default } from '../../features/medications/index.ts';

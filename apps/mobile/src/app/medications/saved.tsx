@@ -1,0 +1,1 @@
+export { MyMedicationsScreen as default } from '../../features/medications/index.ts';

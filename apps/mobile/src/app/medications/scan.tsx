@@ -1,0 +1,1 @@
+export { ScanBottleScreen as default } from '../../features/medications/index.ts';

@@ -1,0 +1,1 @@
+export { TypedMedicationScreen as default } from '../../features/medications/index.ts';

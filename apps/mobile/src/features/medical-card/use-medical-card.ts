@@ -1,0 +1,79 @@
+import { findIngredient, formatForm, formatMedicationTitle } from '@alpha-gal/domain';
+
+import { useAppSelector } from '../../store/index.ts';
+import {
+  type DocumentSection,
+  savedMedications,
+  type SharedDocument,
+  typedMedications,
+} from '../medications/index.ts';
+import { type AnaphylaxisHistory, healthProfile, LEVELS, tolerances } from '../sensitivity/index.ts';
+import {
+  CONDITION_SUMMARY,
+  EMERGENCY_SECTION,
+  HIGH_RISK_SECTION,
+  PROCEDURE_SECTION,
+} from './clinical-sections.ts';
+import { useMedicalDetails } from './records.ts';
+
+export const CONTACT_SECTION_TITLE = 'Emergency contact';
+
+/** Not "None": a clinician must not read an empty field as the absence of an allergy. */
+const NOT_RECORDED = 'Not recorded';
+
+const ANAPHYLAXIS_LINES: Record<AnaphylaxisHistory, string> = {
+  yes: 'I have had anaphylaxis.',
+  no: 'I have never had anaphylaxis.',
+  unsure: 'I’m not sure whether I have had anaphylaxis.',
+};
+
+export function useMedicalCard(): SharedDocument {
+  const { fullName, otherAllergies, contactName, contactPhone } = useMedicalDetails();
+  const history = useHistoryLines();
+  const medications = useMedicationLines();
+  return {
+    title: fullName ? `${fullName}: alpha-gal allergy` : 'Alpha-gal allergy',
+    introduction: CONDITION_SUMMARY,
+    sections: [
+      EMERGENCY_SECTION,
+      HIGH_RISK_SECTION,
+      createSection('My history', history),
+      createSection('Other allergies', [otherAllergies]),
+      { ...createSection('My medications', medications), isList: medications.length > 1 },
+      PROCEDURE_SECTION,
+      createSection(CONTACT_SECTION_TITLE, [contactName, contactPhone]),
+    ],
+  };
+}
+
+function useHistoryLines(): string[] {
+  const profile = useAppSelector(healthProfile.select);
+  const reactionNames = useAppSelector(tolerances.selectAll)
+    .filter(({ status }) => status === 'reacts')
+    .map(({ id }) => (findIngredient(id)?.name ?? id).toLowerCase());
+  if (!profile) return [];
+
+  const { sensitivityLevel, anaphylaxisHistory } = profile;
+  return [
+    ANAPHYLAXIS_LINES[anaphylaxisHistory],
+    `What I avoid, by my own choice of level ${sensitivityLevel} of 4: ${LEVELS[sensitivityLevel].title.toLowerCase()}.`,
+    reactionNames.length > 0 ? `I have reacted to: ${reactionNames.join('; ')}.` : '',
+  ];
+}
+
+function useMedicationLines(): string[] {
+  const savedLines = useAppSelector(savedMedications.selectAll).map(({ record }) =>
+    [formatMedicationTitle(record), record.form && formatForm(record.form).toLowerCase()]
+      .filter(Boolean)
+      .join(', '),
+  );
+  const typedLines = useAppSelector(typedMedications.selectAll).map(({ name, note }) =>
+    note ? `${name} (${note})` : name,
+  );
+  return [...savedLines, ...typedLines].sort();
+}
+
+function createSection(title: string, lines: string[]): DocumentSection {
+  const filledLines = lines.filter(Boolean);
+  return { title, lines: filledLines.length > 0 ? filledLines : [NOT_RECORDED] };
+}
