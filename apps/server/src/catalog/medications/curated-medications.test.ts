@@ -1,9 +1,10 @@
 import { medicationRecordSchema } from '@alpha-gal/api';
-import { CURATED_MEDICATIONS, EMERGENCY_MEDICATIONS } from '@alpha-gal/catalog';
+import { CURATED_MEDICATIONS, EMERGENCY_MEDICATIONS, HIGH_RISK_MEDICATIONS } from '@alpha-gal/catalog';
 import {
   formatMedicationTitle,
   getFormulationKey,
   isEmergencyProduct,
+  rateIngredients,
   resolveMedication,
 } from '@alpha-gal/domain';
 import { uniq } from 'es-toolkit';
@@ -44,4 +45,10 @@ test('ibuprofen has at least 8 different formulations', () => {
   );
 
   expect(uniq(formulationKeys).length).toBeGreaterThanOrEqual(8);
+});
+
+test.each(HIGH_RISK_MEDICATIONS)('the high-risk product $name is Flagged or Review at level 3', (record) => {
+  const rating = rateIngredients(resolveMedication(record), { sensitivityLevel: 3, tolerances: [] });
+
+  expect(rating.bucket).toBeOneOf(['avoid', 'caution']);
 });
