@@ -9,6 +9,7 @@ import { createFakeClock, type FakeClock } from './clock.ts';
 import { createFakeConnectivity, type FakeConnectivity } from './connectivity.ts';
 import { FakeDatePicker } from './date-picker.tsx';
 import { createFakeDialer, type FakeDialer } from './dialer.ts';
+import { createFakeFileTransfer, type FakeFileTransfer } from './file-transfer.ts';
 import { createFakeHealth, type FakeHealth } from './health.ts';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.ts';
 import { createFakeLinkOpener, type FakeLinkOpener } from './link-opener.ts';
@@ -16,10 +17,13 @@ import { createFakeLocationProvider, type FakeLocationProvider } from './locatio
 import { createFakeMapRenderer, type FakeMapRenderer } from './map.tsx';
 import { createFakeMediaPicker, type FakeMediaPicker } from './media-picker.ts';
 import { createFakeNotifications, type FakeNotifications } from './notifications.ts';
+import { createFakePurchases, type FakePurchases } from './purchases.ts';
 import { createFakeSecureStorage, type FakeSecureStorage } from './secure-storage.ts';
 import { createFakeSharing, type FakeSharing } from './sharing.ts';
 import { createFakeSpeech, type FakeSpeech } from './speech.ts';
+import { createFakeSqlite, type FakeSqlite } from './sqlite.ts';
 import { createFakeTextRecognition, type FakeTextRecognition } from './text-recognition.ts';
+import { createFakeWatchLink, type FakeWatchLink } from './watch-link.ts';
 
 export type FakeServices = Services & {
   clock: FakeClock;
@@ -36,6 +40,10 @@ export type FakeServices = Services & {
   speech: FakeSpeech;
   health: FakeHealth;
   secureStorage: FakeSecureStorage;
+  watchLink: FakeWatchLink;
+  purchases: FakePurchases;
+  sqlite: FakeSqlite;
+  fileTransfer: FakeFileTransfer;
   storage: FakeKeyValueStorage;
 };
 
@@ -62,6 +70,10 @@ export function createFakeServices(http: AxiosInstance, storedValues?: Record<st
     health: createFakeHealth(),
     secureStorage: createFakeSecureStorage(storedValues),
     restaurantSource: createBackendRestaurantSource(http),
+    watchLink: createFakeWatchLink(),
+    purchases: createFakePurchases(),
+    sqlite: createFakeSqlite(),
+    fileTransfer: createFakeFileTransfer(),
     storage: createFakeKeyValueStorage(storedValues),
   };
 }

@@ -39,6 +39,8 @@ export const medicationRecordSchema = z.object({
   sourceDate: z.iso.date(),
   source: z.object({ title: nameSchema, url: z.url({ protocol: /^https?$/ }) }).optional(),
   searchNames: z.array(nameSchema).optional(),
+  isDiscontinued: z.boolean().optional(),
+  uniiByIngredientName: z.record(nameSchema, nameSchema).optional(),
 }) satisfies z.ZodType<MedicationRecord>;
 
 /** A product with the ingredient list that the server resolved from it. */

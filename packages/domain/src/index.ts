@@ -2,6 +2,7 @@ export * from './barcodes/index.ts';
 export * from './dining/index.ts';
 export * from './emergency/index.ts';
 export * from './ingredients/index.ts';
+export * from './insights/index.ts';
 export * from './labels/index.ts';
 export * from './log/index.ts';
 export * from './medication-choices/index.ts';

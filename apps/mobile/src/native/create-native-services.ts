@@ -9,6 +9,7 @@ import { clock } from './clock.ts';
 import { createConnectivity } from './connectivity.ts';
 import { DatePicker } from './date-picker.tsx';
 import { dialer } from './dialer.ts';
+import { createFileTransfer } from './file-transfer.ts';
 import { haptics } from './haptics.ts';
 import { createHealth } from './health.ts';
 import { idGenerator } from './id-generator.ts';
@@ -18,10 +19,13 @@ import { createLocationProvider } from './location.ts';
 import { createMapRenderer } from './map.tsx';
 import { createMediaPicker } from './media-picker.ts';
 import { createNotifications } from './notifications.ts';
+import { createPurchases } from './purchases.ts';
 import { createSecureStorage } from './secure-storage.ts';
 import { createSharing } from './sharing.ts';
 import { createSpeech } from './speech.ts';
+import { createSqlite } from './sqlite.ts';
 import { createTextRecognition } from './text-recognition.ts';
+import { createWatchLink } from './watch-link.ts';
 
 export function createNativeServices(apiUrl: string): Services {
   const http = createAxios(getHttpDefaults(apiUrl));
@@ -46,6 +50,10 @@ export function createNativeServices(apiUrl: string): Services {
     health: createHealth(),
     secureStorage: createSecureStorage(),
     restaurantSource: createBackendRestaurantSource(http),
+    watchLink: createWatchLink(),
+    purchases: createPurchases(),
+    sqlite: createSqlite(),
+    fileTransfer: createFileTransfer(),
     storage: createKeyValueStorage(),
   };
 }

@@ -1,7 +1,9 @@
 import { router, Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { useMedicationRefresh } from '../features/medications/index.ts';
 import { OnboardingGate } from '../features/onboarding/index.ts';
+import { useWatchLink } from '../features/watch/index.ts';
 import { useServices } from '../services/index.ts';
 import { useColors } from '../ui/index.ts';
 
@@ -11,6 +13,8 @@ const UNGATED_ROUTE_PATTERN = /^(onboarding|emergency|medical-card)/;
 export function RootStack(): ReactElement {
   const colors = useColors();
   const { notifications } = useServices();
+  useMedicationRefresh();
+  useWatchLink();
   useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications]);
 
   return (

@@ -6,6 +6,7 @@ import type { Clock } from './clock.ts';
 import type { Connectivity } from './connectivity.ts';
 import type { DatePicker } from './date-picker.ts';
 import type { Dialer } from './dialer.ts';
+import type { FileTransfer } from './file-transfer.ts';
 import type { Haptics } from './haptics.ts';
 import type { Health } from './health.ts';
 import type { IdGenerator } from './id-generator.ts';
@@ -16,11 +17,14 @@ import type { MapRenderer } from './map.ts';
 import type { MediaPicker } from './media-picker.ts';
 import type { MedicationSource } from './medication-source.ts';
 import type { Notifications } from './notifications.ts';
+import type { Purchases } from './purchases.ts';
 import type { RestaurantSource } from './restaurant-source.ts';
 import type { SecureStorage } from './secure-storage.ts';
 import type { Sharing } from './sharing.ts';
 import type { Speech } from './speech.ts';
+import type { Sqlite } from './sqlite.ts';
 import type { TextRecognition } from './text-recognition.ts';
+import type { WatchLink } from './watch-link.ts';
 
 /** Everything that the app needs from the device and the backend. An entry point supplies it. */
 export type Services = {
@@ -44,6 +48,10 @@ export type Services = {
   health: Health;
   secureStorage: SecureStorage;
   restaurantSource: RestaurantSource;
+  watchLink: WatchLink;
+  purchases: Purchases;
+  sqlite: Sqlite;
+  fileTransfer: FileTransfer;
   storage: KeyValueStorage;
 };
 

@@ -1,0 +1,3 @@
+import type { Collection } from '../../store/index.ts';
+
+export const offlineCatalogCollections: Collection[] = [];

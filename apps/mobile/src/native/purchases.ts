@@ -1,0 +1,5 @@
+import type { Purchases } from '../services/purchases.ts';
+
+export function createPurchases(): Purchases {
+  return {};
+}

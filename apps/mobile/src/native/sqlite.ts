@@ -1,0 +1,5 @@
+import type { Sqlite } from '../services/sqlite.ts';
+
+export function createSqlite(): Sqlite {
+  return {};
+}

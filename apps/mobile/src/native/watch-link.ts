@@ -1,0 +1,5 @@
+import type { WatchLink } from '../services/watch-link.ts';
+
+export function createWatchLink(): WatchLink {
+  return {};
+}

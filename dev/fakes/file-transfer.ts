@@ -1,0 +1,7 @@
+import type { FileTransfer } from '../../apps/mobile/src/services/file-transfer.ts';
+
+export type FakeFileTransfer = FileTransfer;
+
+export function createFakeFileTransfer(): FakeFileTransfer {
+  return {};
+}
