@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { COLLECTIONS } from '../collections.ts';
+import { AccountProvider } from '../features/account/index.ts';
 import { StoreProvider } from '../store/index.ts';
 import { ToastProvider, useAppFonts } from '../ui/index.ts';
 import { RootStack } from './root-stack.tsx';
@@ -20,10 +21,12 @@ export function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <StoreProvider collections={COLLECTIONS}>
         <ToastProvider>
-          <BottomSheetModalProvider>
-            <StatusBar style="auto" />
-            <RootStack />
-          </BottomSheetModalProvider>
+          <AccountProvider collections={COLLECTIONS}>
+            <BottomSheetModalProvider>
+              <StatusBar style="auto" />
+              <RootStack />
+            </BottomSheetModalProvider>
+          </AccountProvider>
         </ToastProvider>
       </StoreProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,10 @@
+export { AccountProvider } from './account-provider.tsx';
+export { useHasAccount, useSignedInUser } from './hooks.ts';
 export { accountCollections } from './records.ts';
-export { SyncStatus } from './sync-status.tsx';
-export { useSignedInUser } from './use-account.ts';
+export { AccountActions } from './settings/account-actions.tsx';
+export { AccountCard } from './settings/account-card.tsx';
+export { DeleteAccountScreen } from './settings/delete-account-screen.tsx';
+export { DisplayNameScreen } from './settings/display-name-screen.tsx';
+export { openSignIn } from './sign-in/open-sign-in.ts';
+export { SignInScreen } from './sign-in/sign-in-screen.tsx';
+export { SyncStatus } from './sync/sync-status.tsx';

@@ -4,6 +4,8 @@ import { z } from 'zod';
 // The sync engine also runs without React, which the store's index would load.
 import { defineSetting } from '../../store/collection.ts';
 
+export const SESSION_TOKEN_KEY = 'session-token';
+
 const accountSchema = z.object({
   user: userSchema,
   /** New at each sign-in, so that the reply to a request from an earlier one is ignored. */

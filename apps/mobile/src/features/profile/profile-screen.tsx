@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Disclaimer, Footnote, ListCard, Screen, Section, StackHeader } from '../../ui/index.ts';
+import { Disclaimer, ListCard, Screen, Section, StackHeader } from '../../ui/index.ts';
+import { AccountCard } from '../account/index.ts';
 import { EmergencyNumberRow } from '../emergency/index.ts';
 import { SensitivitySection, TolerancesSection } from '../sensitivity/index.ts';
+import { DataSection } from './data-section.tsx';
 
 export function ProfileScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Profile" />}>
+      <AccountCard />
       <SensitivitySection />
       <TolerancesSection />
       <Section title="In an emergency">
@@ -14,7 +17,7 @@ export function ProfileScreen(): ReactElement {
           <EmergencyNumberRow />
         </ListCard>
       </Section>
-      <Footnote message="What you save is kept on this phone, and left out of its cloud backup." />
+      <DataSection />
       <Disclaimer />
     </Screen>
   );

@@ -3,9 +3,9 @@ import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import type { ReactElement } from 'react';
 
-import { type Collection, type StoredRecord, useAppSelector, useWrite } from '../../store/index.ts';
-import { Row, Text, TextLink, useColors } from '../../ui/index.ts';
-import { currentAccount } from './records.ts';
+import { type Collection, type StoredRecord, useAppSelector, useWrite } from '../../../store/index.ts';
+import { Row, Text, TextLink, useColors } from '../../../ui/index.ts';
+import { useHasAccount } from '../hooks.ts';
 
 const STATUSES = {
   local: { icon: CloudArrowUpIcon, label: 'Saved on this phone' },
@@ -22,7 +22,7 @@ export function SyncStatus<Value extends StoredRecord>({
 }: SyncStatusProps<Value>): ReactElement | null {
   const colors = useColors();
   const write = useWrite();
-  const hasAccount = useAppSelector((state) => currentAccount.select(state) !== undefined);
+  const hasAccount = useHasAccount();
   const record = useAppSelector((state) => collection.selectById(state, id));
   if (!hasAccount || !record) return null;
 

@@ -8,3 +8,8 @@ export function useSignedInUser(): User | null {
   const account = useAppSelector(currentAccount.select);
   return account && !account.isExpired ? account.user : null;
 }
+
+/** True while the phone holds an account's records, also when its session has expired. */
+export function useHasAccount(): boolean {
+  return useAppSelector((state) => currentAccount.select(state) !== undefined);
+}
