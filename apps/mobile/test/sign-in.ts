@@ -1,6 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { storeSetting } from '../../../dev/fakes/stored-records.ts';
-import { createTestAccount } from '../../../dev/server/test-accounts.ts';
+import { createTestAccount, readMailedCode } from '../../../dev/server/test-accounts.ts';
 import { SESSION_TOKEN_KEY } from '../src/features/account/records.ts';
+import { enterText, pressButton } from './render-app.tsx';
 
 /** Signs `services` in to a real account, before `renderApp`. Takes `{ email, displayName }`. */
 export async function signInServices(services, options) {
@@ -12,4 +15,12 @@ export async function signInServices(services, options) {
     isExpired: false,
   });
   return account;
+}
+
+/** Completes the open sign-in screen with the code that the SMTP catcher receives. */
+export async function submitEmailAndCode(services, email) {
+  await enterText('Email', email);
+  await pressButton('Send code');
+  await screen.findByText('Check your email');
+  await enterText('Code', await readMailedCode(services.http, email));
 }
