@@ -11,7 +11,7 @@ export function describeProduct({ name, brand, category }: ProductRecord): {
   subtitle: string | null;
 } {
   const brandName = brand && formatLabeler(brand);
-  const categoryName = category && formatName(category);
+  const categoryName = category && category.replaceAll(/\s+/g, ' ');
   if (name) return { title: formatName(name), subtitle: brandName ?? categoryName };
   if (brandName) return { title: brandName, subtitle: categoryName };
   return { title: categoryName ?? 'Packaged food', subtitle: null };

@@ -34,6 +34,12 @@ describe('resolveProduct', () => {
     expect(rateProduct({ name: 'BEEF', ingredientText: 'BEEF, SALT' }).findings).toHaveLength(1);
   });
 
+  test('adjacent words of one trigger are one finding', () => {
+    const { findings } = rateProduct({ ingredientText: 'parmesan cheese, whey' });
+
+    expect(findings.map(({ name }) => name)).toEqual(['parmesan cheese', 'whey']);
+  });
+
   test.each([
     ['Cheese', 'SALT, WATER', 'caution'],
     ['Meat/Poultry/Other Animals', 'WATER, SALT', 'caution'],

@@ -14,7 +14,8 @@ export function resolveProduct({
   category,
   ingredientText,
 }: Pick<ProductRecord, 'name' | 'category' | 'ingredientText'>): ParsedLabel {
-  const label = parseLabel(ingredientText ?? '');
+  const text = ingredientText ?? '';
+  const label = parseLabel(text);
   const listedKeys = new Set(label.ingredients.map(({ key }) => key));
   const triggers = [...findTriggers(name ?? ''), ...findCategoryTriggers(category ?? '', label.ingredients)];
   const impliedIngredients = uniqBy(triggers, ({ key }) => key)
@@ -23,10 +24,30 @@ export function resolveProduct({
 
   return {
     ...label,
-    ingredients: [...label.ingredients, ...impliedIngredients],
+    ingredients: [...joinAdjacentIngredients(text, label.ingredients), ...impliedIngredients],
     completeness:
       label.completeness === 'none' && impliedIngredients.length > 0 ? 'partial' : label.completeness,
   };
+}
+
+/** The parser matches "parmesan" and "cheese" separately, and a reader sees one ingredient. */
+function joinAdjacentIngredients(text: string, ingredients: ResolvedIngredient[]): ResolvedIngredient[] {
+  const joined: ResolvedIngredient[] = [];
+  for (const ingredient of ingredients) {
+    const previous = joined.at(-1);
+    if (
+      previous?.key === ingredient.key &&
+      previous.range &&
+      ingredient.range &&
+      text.slice(previous.range.end, ingredient.range.start) === ' '
+    ) {
+      const range = { start: previous.range.start, end: ingredient.range.end };
+      joined[joined.length - 1] = { ...previous, name: text.slice(range.start, range.end), range };
+    } else {
+      joined.push(ingredient);
+    }
+  }
+  return joined;
 }
 
 /**

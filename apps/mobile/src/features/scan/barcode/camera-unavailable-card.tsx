@@ -2,7 +2,7 @@ import cameraEmoji from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useServices } from '../../../services/index.ts';
-import { Button, Card, Column, Emoji, Text } from '../../../ui/index.ts';
+import { Button, Card, Column, Emoji, spacing, Text } from '../../../ui/index.ts';
 
 type CameraUnavailableCardProps = { isDenied: boolean; onRetry: () => void; children?: ReactNode };
 
@@ -14,7 +14,7 @@ export function CameraUnavailableCard({
   const { linkOpener } = useServices();
   return (
     <Card>
-      <Column gap="sm" style={{ alignItems: 'center' }}>
+      <Column gap="sm" style={{ alignItems: 'center', paddingVertical: spacing.sm }}>
         <Emoji source={cameraEmoji} size={64} />
         <Text role="heading" variant="section" isCentered>
           {isDenied ? 'Camera access is off' : 'The camera didn’t start'}

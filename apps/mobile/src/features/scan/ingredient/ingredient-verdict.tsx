@@ -20,7 +20,8 @@ type IngredientVerdictProps = { term: string; rating: Rating; onSelectName: (nam
 
 export function IngredientVerdict({ term, rating, onSelectName }: IngredientVerdictProps): ReactElement {
   const openUrl = useOpenUrl();
-  const suggestions = rating.findings.length === 0 ? suggestNames(term) : [];
+  const findings = uniqBy(rating.findings, ({ key }) => key);
+  const suggestions = findings.length === 0 ? suggestNames(term) : [];
   const summary = describeVerdict(rating);
   return (
     <>
@@ -32,11 +33,11 @@ export function IngredientVerdict({ term, rating, onSelectName }: IngredientVerd
           <VerdictChip bucket={rating.bucket} subject="food" />
         </Row>
         {summary !== '' && <Text color="secondaryText">{summary}</Text>}
-        {uniqBy(rating.findings, ({ key }) => key).map((finding) => (
+        {findings.map((finding) => (
           <FindingCard
             key={finding.key}
             finding={finding}
-            title={finding.ingredient.name}
+            title={findings.length > 1 ? finding.ingredient.name : 'Why it matters'}
             onOpenSource={openUrl}
           />
         ))}

@@ -1,3 +1,4 @@
+import { clamp, sumBy } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
@@ -6,6 +7,10 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, darkColors, Footnote, Notice, radii, Row, TextField } from '../../../ui/index.ts';
 import { type PhotoError, type PhotoSource, useLabelPhoto } from './use-label-photo.ts';
+
+const CHARACTERS_PER_LINE = 28;
+const MIN_LINE_COUNT = 6;
+const MAX_LINE_COUNT = 80;
 
 const ERROR_NOTICES: Record<PhotoError, { title: string; message: string }> = {
   denied: {
@@ -94,7 +99,7 @@ export function LabelPhotoInput({
         error={error}
         editable={pendingSource === null}
         multiline
-        numberOfLines={Math.max(6, value.split('\n').length * 2)}
+        numberOfLines={estimateLineCount(value)}
         autoCorrect={false}
         autoCapitalize="none"
       />
@@ -107,6 +112,12 @@ export function LabelPhotoInput({
       />
     </Column>
   );
+}
+
+/** Errs high, so that no line of a text that the user must review is scrolled out of sight. */
+function estimateLineCount(text: string): number {
+  const lineCount = sumBy(text.split('\n'), (line) => Math.ceil((line.length + 1) / CHARACTERS_PER_LINE));
+  return clamp(lineCount, MIN_LINE_COUNT, MAX_LINE_COUNT);
 }
 
 const styles = StyleSheet.create({

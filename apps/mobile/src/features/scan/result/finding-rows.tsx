@@ -28,7 +28,7 @@ const INGREDIENT_EMOJI: Record<string, EmojiSource> = {
   carrageenan: herbEmoji,
 };
 
-export function getIngredientEmoji({ key, group }: Ingredient): EmojiSource {
+function getIngredientEmoji({ key, group }: Ingredient): EmojiSource {
   return INGREDIENT_EMOJI[key] ?? INGREDIENT_EMOJI[group] ?? testTubeEmoji;
 }
 

@@ -11,7 +11,7 @@ export function FindingSheet({ finding, onClose }: { finding: Finding; onClose: 
       <Text role="heading" variant="subtitle">
         {formatIngredientName(finding.name.replaceAll(/\s+/g, ' '))}
       </Text>
-      <FindingCard finding={finding} title={finding.ingredient.name} onOpenSource={openUrl} />
+      <FindingCard finding={finding} title="Why it matters" onOpenSource={openUrl} />
       <Button label="Done" variant="secondary" onPress={onClose} />
     </Sheet>
   );
