@@ -33,6 +33,14 @@ test('a product of a bulk archive becomes searchable', async () => {
   expect(response.json().results).toMatchObject([{ record: { setId: SAMPLE_SET_ID } }]);
 });
 
+test('a stored record keeps its marketing status and UNIIs', async () => {
+  await importArchive([buildLabelXml({ products: [{ status: 'completed' }] })]);
+
+  expect(await listImportedRecords()).toMatchObject([
+    { isDiscontinued: true, uniiByIngredientName: { TALC: 'SAMPLE0001' } },
+  ]);
+});
+
 test('a loose XML label with a byte order mark imports', async () => {
   await importFiles(database, { 'Label.XML': `\uFEFF${buildLabelXml()}` });
 
