@@ -5,10 +5,14 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import type { ServerDependencies } from './dependencies.ts';
 import { accountRoutes, registerAuthentication } from './features/accounts/index.ts';
+import { communityRoutes } from './features/community/index.ts';
 import { diningRoutes } from './features/dining/index.ts';
 import { healthRoutes } from './features/health/index.ts';
+import { mediaRoutes } from './features/media/index.ts';
 import { medicationRoutes } from './features/medications/index.ts';
 import { productRoutes } from './features/products/index.ts';
+import { purchaseRoutes } from './features/purchases/index.ts';
+import { snapshotRoutes } from './features/snapshots/index.ts';
 import { syncRoutes } from './features/sync/index.ts';
 import { ApiError } from './http/api-error.ts';
 import { handleError } from './http/error-handler.ts';
@@ -52,5 +56,9 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
   app.register(diningRoutes, dependencies);
   app.register(accountRoutes, dependencies);
   app.register(syncRoutes, dependencies);
+  app.register(communityRoutes, dependencies);
+  app.register(mediaRoutes, dependencies);
+  app.register(purchaseRoutes, dependencies);
+  app.register(snapshotRoutes, dependencies);
   return app;
 }
