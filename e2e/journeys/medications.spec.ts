@@ -33,3 +33,18 @@ test('the paywall sheet opens for a sixth product and closes again', async ({ pa
 
   await expect(page.getByText('No searches left today')).toBeHidden();
 });
+
+test('a scanned gelatin capsule leads to alternatives and a shared pharmacist note', async ({ page }) => {
+  await openApp(page, '/medications');
+  await pressButton(page, 'Scan the bottle');
+  await waitForText(page, 'Point at the maker’s barcode');
+  await page.evaluate(() => globalThis.services.camera.scan({ value: '050428373330', symbology: 'upc_a' }));
+
+  await pressButton(page, /Same drug, no known trigger/);
+  await waitForText(page, 'Your pharmacist decides on a switch');
+  await pressButton(page, 'Ask your pharmacist');
+  await pressButton(page, 'Share this note');
+
+  const [note] = await page.evaluate(() => globalThis.services.sharing.sharedTexts);
+  expect(note).toContain('Gelatin (possible trigger)');
+});

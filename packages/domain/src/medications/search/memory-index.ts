@@ -17,7 +17,6 @@ export function createMemoryIndex(
       record,
       ingredientList,
       id: record.sourceId,
-      wordWeights: new Map(Object.entries(entry.wordWeights)),
     };
   });
   const productCounts = countBy(
