@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { findIngredient } from '../ingredients/reference.ts';
 import type { ResolvedIngredient } from '../ingredients/types.ts';
+import { quoteRange } from './quote-range.ts';
 import type { ClaimConflict, Term } from './types.ts';
 
 /** A claim never lowers a verdict. Traces do not contradict one. */
@@ -15,11 +16,10 @@ export function findClaimConflicts(
 
   const keys = uniq(ingredients.map(({ key }) => key)).filter((key) => !key.endsWith('-trace'));
   return claims
-    .map(({ start, end, definition }) => ({
-      name: text.slice(start, end),
-      range: { start, end },
+    .map((claim) => ({
+      ...quoteRange(text, claim),
       ingredientKeys: keys.filter((key) =>
-        definition.excludedGroups?.includes(findIngredient(key)?.group ?? ''),
+        claim.definition.excludedGroups?.includes(findIngredient(key)?.group ?? ''),
       ),
     }))
     .filter(({ ingredientKeys }) => ingredientKeys.length > 0);

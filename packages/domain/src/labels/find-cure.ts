@@ -1,42 +1,47 @@
 import { findIngredient } from '../ingredients/reference.ts';
+import { isHarmlessKey } from './is-harmless-key.ts';
 import type { Term } from './types.ts';
 
-/** How many foods into a list that starts "cured with" the species may still come. */
-const MAX_SPECIES_INDEX = 3;
+/** A list this short may be a brine even without salt. */
+const MAX_UNSALTED_BRINE_LENGTH = 5;
 
 /** Ham and bacon often list only their cure. Returns the term that shows this, if no term names the meat. */
 export function findCure(terms: Term[]): Term | undefined {
   if (!terms.some(({ definition: { curing } }) => curing && curing !== 'seasoning')) return undefined;
   const foods = terms.filter(({ definition, section }) => definition.key !== undefined && section === 'list');
-  if (foods.some(isMammalMeat)) return undefined;
+  if (foods.some(isSpecies)) return undefined;
 
-  const introduction = findIntroduction(terms, foods[0]);
-  if (introduction && !foods.slice(0, MAX_SPECIES_INDEX).some(isOtherSpecies)) return introduction;
-  if (foods.some(isOtherSpecies)) return undefined;
-  const isBrine =
-    foods.every((food) => !isMainPlant(food)) && foods[0]?.definition.qualifiers?.includes('plant') !== true;
-  return foods.find(({ definition: { curing } }) => curing === 'agent' || (curing === 'additive' && isBrine));
+  const findFood = (curing: string): Term | undefined =>
+    foods.find(({ definition }) => definition.curing === curing);
+  return (
+    findIntroduction(terms, foods[0]) ??
+    findFood('agent') ??
+    (isBrine(foods) ? findFood('additive') : undefined)
+  );
 }
 
 /** In "cured cucumbers" the word describes the food, and introduces nothing. */
 function findIntroduction(terms: Term[], firstFood: Term | undefined): Term | undefined {
   const leadingTerms = firstFood ? terms.slice(0, terms.indexOf(firstFood)) : terms;
-  const introduction = leadingTerms.find(({ definition }) => definition.curing === 'introduction');
-  const describesFood =
-    firstFood &&
-    isMainPlant(firstFood) &&
-    leadingTerms.every(({ definition }) => definition.role !== 'conjunction');
-  return describesFood ? undefined : introduction;
+  const hasPreposition = leadingTerms.some(({ definition }) => definition.role === 'conjunction');
+  if (firstFood && isMainFood(firstFood) && !hasPreposition) return undefined;
+  return leadingTerms.find(({ definition }) => definition.curing === 'introduction');
 }
 
-function isMammalMeat({ definition: { key = '' } }: Term): boolean {
-  return findIngredient(key)?.mammalRisk === 'likely';
+/** A brine has water, salt, sugar, additives and seasonings, and starts with no seasoning or cheese. */
+function isBrine(foods: Term[]): boolean {
+  const first = foods[0]?.definition;
+  if (first?.curing === 'seasoning' || first?.key === 'dairy' || foods.some(isMainFood)) return false;
+  const harmlessFoods = foods.filter(({ definition }) => isHarmlessKey(definition.key));
+  return harmlessFoods.length <= MAX_UNSALTED_BRINE_LENGTH || foods.some(({ text }) => text === 'salt');
 }
 
-function isOtherSpecies({ definition: { qualifiers = [] } }: Term): boolean {
-  return qualifiers.includes('poultry') || qualifiers.includes('seafood');
+/** Anchovies do not count, since a glaze can have them. */
+function isSpecies({ text, definition: { key = '', qualifiers = [] } }: Term): boolean {
+  if (findIngredient(key)?.mammalRisk === 'likely') return true;
+  return qualifiers.includes('poultry') || (qualifiers.includes('seafood') && text !== 'anchovy');
 }
 
-function isMainPlant({ definition: { qualifiers = [], curing } }: Term): boolean {
-  return qualifiers.includes('plant') && curing === undefined;
+function isMainFood({ definition: { qualifiers = [], curing } }: Term): boolean {
+  return curing === undefined && (qualifiers.includes('plant') || qualifiers.includes('seafood'));
 }

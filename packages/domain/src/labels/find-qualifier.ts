@@ -7,6 +7,9 @@ const ORIGIN_PREPOSITIONS = new Set(['from', 'of']);
 /** "Chicken flavored broth" and "fish shaped gelatin" state no origin. */
 const BLOCKING_WORDS = new Set(['flavored', 'flavoured', 'style', 'type', 'shaped', 'fed', 'for']);
 
+const IMITATION_QUALIFIERS = new Set<Qualifier>(['meat-free', 'dairy-free']);
+const IMITATION_SUFFIXES = new Set(['alternative', 'substitute', 'analog', 'analogue', 'replacer']);
+
 export type QualifierMatch = { qualifier: Qualifier; terms: Term[] };
 
 /** Finds the words that state the origin of `item.terms[index]`: before it, after it or in brackets. */
@@ -15,7 +18,11 @@ export function findQualifier(item: Item, index: number): QualifierMatch | undef
   const { role, acceptedQualifiers } = terms[index]?.definition ?? {};
   if (!acceptedQualifiers) return undefined;
   const precedingMatch = findAdjacentQualifier(terms, index, -1, acceptedQualifiers);
-  if (precedingMatch || role === 'compound') return precedingMatch;
+  if (precedingMatch) return precedingMatch;
+  if (role !== 'derivative') {
+    const imitationMatch = findImitationQualifier(terms, index, acceptedQualifiers);
+    if (imitationMatch || role === 'compound') return imitationMatch;
+  }
 
   const hasPreposition = terms.slice(index + 1, index + 3).some(({ text }) => ORIGIN_PREPOSITIONS.has(text));
   if (hasPreposition) return findAdjacentQualifier(terms, index, 1, acceptedQualifiers);
@@ -39,6 +46,38 @@ function findAdjacentQualifier(
     if (!isTransparent(term)) return undefined;
   }
   return undefined;
+}
+
+/**
+ * A claim reaches across a whole name, as in "vegan coconut cheddar cheese", and "alternative" follows
+ * one. The wider reach is harmless, because an imitation still needs a sub-list.
+ */
+function findImitationQualifier(
+  terms: Term[],
+  index: number,
+  acceptedQualifiers: Qualifier[],
+): QualifierMatch | undefined {
+  const claims = acceptedQualifiers.filter((qualifier) => IMITATION_QUALIFIERS.has(qualifier));
+  for (const direction of [-1, 1]) {
+    for (let distance = 1; distance <= MAX_QUALIFIER_DISTANCE; distance += 1) {
+      const term = terms[index + direction * distance];
+      if (!term) break;
+      const qualifier = getQualifier(term, claims);
+      if (qualifier && (direction < 0 || IMITATION_SUFFIXES.has(term.text)))
+        return { qualifier, terms: [term] };
+      if (!isPartOfName(term, claims)) break;
+    }
+  }
+  return undefined;
+}
+
+function isPartOfName({ definition }: Term, claims: Qualifier[]): boolean {
+  const { role, qualifiers = [], acceptedQualifiers = [] } = definition;
+  return (
+    role === 'modifier' ||
+    qualifiers.includes('plant') ||
+    claims.some((claim) => acceptedQualifiers.includes(claim))
+  );
 }
 
 /** In "gelatin from fish or pork", the nearer origin does not decide. */

@@ -15,17 +15,14 @@ export function findUnrecognizedRanges(text: string, items: Item[]): TextRange[]
     for (const { start, end, section, definition } of item.terms) {
       if (definition.role === 'unrecognized' && section !== 'package') ranges.push({ start, end });
     }
-    if (
-      namedItems.has(item) ||
-      item.isContinuation ||
-      item.terms.some(({ section }) => section === 'precaution')
-    )
-      continue;
+    if (namedItems.has(item) || isDescription(item)) continue;
+
     const terms = item.terms.filter(({ section }) => section === 'list');
+    const roles = terms.map(({ definition }) => definition.role);
     const range = { start: terms[0]?.start ?? 0, end: terms.at(-1)?.end ?? 0 };
-    const isListItem =
-      listSentenceIndexes.has(item.sentenceIndex) && !item.parent && !isFootnoteOrIntroduction(text, range);
-    if (isUnexplainedGeneric(terms, item) || (isListItem && isModifiersOnly(terms))) ranges.push(range);
+    const isModifiersOnly = roles.includes('modifier') && roles.every((role) => EMPTY_ROLES.has(role));
+    const isProse = !listSentenceIndexes.has(item.sentenceIndex) || isFootnoteOrIntroduction(text, range);
+    if (roles.includes('generic') || (isModifiersOnly && !isProse)) ranges.push(range);
   }
   return ranges;
 }
@@ -41,30 +38,21 @@ function findNamedItems(items: Item[]): Set<Item> {
   return namedItems;
 }
 
-/** "Lecithin (emulsifier)" describes its parent; "seasoning (salt, extract)" does not. */
-function isUnexplainedGeneric(terms: Term[], item: Item): boolean {
-  if (!terms.some(({ definition }) => definition.role === 'generic')) return false;
+/** "Lecithin (emulsifier)" describes its parent, and so does "sauce (dried)"; "sauce (salt, extract)" does not. */
+function isDescription(item: Item): boolean {
+  if (item.isContinuation || item.terms.some(({ section }) => section === 'precaution')) return true;
   const parentRoles = getParentTerms(item).map(({ definition }) => definition.role);
-  return (
-    parentRoles.includes('compound') ||
-    !parentRoles.some((role) => role === 'ingredient' || role === 'derivative')
-  );
-}
-
-function isModifiersOnly(terms: Term[]): boolean {
-  const roles = terms.map(({ definition }) => definition.role);
-  return roles.includes('modifier') && roles.every((role) => EMPTY_ROLES.has(role));
+  if (parentRoles.includes('compound')) return item.parent?.children.length === 1;
+  return parentRoles.includes('ingredient') || parentRoles.includes('derivative');
 }
 
 /** As in "*organic" and "made of:". */
 function isFootnoteOrIntroduction(text: string, { start, end }: TextRange): boolean {
-  return FOOTNOTE_MARK_PATTERN.test(text.charAt(start - 1)) || text.charAt(end) === ':';
+  const hasMark = FOOTNOTE_MARK_PATTERN.test(text.slice(0, start).trimEnd().slice(-1));
+  return hasMark || text.slice(end).trimStart().startsWith(':');
 }
 
 function isFood({ definition, section }: Term): boolean {
-  return (
-    (definition.key !== undefined || definition.role === 'unrecognized') &&
-    section !== 'negation' &&
-    section !== 'package'
-  );
+  const isNamed = definition.key !== undefined || definition.role === 'unrecognized';
+  return isNamed && section !== 'negation' && section !== 'package';
 }

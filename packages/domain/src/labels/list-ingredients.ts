@@ -1,5 +1,5 @@
-import { findIngredient } from '../ingredients/reference.ts';
-import { quoteRange } from './quote-range.ts';
+import { isHarmlessKey } from './is-harmless-key.ts';
+import { type Quote, quoteRange } from './quote-range.ts';
 import type { ResolvedTerm } from './resolve-terms.ts';
 import type { Item, LabelIngredient } from './types.ts';
 
@@ -10,10 +10,12 @@ const PANEL_KEYS = new Set(['unlisted-compound', 'natural-flavor', 'vitamin-d3']
 /** Gives an entry to each term that may come from a mammal, and one entry to each other item. */
 export function listIngredients(text: string, resolvedTerms: ResolvedTerm[]): LabelIngredient[] {
   const ingredients: LabelIngredient[] = [];
-  const flaggedItems = new Set(resolvedTerms.filter(({ key }) => !isHarmless(key)).map(({ item }) => item));
+  const flaggedItems = new Set(
+    resolvedTerms.filter(({ key }) => !isHarmlessKey(key)).map(({ item }) => item),
+  );
   let previousItem: Item | undefined;
   for (const { key, term, item } of resolvedTerms) {
-    if (!isHarmless(key)) {
+    if (!isHarmlessKey(key)) {
       if (term.section === 'package' && PANEL_KEYS.has(key)) continue;
       ingredients.push({
         key,
@@ -28,11 +30,7 @@ export function listIngredients(text: string, resolvedTerms: ResolvedTerm[]): La
   return ingredients;
 }
 
-function isHarmless(key: string): boolean {
-  return findIngredient(key)?.mammalRisk === 'none';
-}
-
-function quoteItem(text: string, { terms }: Item): ReturnType<typeof quoteRange> {
+function quoteItem(text: string, { terms }: Item): Quote {
   return quoteRange(text, { start: terms[0]?.start ?? 0, end: terms.at(-1)?.end ?? 0 });
 }
 

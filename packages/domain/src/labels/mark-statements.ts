@@ -1,6 +1,6 @@
 import type { Term } from './types.ts';
 
-const LIST_JOINERS = new Set([',', ':', 'and', 'or', 'nor']);
+const LIST_JOINERS = new Set([':', 'and', 'or', 'nor']);
 
 /** Marks the terms of "Contains" and "May contain" statements. */
 export function markStatements(terms: Term[]): void {
@@ -24,8 +24,7 @@ export function markNegations(terms: Term[]): void {
       let targetIndex = index + 1;
       while (negateTerm(terms[targetIndex]) && terms[targetIndex + 1]?.text === 'or') targetIndex += 2;
     }
-    if (role === 'negation-list' && (index === 0 || terms[index - 1]?.text === '.'))
-      negateAllergenList(terms, index + 1);
+    if (role === 'negation-list') negateAllergenList(terms, index);
   });
 }
 
@@ -41,13 +40,18 @@ function findStatementEnd(terms: Term[], startIndex: number): number {
   return terms.length;
 }
 
-/** Only a sentence of nothing but allergens is a claim: "Free from gluten, milk, sugar" may be a list. */
-function negateAllergenList(terms: Term[], startIndex: number): void {
-  let endIndex = startIndex;
-  while (terms[endIndex]?.definition.isAllergen ?? LIST_JOINERS.has(terms[endIndex]?.text ?? ''))
-    endIndex += 1;
-  if (endIndex === terms.length || terms[endIndex]?.text === '.')
-    terms.slice(startIndex, endIndex).forEach(negateTerm);
+/**
+ * Only allergens up to the end of the sentence make a claim. "Free from gluten, milk, sugar" and
+ * "oats free from gluten, milk" may go on with ingredients.
+ */
+function negateAllergenList(terms: Term[], markerIndex: number): void {
+  const startsSentence = markerIndex === 0 || terms[markerIndex - 1]?.text === '.';
+  const isMember = ({ text, definition }: Term): boolean =>
+    definition.isAllergen ?? (text === ',' ? startsSentence : LIST_JOINERS.has(text));
+  const members: Term[] = [];
+  let term = terms[markerIndex + 1];
+  for (; term && isMember(term); term = terms[markerIndex + 1 + members.length]) members.push(term);
+  if (!term || term.text === '.') members.forEach(negateTerm);
 }
 
 function negateTerm(term: Term | undefined): boolean {

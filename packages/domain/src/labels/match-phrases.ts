@@ -1,6 +1,6 @@
-import { findLongestPhrase } from '../text/phrase-index.ts';
+import { findLongestPhrase, type PhraseIndex, type PhraseMatch } from '../text/phrase-index.ts';
 import { tokenizeLabel } from './tokenize-label.ts';
-import type { Term, Token } from './types.ts';
+import type { Term } from './types.ts';
 import { getVocabulary } from './vocabulary/index.ts';
 import { MISREAD_PATTERNS } from './vocabulary/misread-triggers.ts';
 import type { Definition } from './vocabulary/types.ts';
@@ -8,6 +8,8 @@ import type { Definition } from './vocabulary/types.ts';
 const MODIFIER: Definition = { role: 'modifier' };
 const NUMBER: Definition = { role: 'number' };
 const PUNCTUATION: Definition = { role: 'punctuation' };
+const UNRECOGNIZED: Definition = { role: 'unrecognized' };
+const ADDITIVE_NUMBER_PATTERN = /^\d{3,4}$/;
 
 /** Splits `text` into terms, taking the longest vocabulary phrase at each word. */
 export function matchPhrases(text: string): Term[] {
@@ -17,30 +19,54 @@ export function matchPhrases(text: string): Term[] {
   const terms: Term[] = [];
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
-    const match = findLongestPhrase(phraseIndex, words, index);
-    const wordCount = match?.wordCount ?? 1;
-    const definition = match?.value ?? getFallbackDefinition(token);
-    const isFalseHeading =
-      definition.role === 'heading' && !isHeadingPosition(words[index - 1], words[index + wordCount]);
+    const { value: definition, wordCount } = matchTerm(phraseIndex, words, index);
     index += wordCount;
     terms.push({
       text: token.text,
       start: token.start,
       end: (tokens[index - 1] ?? token).end,
-      definition: isFalseHeading ? MODIFIER : definition,
+      definition,
       section: 'list',
     });
   }
   return terms;
 }
 
-function getFallbackDefinition({ text }: Token): Definition {
-  if (',.:()'.includes(text)) return PUNCTUATION;
-  if (/^[\d¼½¾⅓⅔⅛]/.test(text)) return NUMBER;
-  return { role: 'unrecognized', key: MISREAD_PATTERNS.find(({ pattern }) => pattern.test(text))?.key };
+function matchTerm(
+  phraseIndex: PhraseIndex<Definition>,
+  words: string[],
+  index: number,
+): PhraseMatch<Definition> {
+  const match = findLongestPhrase(phraseIndex, words, index);
+  if (!match) return { value: getFallbackDefinition(phraseIndex, words, index), wordCount: 1 };
+
+  const nextWord = words[index + match.wordCount] ?? '';
+  const isUnknownENumber =
+    match.wordCount === 1 && words[index] === 'e' && ADDITIVE_NUMBER_PATTERN.test(nextWord);
+  if (isUnknownENumber) return { value: UNRECOGNIZED, wordCount: 2 };
+  // "Ingredients" is an ordinary noun in "modified milk ingredients".
+  const isFalseHeading =
+    match.value.role === 'heading' && nextWord !== ':' && index > 0 && words[index - 1] !== '.';
+  return isFalseHeading ? { ...match, value: MODIFIER } : match;
 }
 
-/** "Ingredients" is an ordinary noun in "modified milk ingredients". */
-function isHeadingPosition(previousWord: string | undefined, nextWord: string | undefined): boolean {
-  return nextWord === ':' || previousWord === undefined || previousWord === '.';
+function getFallbackDefinition(
+  phraseIndex: PhraseIndex<Definition>,
+  words: string[],
+  index: number,
+): Definition {
+  const word = words[index] ?? '';
+  if (',.:()'.includes(word)) return PUNCTUATION;
+  if (isBareAdditiveNumber(words, index)) return matchTerm(phraseIndex, ['e', word], 0).value;
+  if (/^[\d¼½¾⅓⅔⅛]/.test(word)) return NUMBER;
+  return { ...UNRECOGNIZED, key: MISREAD_PATTERNS.find(({ pattern }) => pattern.test(word))?.key };
+}
+
+/** Australian labels omit the letter, as in "emulsifiers (322, 471)". */
+function isBareAdditiveNumber(words: string[], index: number): boolean {
+  return (
+    ADDITIVE_NUMBER_PATTERN.test(words[index] ?? '') &&
+    '(,'.includes(words[index - 1] ?? '.') &&
+    '),'.includes(words[index + 1] ?? '.')
+  );
 }

@@ -1,5 +1,7 @@
 import type { TextRange } from '../ingredients/types.ts';
 
-export function quoteRange(text: string, { start, end }: TextRange): { name: string; range: TextRange } {
+export type Quote = { name: string; range: TextRange };
+
+export function quoteRange(text: string, { start, end }: TextRange): Quote {
   return { name: text.slice(start, end), range: { start, end } };
 }

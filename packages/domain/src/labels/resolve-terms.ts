@@ -26,7 +26,8 @@ export function resolveTerms(items: Item[]): ResolvedTerm[] {
       if (term.definition.key === undefined || term.section === 'negation') return;
       let match = findQualifier(item, index);
       if (match && MAMMAL_QUALIFIERS.has(match.qualifier)) {
-        for (const absorbedTerm of getAbsorbedTerms(term, match)) absorbedTerms.add(absorbedTerm);
+        for (const absorbedTerm of getAbsorbedTerms(term, item.terms[index - 1], match))
+          absorbedTerms.add(absorbedTerm);
         match = undefined;
       }
       const key = getKey(term, item, match?.qualifier, index >= subListOwnerIndex ? subListKind : 'none');
@@ -47,7 +48,10 @@ function getKey(
   subListKind: SubListKind,
 ): string | undefined {
   const { key, role, replacedBy, plantParents } = term.definition;
-  if (key === 'dairy' && term.section === 'precaution') return 'dairy-trace';
+  if (term.section === 'precaution')
+    return key === 'dairy' ? 'dairy-trace' : key === UNLISTED_KEY ? undefined : key;
+  // The list is the recipe of the product that the package names.
+  if (term.section === 'package' && replacedBy === 'recipe') return undefined;
   if (plantParents && getParentTerms(item).some(({ text }) => plantParents.includes(text))) return 'plant';
   if (qualifier && role === 'derivative') return KEY_BY_ORIGIN[qualifier] ?? 'plant';
   // An imitation such as "vegan cheese" is a compound like any other.
@@ -57,9 +61,11 @@ function getKey(
 }
 
 /** "Beef broth" is reported as beef alone, while "pork gelatin" and "goat milk" are not meat. */
-function getAbsorbedTerms(term: Term, match: QualifierMatch): Term[] {
+function getAbsorbedTerms(term: Term, previousTerm: Term | undefined, match: QualifierMatch): Term[] {
   const { key } = term.definition;
-  return key === 'gelatin' || key === 'dairy' ? match.terms : [term];
+  if (key !== 'gelatin' && key !== 'dairy') return [term];
+  // In "beef extract gelatin", the species belongs to the word between.
+  return match.terms.filter((species) => species === previousTerm || species.start > term.start);
 }
 
 /** "Caramel flavor" is a flavor and no caramel. */

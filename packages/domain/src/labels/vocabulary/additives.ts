@@ -23,22 +23,22 @@ export const ADDITIVE_CLASSES: WordClass[] = [
     ...MINERAL,
     phrases: `aluminate, aluminosilicate, bicarbonate, bisulfate, bisulfite, bisulphite, bromate, carbonate, chloride, dihydrogen, dioxide, ferrocyanide, fluoride, hydrochloric,
       hydroxide, iodate, iodide, metabisulfate, metabisulfite, metabisulphite, molybdate, monoxide, oxide, peroxide, prussiate, selenate, selenite, silicate, silico, silicoaluminate,
-      sulfate, sulfite, sulfuric, sulphate, sulphite, thiosulfate, nitrite, nitrate, sodium phosphate,
+      sulfate, sulfite, sulfuric, sulphate, sulphite, thiosulfate, nitrite, nitrate, bisulphate, sulphiting, stpp, phosphorous, monochloride, chlorate, hypochlorite, nacl, sodium nitrate, potassium nitrate, saltpeter, limewater, sodium phosphate,
       phosphate, phosphoric, diphosphate, hexametaphosphate, metaphosphate, monophosphate, orthophosphate, polyphosphate, pyrophosphate, triphosphate, tripolyphosphate`,
   },
   // Vitamins and nutrients
   {
     ...SYNTHETIC,
-    phrases: `vitamin, vit, multivitamin, ascorbate, ascorbic, ascorbyl, biotin, choline, cobalamin, cyanocobalamin, methylcobalamin, ergocalciferol, folate, folic, folacin, niacin,
+    phrases: `vitamin, vit, multivitamin, vitamin e, ascorbate, ascorbic, ascorbyl, biotin, choline, cobalamin, cyanocobalamin, methylcobalamin, ergocalciferol, folate, folic, folacin, niacin,
       niacinamide, nicotinamide, nicotinic, pantothenate, pantothenic, phylloquinone, phytonadione, pyridoxine, retinol, retinyl, riboflavin, riboflavine, thiamin, thiamine,
-      mononitrate, mono nitrate, hydrochloride, monohydrochloride, hcl, tocopherol, tocopheryl, taurine, carnitine, creatine, glucuronolactone, picolinate, polynicotinate, glycinate, bisglycinate,
+      mononitrate, mono nitrate, cyanocobalamine, pyridoxin, hydrochloride, monohydrochloride, hcl, tocopherol, tocopheryl, taurine, carnitine, creatine, glucuronolactone, picolinate, polynicotinate, glycinate, bisglycinate,
       vitamin d2, vit d2, vitamin a palmitate, vit a palmitate, retinyl palmitate, ascorbyl palmitate, coenzyme q10,
       ${combineWords('b', '1, 2, 3, 5, 6, 7, 9, 12')}`,
   },
   // Organic acids and their salts
   {
     ...SYNTHETIC,
-    phrases: `acetate, acetic, diacetate, adipate, adipic, benzoate, benzoic, citrate, citric, erythorbate, erythorbic, isoascorbate, fumarate, fumaric, gluconate, gluconic, glucono, glucona,
+    phrases: `acetate, acetic, diacetate, adipate, adipic, benzoate, benzoic, citrate, citric, erythorbate, erythorbic, isoascorbate, isoascorbic, fumarate, fumaric, gluconate, gluconic, glucono, glucona,
       gluconolactone, lactone, gdl, lactate, lactic, malate, malic, propionate, proprionate, propionic, sorbate, sorbic, succinate, succinic, tannic, tartaric, tartrate, bitartrate, isobutyrate, sodium lactate, potassium lactate`,
   },
   // Preservatives, solvents and processing aids
@@ -46,7 +46,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
     ...SYNTHETIC,
     phrases: `bha, bht, edta, tbhq, gallate, ethoxyquin, paraben, methylparaben, propylparaben, azodicarbonamide, benzoyl, benzyl, butane, isobutane, propane, chlorine, dicarbonate, dimethyl,
       dimethylpolysiloxane, polydimethylsiloxane, dimethicone, silicone, dioctyl, sulfosuccinate, ethyl, triethyl, methyl, propyl, carboxymethyl, hydroxypropyl, propylene, polyethylene,
-      glycol, paraffin, petrolatum, polyvinylpyrrolidone, povidone, butyl, hydroquinone, butylhydroquinone, butylated, hydroxytoluene, hydroxyanisole, chlorofluorocarbon, lauryl sulfate`,
+      glycol, paraffin, petrolatum, polyvinylpyrrolidone, povidone, butyl, hydroquinone, butylhydroquinone, butylated, hydroxytoluene, hydroxyanisole, microcrystalline wax, polysiloxane, methyl silicone, polyoxyethylene, monopropylene, lauric arginate, citral, chlorofluorocarbon, lauryl sulfate`,
   },
   // Sweeteners and flavor chemicals
   {

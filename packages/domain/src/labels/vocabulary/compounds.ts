@@ -29,8 +29,10 @@ export const COMPOUND_CLASSES: WordClass[] = [
   {
     ...COMPOUND,
     phrases: `salad, coleslaw, slaw, sandwich, taco, burrito, enchilada, tamale, dumpling, gyoza, wonton, ravioli, tortellini, lasagna, gnocchi, risotto, omelet, omelette
-      scrambled egg, onion ring, fish stick, chicken tender, turkey stick, chicken stick, tater tot, pad thai, lo mein, chow mein, falafel, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
-      artificial butter flavor, animal cracker, buffalo
+      scrambled egg, onion ring, fish stick, chicken tender, turkey stick, chicken stick, tater tot, pad thai, lo mein, chow mein, falafel, houmous, bhaji, mochi, loaf, dragee, grissini, papadum, poppadom, eggroll, bruschetta, amaretti, veloute, enrobed, quin, vegetable ghee, vegetable suet, vegetable lard, spaetzle, fajita, blintz, porridge, compote, hashbrown, hotcake, cruller, cobbler, slider, hoagie, trail mix, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
+      animal cracker, buffalo
+      ${combineWords('burger, hamburger, sausage, hot dog', 'sauce, seasoning, relish')}
+      ${combineWords('soy, soya, oat, cashew', 'cream, yogurt, yoghurt, cheese')}
       ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')}
       ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')}
       ${combineWords('impossible, beyond', 'sausage, meat, beef, meatball')}`,

@@ -36,7 +36,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     role: 'derivative',
     key: 'natural-flavor',
     acceptedQualifiers: ['vegetable'],
-    phrases: `wonf, ${combineWords('natural, natural and artificial, natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
+    phrases: `wonf, starter distillate, artificial butter flavor, artificial butter flavoring, ${combineWords('natural, natural and artificial, natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
   },
   {
     role: 'derivative',
@@ -59,7 +59,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     key: 'oleic-acid',
     acceptedQualifiers: FAT_ORIGINS,
     phrases:
-      'oleic acid, oleate, palmitate, fatty acid, caprylic, capric, lauric, palmitic acid, myristic acid',
+      'oleic acid, oleate, fats and fatty acids, palmitate, fatty acid, caprylic, capric, lauric, palmitic acid, myristic acid',
   },
   {
     role: 'derivative',
@@ -101,6 +101,6 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     replacedBy: 'recipe',
     acceptedQualifiers: ['mammal', 'dairy', 'vegetable', 'crop', 'plant', 'poultry', 'seafood'],
     phrases:
-      'fat, shortening, grease, protein, peptide, heart, breast, thigh, leg, wing, fillet, filet, skin, flesh, tail, chop, drumstick, drummette, capsule',
+      'fat, shortening, grease, protein, peptide, heart, breast, thigh, leg, wing, fillet, filet, skin, flesh, tail, chop, drumstick, drummette, wingette, and thigh, and wing, and leg, and drumstick, albumin, phospholipid, capsule',
   },
 ];

@@ -16,7 +16,11 @@ export const MEAT_CLASSES: WordClass[] = [
     phrases: 'beef, bovine, cow, cattle, veal, calf, calves, ox, oxen, angus, wagyu',
   },
   { ...SPECIES, key: 'pork', phrases: 'pork, porcine, pig, swine, hog, boar, piglet' },
-  { ...SPECIES, key: 'lamb', phrases: 'lamb, mutton, sheep, ewe, ovine, hogget' },
+  {
+    ...SPECIES,
+    key: 'lamb',
+    phrases: 'lamb, mutton, sheep, ewe, ovine, hogget, agneau, dagneau, cordero, lamm, agnello',
+  },
   {
     ...SPECIES,
     key: 'mammal-meat',
@@ -29,7 +33,7 @@ export const MEAT_CLASSES: WordClass[] = [
     key: 'beef',
     acceptedQualifiers: ['meat-free'],
     phrases: `steak, beefsteak, sirloin, ribeye, rib eye, brisket, oxtail, filet mignon, prime rib, short rib, t bone, porterhouse
-      chuck roast, ground chuck, ground round, pot roast, tri tip, eye round, eye of round, top round, bottom round, round roast, round tip, new york strip, flank, rump, silverside, topside, picanha, carpaccio, whopper, big mac, london broil, carne asada, barbacoa, birria, bulgogi, galbi, bresaola, biltong
+      chuck roast, ground chuck, ground round, pot roast, tri tip, eye round, eye of round, top round, bottom round, round roast, round tip, new york strip, flank, rump, silverside, topside, picanha, kalbi, charolais, charolaise, hereford, entrecote, vacuno, bovino, rundvet, carpaccio, whopper, big mac, london broil, carne asada, barbacoa, birria, bulgogi, galbi, bresaola, biltong
       cheesesteak, steakburger, beefburger, au jus, demi glace, osso buco, bovril, beefy
       boeuf, ternera, carne de res, rindfleisch, manzo, rundvlees, veau`,
   },
@@ -37,7 +41,7 @@ export const MEAT_CLASSES: WordClass[] = [
     role: 'ingredient',
     key: 'pork',
     acceptedQualifiers: ['meat-free'],
-    phrases: `gammon, prosciutto, pancetta, guanciale, speck, serrano ham, pork rind, pigskin, cotechino, lap cheong, tasso, lechon, cochinita, lardon, lardo, capicola, capocollo, coppa, carnitas, chicharron
+    phrases: `gammon, prosciutto, pancetta, guanciale, speck, serrano ham, pork rind, pigskin, cotechino, lap cheong, tasso, lechon, cochinita, cracklin, iberico, berkshire, streaky, rasher, kassler, chashu, tonkotsu, tonkatsu, lardon, lardo, capicola, capocollo, coppa, carnitas, chicharron
       chicharrones, crackling, chitterlings, chitlins, fatback, sparerib, spare rib, baby back, porchetta, al pastor, char siu, scrapple
       spam, baconator, blt, chicken bacon, turkey bacon ranch, turkey bacon club, turkey bacon avocado
       porc, cerdo, puerco, jambon, jamon, tocino, schwein, schweinefleisch, schinken, maiale, suino, varkensvlees`,
@@ -97,7 +101,7 @@ export const MEAT_CLASSES: WordClass[] = [
     key: 'unstated-meat',
     replacedBy: 'protein',
     acceptedQualifiers: ['mammal', 'poultry', 'seafood', 'meat-free'],
-    phrases: `meat, rib, rib meat, with rib meat, with portion of rib meat, loin, tenderloin, shank, shoulder, belly, liver, kidney, tongue, brain, intestine
+    phrases: `meat, rib, rib meat, with rib meat, and rib meat, with portion of rib meat, loin, tenderloin, shank, shoulder, belly, liver, kidney, tongue, brain, intestine
       stomach, blood, plasma, bone, marrow, cartilage, dripping, cutlet, hock, trotter, gland, spleen, lung, thymus, pancreas, adrenal, bile, tendon, gizzard, giblet, neck, cheek, snout, hide, trimmings`,
   },
   {

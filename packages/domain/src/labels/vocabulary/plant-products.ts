@@ -48,7 +48,7 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
       applesauce, marmalade, marzipan, coconut aminos, liquid aminos, icing sugar, candy sugar, cookie flour, salad oil, bean speck, vanilla speck, fruit cocktail, chili sauce, chilli sauce, nonpareil caper, swiss water,
       ${combineWords('coconut, banana, apple, garlic, wood, oak, pickle', 'chips')}
       ${combineWords('mushroom, carrot, celery, onion, kombu, seaweed, corn, bean, chickpea', 'broth, stock')}
-      aquafaba, bread flour, cake flour, pastry flour, pizza flour,
+      aquafaba, sodium alginate, calcium alginate, norbixin, bixin, lignan, beancurd, butterbean, mafalda, soy meat, soya meat, wheat meat, plantago ovata, cornfiber, redbeet, milk (coconut), milk (soy), milk (almond), butter (cocoa), cream (coconut), dessert wine, nata de coco, kraut, sambal, soysauce, cornsyrup, hfcs, maltooligosaccharide, oligodextrin, fos, levulose, betalain, tocotrienol, aquaresin, stanol, amontillado, malbec, barolo, curacao, grenadine, mezcal, reposado, ouzo, calvados, sangria, chocolate (processed with alkali), caramel sugar syrup, caramel e150, corn cereal, rice cereal, oat cereal, wheat cereal, cereal grass, risotto rice, masala chai, macaroon coconut, tubetti, acini di pepe, spaghettini, rotelle, conchiglie, bread flour, cake flour, pastry flour, pizza flour,
       ${combineWords('soy, soya, tamari, shoyu, tomato, hot, pepper, tabasco, sriracha, hoisin, apple, cranberry', 'sauce')}`,
   },
   // Plant foods whose names hold a dairy or meat word

@@ -22,8 +22,8 @@ export const STATEMENT_CLASSES: WordClass[] = [
   {
     role: 'precaution',
     phrases: `may contain, may also contain, might contain, can contain, could contain, may be present
-      traces of, trace amounts of, may contain traces, facility, a factory, same factory, equipment, shared line, same line
-      production line, premises, in a plant, in a bakery, in a kitchen, in an environment
+      trace, may include, facility, a factory, same factory, equipment, shared line, same line
+      production line, premises, in a plant, in a bakery, in a kitchen, in an environment, on a line, on a site, in a site, in an area, alongside
       not suitable for, unsuitable for, come in contact with, come into contact with, cross contact, cross contamination, peut contenir, puede contener
       ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
   },
@@ -63,6 +63,12 @@ export const STATEMENT_CLASSES: WordClass[] = [
     phrases: `non dairy, nondairy, dairy free
       ${combineWords('dairy and', 'gluten free, soy free, egg free, nut free, wheat free')}`,
   },
+  {
+    role: 'generic',
+    qualifiers: ['meat-free', 'dairy-free'],
+    phrases: 'alternative, substitute, analog, analogue, replacer',
+  },
+  { role: 'note', phrases: combineWords('non, not', 'vegan, vegetarian, dairy free, plant based') },
   { role: 'note', excludedGroups: ['gelatin'], phrases: 'gelatin free, gelatine free' },
   { role: 'note', qualifiers: ['microbial'], phrases: 'non animal, microbial, fungal, bacterial' },
 ];
