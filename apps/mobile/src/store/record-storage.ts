@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../services/key-value-storage.ts';
 import { type Migration, MIGRATIONS } from './migrations.ts';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
+const MIN_COMPILED_RECORD_COUNT = 100;
 
 export const storedRecordSchema = z.object({
   id: z.string(),
@@ -50,10 +51,14 @@ export function loadRecords(
   const loaded: LoadedRecords = { recordsByCollection: {}, unreadableLabels: [] };
   for (const definition of definitions) {
     const records = new Map<string, StoredRecord>();
-    for (const key of keys.filter((key) => key.startsWith(`${definition.name}/`))) {
+    const collectionKeys = keys.filter((key) => key.startsWith(`${definition.name}/`));
+    // A compiled schema parses years of records several times faster.
+    const schema =
+      collectionKeys.length >= MIN_COMPILED_RECORD_COUNT ? z.compile(definition.schema) : definition.schema;
+    for (const key of collectionKeys) {
       const json = storage.getString(key) ?? '';
       try {
-        const record = parseRecord(json, definition, migrations);
+        const record = schema.parse(migrateRecord(json, definition.name, migrations));
         records.set(record.id, record);
       } catch {
         loaded.unreadableLabels.push(definition.label);
@@ -65,18 +70,14 @@ export function loadRecords(
   return loaded;
 }
 
-function parseRecord(
-  json: string,
-  { name, schema }: CollectionDefinition,
-  migrations: Migration[],
-): StoredRecord {
+function migrateRecord(json: string, collectionName: string, migrations: Migration[]): unknown {
   const { formatVersion, value } = JSON.parse(json) as { formatVersion: number; value: unknown };
   if (!(formatVersion >= 1 && formatVersion <= migrations.length + 1)) {
     throw new Error(`formatVersion must be 1-${migrations.length + 1}, received ${formatVersion}`);
   }
-  return schema.parse(
-    migrations.slice(formatVersion - 1).reduce((current, migrate) => migrate(name, current), value),
-  );
+  return migrations
+    .slice(formatVersion - 1)
+    .reduce((current, migrate) => migrate(collectionName, current), value);
 }
 
 /** Moves the text to a key that no save overwrites, so that a later release can recover it. */

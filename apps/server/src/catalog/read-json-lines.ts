@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { pipeline } from 'node:stream';
+import { Duplex, pipeline } from 'node:stream';
 
 import { noop } from 'es-toolkit';
 import split from 'split2';
@@ -20,6 +20,7 @@ export async function* readJsonLines<CatalogRecord>(
   for (const filePath of filePaths) {
     const lines: AsyncIterable<string> = pipeline(
       openCatalogFile(filePath, reporter),
+      Duplex.fromWeb(new TextDecoderStream('utf-8', { fatal: true })),
       split({ maxLength: MAX_LINE_LENGTH }),
       noop,
     );
@@ -27,9 +28,7 @@ export async function* readJsonLines<CatalogRecord>(
     const getLocation = (): string => `${path.basename(filePath)} line ${lineNumber}`;
     try {
       for await (const line of lines) {
-        // `trim` also removes a byte order mark.
         const json = line.trim();
-        if (json.includes('\uFFFD')) throw new Error('the text is not UTF-8');
         if (json !== '') yield validateRecord(JSON.parse(json), schema, getLocation());
         lineNumber += 1;
       }

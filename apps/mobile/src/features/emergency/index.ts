@@ -4,4 +4,4 @@ export { EmergencyNumberScreen } from './emergency-number-screen.tsx';
 export { EmergencyProduct } from './emergency-product.tsx';
 export { EmergencyProductScreen } from './emergency-product-screen.tsx';
 export { EmergencyScreen } from './emergency-screen.tsx';
-export { emergencyCollections } from './records.ts';
+export { emergencyCollections, useEmergencyNumber } from './records.ts';

@@ -1,4 +1,4 @@
-import { MAX_DOSE_COUNT } from '@alpha-gal/api';
+import { isWatchMealId, MAX_DOSE_COUNT } from '@alpha-gal/api';
 import {
   addEpinephrineDose,
   createReaction,
@@ -50,6 +50,8 @@ export function recordEpinephrineDose(doseDate: Date): AppThunk {
 
 function updateCheckIn(mealId: string): AppThunk {
   return (_dispatch, getState, { clock, notifications }) => {
+    // The watch schedules the check-in of a meal that was logged on it.
+    if (isWatchMealId(mealId)) return;
     const id = `check-in/${mealId}`;
     const meal = meals.selectById(getState(), mealId);
     const date =
