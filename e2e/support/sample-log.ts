@@ -1,13 +1,16 @@
-import { set, subDays } from 'date-fns';
+import { add } from 'date-fns';
 
 import { storeExposure, storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';
 import { storeSetting } from '../../dev/fakes/stored-records.ts';
 import { openApp, waitForText } from './fixtures.ts';
 
-export const SAMPLE_DATE = new Date(2027, 0, 10, 21, 14);
+/** Midnight in the browser's time zone. */
+const SAMPLE_DAY = new Date('2027-01-10T00:00-05:00');
 const SCRUB_HOLD_MS = 400;
 
-const getTime = (daysAgo, hours, minutes) => set(subDays(SAMPLE_DATE, daysAgo), { hours, minutes });
+const getTime = (daysAgo, hours, minutes) => add(SAMPLE_DAY, { hours: hours - 24 * daysAgo, minutes });
+
+export const SAMPLE_DATE = getTime(0, 21, 14);
 
 function storeSampleLog(storage) {
   const tacos = {

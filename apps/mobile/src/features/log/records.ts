@@ -3,7 +3,9 @@ import type { LogRecords } from '@alpha-gal/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { defineCollection, defineSetting, storedRecordSchema } from '../../store/index.ts';
+// The store's index also exports components, which the benchmark cannot load outside the app.
+import { defineCollection, defineSetting } from '../../store/collection.ts';
+import { storedRecordSchema } from '../../store/record-storage.ts';
 
 export const meals = defineCollection({
   name: 'meals',

@@ -29,7 +29,7 @@ export function TodaysMeals(): ReactElement {
         <ListRow
           leading={<EmojiTile source={MEAL_EMOJI} />}
           title="Nothing logged today"
-          subtitle="A log helps you look back after a reaction"
+          subtitle="Add your first meal of the day"
           onPress={() => router.push('/log/meal')}
         />
       )}

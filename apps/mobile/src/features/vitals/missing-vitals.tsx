@@ -19,7 +19,7 @@ export function MissingVitals({ cause, onRetry }: MissingVitalsProps): ReactElem
   const { storeName } = useServices().health;
   const instructions = ACCESS_INSTRUCTIONS[storeName];
   const { title, subtitle } = {
-    'not-requested': { title: `Connect ${storeName}`, subtitle: 'See heart rate and HRV beside your meals' },
+    'not-requested': { title: `Connect ${storeName}`, subtitle: 'See heart rate and HRV trends' },
     'no-data': {
       title: 'No readings yet',
       subtitle: `Wearing your watch? Access may be off. ${instructions}`,

@@ -80,7 +80,7 @@ function describeValues(aggregates: VitalAggregate[], unit: string, cursorTime: 
   if (aggregates.length === 0) return 'No readings';
   const lowest = Math.round(Math.min(...aggregates.map(({ min }) => min)));
   const highest = Math.round(Math.max(...aggregates.map(({ max }) => max)));
-  return lowest === highest ? `${lowest} ${unit}` : `${lowest}–${highest} ${unit}`;
+  return lowest === highest ? `${lowest} ${unit}` : `Range ${lowest}–${highest} ${unit}`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,6 @@
 import type { LogEntry, Meal, Reaction } from '@alpha-gal/domain';
 import { millisecondsToMinutes } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
 import { compact, lowerFirst } from 'es-toolkit';
 import type { Href } from 'expo-router';
 
@@ -62,4 +63,10 @@ export function formatDelay(delayMs: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   return compact([hours && `${hours} h`, minutes && `${minutes} min`, 'earlier']).join(' ');
+}
+
+/** To the nearest hour, once the delay is that long. */
+export function formatRoundedDelay(delayMs: number): string {
+  const hours = delayMs / millisecondsInHour;
+  return formatDelay(hours < 1 ? delayMs : Math.round(hours) * millisecondsInHour);
 }

@@ -74,9 +74,9 @@ export const EntryLane = memo(function EntryLane({
         ))}
       </View>
       {!isSingleDay && (
-        <Row gap="md" isWrapping style={styles.legend}>
+        <Row gap="lg" isWrapping style={styles.legend}>
           {LEGEND.map(({ kind, label }) => (
-            <Row key={kind} gap="xs">
+            <Row key={kind}>
               <View style={styles[kind]} />
               <Text variant="caption" color="secondaryText">
                 {label}

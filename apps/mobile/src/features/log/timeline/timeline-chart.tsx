@@ -63,7 +63,7 @@ function describeDataAge(vitals: Vitals, storeName: string, currentDate: Date): 
     vitals.status === 'ready' ? compact(VITAL_TYPES.map((type) => vitals.series[type].latestSample)) : [];
   if (samples.length === 0) return 'Touch and hold to explore';
   const latestDate = new Date(Math.max(...samples.map(({ time }) => time)));
-  return `${storeName} · last reading ${formatRelativeTime(latestDate, currentDate)}`;
+  return `${storeName} averages · updated ${formatRelativeTime(latestDate, currentDate)}`;
 }
 
 function describeCursor({ dayCount, interval, entries }: Timeline, cursorTime: number): string {

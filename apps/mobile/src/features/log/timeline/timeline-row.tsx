@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Collection, useAppSelector } from '../../../store/index.ts';
 import { Badge, spacing } from '../../../ui/index.ts';
 import { SyncStatus } from '../../account/index.ts';
-import { describeEntry, formatDelay } from '../entries/describe-entry.ts';
+import { describeEntry, formatRoundedDelay } from '../entries/describe-entry.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
 import { exposures, meals, reactions, selectLogRecords } from '../records.ts';
 
@@ -24,7 +24,7 @@ export function TimelineRow({ entry }: { entry: LogEntry }): ReactElement {
     const first = precedingEntries.find(({ isTypicalDelay }) => isTypicalDelay) ?? precedingEntries[0];
     if (!first) return null;
     const remainder = precedingEntries.length > 1 ? `, and ${precedingEntries.length - 1} more` : '';
-    return `${describeEntry(first.entry).title}, ${formatDelay(first.delayMs)}${remainder}`;
+    return `${describeEntry(first.entry).title}, ${formatRoundedDelay(first.delayMs)}${remainder}`;
   }, [records, entry]);
   // The status is outside the row, because a screen reader cannot reach a link inside a button.
   return (
