@@ -38,7 +38,7 @@ export function CheckInRow(): ReactElement {
         <Switch
           aria-label={TITLE}
           value={isEnabled}
-          trackColor={{ true: colors.brand }}
+          trackColor={{ true: colors.brand, false: colors.secondaryText }}
           onValueChange={(isOn) => (isOn ? enableCheckIns() : void write(setCheckInsEnabled(false)))}
         />
       }

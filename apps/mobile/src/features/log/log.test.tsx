@@ -346,7 +346,7 @@ describe('reactions', () => {
     await renderApp(services, '/emergency');
 
     await pressButton(/Dose given/);
-    services.clock.setCurrentDate(addMinutes(CURRENT_DATE, 6));
+    await act(() => services.clock.setCurrentDate(addMinutes(CURRENT_DATE, 6)));
     await pressButton('Another dose given');
 
     expect(readRecords('reactions').map(({ doseTimes }) => doseTimes.length)).toEqual([2]);

@@ -139,9 +139,7 @@ function CompletenessChoice({ isSelected, onChange }: CompletenessChoiceProps): 
     <ChoiceCard
       role="checkbox"
       title="That’s every ingredient"
-      description={
-        isSelected ? 'Including oil, butter and sauces' : 'Until then the list is incomplete, and never Safe'
-      }
+      description={isSelected ? 'Including oil, butter and sauces' : 'For now, the list counts as incomplete'}
       isSelected={isSelected}
       onPress={() => onChange(!isSelected)}
     />

@@ -1,23 +1,23 @@
 import { findIngredient, findTriggers, isTrigger, type MealItem } from '@alpha-gal/domain';
-import { compact, uniq } from 'es-toolkit';
+import { compact, lowerFirst, uniq } from 'es-toolkit';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement } from 'react';
 
-import { IconButton, ListRow, Row, VerdictChip } from '../../../ui/index.ts';
+import { IconButton, ListRow, VerdictChip } from '../../../ui/index.ts';
 
 /** `onRemove` is absent for an item that is edited through its text. */
 export function MealItemRow({ item, onRemove }: { item: MealItem; onRemove?: () => void }): ReactElement {
+  const verdictChip = <VerdictChip bucket={item.bucketShown} subject="food" />;
   return (
     <ListRow
       title={item.name}
-      subtitle={compact([item.restaurantName, describeFindings(item)]).join(' · ')}
+      subtitle={compact([item.restaurantName, describeFindings(item)]).join('\n')}
       trailing={
-        <Row>
-          <VerdictChip bucket={item.bucketShown} subject="food" />
-          {onRemove && <IconButton icon={XIcon} label={`Remove ${item.name}`} onPress={onRemove} />}
-        </Row>
+        onRemove ? <IconButton icon={XIcon} label={`Remove ${item.name}`} onPress={onRemove} /> : verdictChip
       }
-    />
+    >
+      {onRemove && verdictChip}
+    </ListRow>
   );
 }
 
@@ -37,6 +37,6 @@ function describeFindings({ name, bucketShown, ingredientKeys }: MealItem): stri
 function listTriggerNames(ingredientKeys: string[]): string {
   return compact(uniq(ingredientKeys).map((key) => findIngredient(key)))
     .filter(isTrigger)
-    .map(({ name }) => name.toLowerCase())
+    .map(({ name }) => lowerFirst(name))
     .join(', ');
 }

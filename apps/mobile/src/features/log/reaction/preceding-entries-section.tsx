@@ -5,7 +5,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { type ReactElement, useMemo } from 'react';
 
 import { useAppSelector } from '../../../store/index.ts';
-import { Badge, Card, Disclaimer, Footnote, ListCard, Section, Text } from '../../../ui/index.ts';
+import { Badge, Card, Footnote, ListCard, Section, Text } from '../../../ui/index.ts';
 import { formatDelay } from '../entries/describe-entry.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
 import { selectLogRecords } from '../records.ts';
@@ -52,7 +52,6 @@ export function PrecedingEntriesSection({ onsetAt }: { onsetAt: string }): React
       <Footnote
         message={`Highlighted: ${TYPICAL_DELAY_LABEL} before, the usual delay after food. An injection can act at once. Timing alone doesn’t show the cause.`}
       />
-      <Disclaimer />
     </Section>
   );
 }

@@ -11,7 +11,7 @@ const CHOICES = [
     path: '/log/exposure',
     emoji: EXPOSURE_EMOJI.medication,
     title: 'An exposure',
-    subtitle: 'Medication, procedure, fumes or a tick bite',
+    subtitle: 'Medication, procedure, fumes, bite',
   },
 ] as const;
 

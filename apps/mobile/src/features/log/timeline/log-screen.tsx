@@ -47,6 +47,7 @@ export function LogScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'add' | 'paywall' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isSingleDay = timeline.dayCount === 1;
+  const hasChart = timeline.entries.length > 0 || vitals.status !== 'missing';
   const hasContent = !isLogEmpty || vitals.status !== 'missing';
 
   function selectRange(dayCount: TimelineDayCount): void {
@@ -86,7 +87,7 @@ export function LogScreen(): ReactElement {
           hasDayTitles={!isSingleDay}
           header={
             <>
-              <TimelineChart timeline={timeline} vitals={vitals} />
+              {hasChart && <TimelineChart timeline={timeline} vitals={vitals} />}
               {isSingleDay && <DayStepper state={state} />}
             </>
           }
@@ -95,7 +96,7 @@ export function LogScreen(): ReactElement {
               <ListCard>
                 <ListRow
                   leading={<EmojiTile source={MEAL_EMOJI} />}
-                  title={isLogEmpty ? EMPTY_LOG_TITLE : 'Nothing logged in this time'}
+                  title={isLogEmpty ? EMPTY_LOG_TITLE : 'No entries'}
                   subtitle="Log a meal"
                   onPress={() => router.push('/log/meal')}
                 />
