@@ -80,7 +80,7 @@ async function openMyMedications(page) {
       }),
   });
   await pressButton(page, 'Save to My medications');
-  await pressButton(page, 'View');
+  await page.goto(`${process.env.TEST_PREVIEW_URL}/medications/saved`);
 }
 
 defineScreenshot('medications-filter-sheet', async (page) => {

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { findIngredient } from '../ingredients/reference.ts';
 import type { Exposure, IngredientCompleteness, IngredientList } from '../ingredients/types.ts';
 import { rateIngredients } from '../rating/rate-ingredients.ts';
@@ -16,7 +18,8 @@ export function createDigest({
   completeness,
 }: IngredientList): IngredientDigest {
   const keysByExposure: IngredientDigest['keysByExposure'] = {};
-  for (const { key, exposure = 'swallowed' } of ingredients) {
+  // Sorted, so that equal digests have equal JSON.
+  for (const { key, exposure = 'swallowed' } of sortBy(ingredients, ['key'])) {
     const keys = (keysByExposure[exposure] ??= []);
     if (!keys.includes(key)) keys.push(key);
   }

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 
+const MAX_ALTERNATIVE_COUNT = 300;
+
 /** Derives the search tables from `medications`. It deletes rather than truncates, to keep readers unblocked. */
 export async function rebuildSearchTables(database: Database): Promise<void> {
   await rebuildWordTables(database);
@@ -53,24 +55,38 @@ async function rebuildWordTables(database: Database): Promise<void> {
   `.execute(database);
 }
 
-/** Rows are written in the order of `substitution_id`, so that a product's alternatives share a few pages. */
+/**
+ * A hand sanitizer has thousands of formulations. Past `MAX_ALTERNATIVE_COUNT`, a formulation is no longer
+ * offered, unless it is one of the first two with its digest, so that no profile loses its only alternative.
+ */
 async function rebuildFormulations(database: Database): Promise<void> {
   await sql`
     delete from medication_formulations;
 
-    insert into medication_formulations
-    select formulation_id, substitution_id, count(*),
-      (array_agg(summary order by source = 'curated' desc, id))[1],
-      to_json((
-        array_agg(json_build_object('labeler', labeler, 'productNdc', product_ndc) order by source = 'curated' desc, id)
-      )[:3])
-    from (
-      select distinct on (substitution_id, formulation_id, lower(labeler))
+    with labels as (
+      select distinct on (formulation_id, lower(labeler))
         id, source, formulation_id, substitution_id, labeler, product_ndc, summary
       from medications
-      order by substitution_id, formulation_id, lower(labeler), source = 'curated' desc, id
-    ) as labels
-    group by substitution_id, formulation_id
-    order by substitution_id, formulation_id;
+      order by formulation_id, lower(labeler), source = 'curated' desc, id
+    ), formulations as (
+      select formulation_id as id, min(substitution_id) as substitution_id, count(*) as labeler_count,
+        (array_agg(summary order by source = 'curated' desc, id))[1] as summary,
+        to_json((
+          array_agg(json_build_object('labeler', labeler, 'productNdc', product_ndc) order by source = 'curated' desc, id)
+        )[:3]) as labels
+      from labels
+      group by formulation_id
+    ), ranked as (
+      select *, row_number() over (
+        partition by substitution_id, (summary ->> 'digest') collate "C" order by labeler_count desc, id
+      ) as digest_rank
+      from formulations
+    )
+    insert into medication_formulations
+    select id,
+      case when digest_rank <= 2 or row_number() over popularity <= ${sql.lit(MAX_ALTERNATIVE_COUNT)} then substitution_id end,
+      labeler_count, summary, labels
+    from ranked
+    window popularity as (partition by substitution_id order by digest_rank > 2, labeler_count desc, id);
   `.execute(database);
 }

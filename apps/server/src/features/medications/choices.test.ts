@@ -33,6 +33,14 @@ await importFiles(database, {
     buildRecord('night', { setId: 'pair', strength: '4 mg', barcodes: ['00012345678905'] }),
     buildRecord('store-brand', { name: 'Quomart' }),
     buildRecord('generic', { name: 'Quorazepine', strength: '5 mg' }),
+    buildRecord('common-gelatin-free', { name: 'Womprax', activeIngredientNames: ['WOMPRAX'] }),
+    ...Array.from({ length: MATCH_COUNT }, (_, index) =>
+      buildRecord(`common-${index}`, {
+        name: 'Womprax',
+        activeIngredientNames: ['WOMPRAX'],
+        inactiveIngredientNames: ['GELATIN', `FILLER ${index}`],
+      }),
+    ),
     ...Array.from({ length: MATCH_COUNT }, (_, index) =>
       buildRecord(`many-${index}`, {
         name: index % 2 === 0 ? 'Xylovar' : 'Xylovar forte',
@@ -87,6 +95,13 @@ describe('alternatives', () => {
     expect(alternatives).toHaveLength(1);
     expect(alternatives[0].labelerCount).toBe(3);
     expect(alternatives[0].labels).toContainEqual({ labeler: 'Second Labs', productNdc: '99903-002' });
+  });
+
+  test('a medicine with hundreds of formulations lists fewer, but keeps its only gelatin-free one', async () => {
+    const ids = listIds(await getJson('/medications/common-0/alternatives'));
+
+    expect(ids.length).toBeLessThan(MATCH_COUNT);
+    expect(ids).toContain('common-gelatin-free');
   });
 
   test('a product of unknown strength has none', async () => {

@@ -25,6 +25,7 @@ export type MedicationTables = {
   };
   medicationFormulations: {
     id: string;
+    /** Null when the formulation is not offered as an alternative. */
     substitutionId: string | null;
     labelerCount: number;
     summary: MedicationSummary;

@@ -30,6 +30,7 @@ export function AlternativeList({
   const [form, setForm] = useState<string>();
   const formOptions = listFilterOptions(alternatives, {}, 'form');
   const isModifiedRelease = getReleaseType(record).timing !== 'immediate';
+  const switchAdvice = `Your pharmacist decides on a switch.${isModifiedRelease ? ' Slow-release versions are not always interchangeable.' : ''}`;
   const sameMedicine = `Same active ingredients, strength and route as ${formatMedicationTitle(record)}.`;
 
   const header = (
@@ -38,20 +39,16 @@ export function AlternativeList({
         title={
           isTriggerFree
             ? `${formatCount(alternatives.length, 'version')} with no known trigger`
-            : 'None is clear at your level'
+            : 'No other version is clear at your level'
         }
-        description={
-          isTriggerFree
-            ? sameMedicine
-            : `${sameMedicine} Those with the fewest ingredients in question come first.`
-        }
+        description={isTriggerFree ? sameMedicine : `${sameMedicine} Fewest concerns first.`}
       />
       <CacheNotice cachedAt={cachedAt} />
-      {!isTriggerFree && <Notice message={NO_ALTERNATIVE_ADVICE} />}
-      <Notice
-        tone="brand"
-        message={`Your pharmacist decides on a switch.${isModifiedRelease ? ' Slow-release versions are not always interchangeable.' : ''}`}
-      />
+      {isTriggerFree ? (
+        <Notice tone="brand" message={switchAdvice} />
+      ) : (
+        <Notice tone="brand" title={switchAdvice} message={NO_ALTERNATIVE_ADVICE} />
+      )}
       {formOptions.length > 1 && (
         <FilterChipBar>
           <FilterChip label="All" isSelected={form === undefined} onPress={() => setForm(undefined)} />

@@ -11,7 +11,7 @@ export const MISSING_FACT_MESSAGES: Record<MissingFact, string> = {
 };
 
 export const NO_ALTERNATIVE_ADVICE =
-  'Your pharmacist can ask the manufacturer where an ingredient comes from, or refer you to a compounding pharmacy, which can make a medicine without it.';
+  'Your pharmacist can ask the manufacturer where an ingredient comes from, or refer you to a compounding pharmacy, which can sometimes leave out a filler or a capsule’s shell.';
 
 /** "Perrigo, NDC 0113-0604" for each listed labeler, then the number of others. */
 export function describeLabels({ labels, labelerCount }: Alternative): string[] {

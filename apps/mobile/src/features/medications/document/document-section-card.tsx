@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Text } from '../../../ui/index.ts';
+import { Card, Column, Row, Text } from '../../../ui/index.ts';
 import type { DocumentSection } from './format-document.ts';
 
 type DocumentSectionCardProps = { section: DocumentSection; children?: ReactNode };
@@ -22,11 +22,26 @@ export function DocumentSectionCard({
               •
             </Text>
           )}
-          <LargeText>{line}</LargeText>
+          <DocumentLine line={line} isListItem={isList} />
         </Row>
       ))}
       {children}
     </Card>
+  );
+}
+
+/** A list item's text after its first line break is detail, and is set smaller. */
+function DocumentLine({ line, isListItem }: { line: string; isListItem?: boolean }): ReactElement {
+  const [firstLine = '', ...detailLines] = isListItem ? line.split('\n') : [line];
+  return (
+    <Column isFlexible>
+      <LargeText>{firstLine}</LargeText>
+      {detailLines.length > 0 && (
+        <Text selectable color="secondaryText">
+          {detailLines.join('\n')}
+        </Text>
+      )}
+    </Column>
   );
 }
 

@@ -3,6 +3,7 @@ import {
   formatForm,
   formatIngredientName,
   formatMedicationTitle,
+  getProductNdc,
   type MedicationRecord,
   type RatedAlternative,
   type Rating,
@@ -16,7 +17,7 @@ import { describeLabels } from '../alternatives/describe-alternatives.ts';
 import type { AlternativesState } from '../alternatives/use-alternatives.ts';
 import type { DocumentSection, SharedDocument } from '../document/format-document.ts';
 
-const MAX_ALTERNATIVE_COUNT = 4;
+const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_NDC_COUNT = 4;
 
 export function createVerdictSummary(
@@ -25,7 +26,7 @@ export function createVerdictSummary(
   { sensitivityLevel }: SensitivityProfile,
 ): SharedDocument {
   const isFlagged = rating.bucket === 'avoid' || rating.bucket === 'caution';
-  const ndcs = record.packageNdcs.slice(0, MAX_NDC_COUNT).join(', ');
+  const ndcs = getProductNdc(record) ?? record.packageNdcs.slice(0, MAX_NDC_COUNT).join(', ');
   const ingredientLines = uniq([
     ...rating.findings.map(
       (finding) => `${formatIngredientName(finding.name)} (${getCauseLabel(finding).toLowerCase()})`,
@@ -99,7 +100,7 @@ function createAlternativesSection(state: AlternativesState): DocumentSection {
   return {
     title: state.isTriggerFree
       ? 'Would one of these be a suitable switch?'
-      : 'No version is clear at my level. Would one of these suit, or could one be compounded?',
+      : 'No other version is clear at my level. Would one of these suit, or could one be compounded?',
     isList: true,
     lines: state.alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map(describeAlternative),
   };
@@ -107,12 +108,14 @@ function createAlternativesSection(state: AlternativesState): DocumentSection {
 
 function describeAlternative({ summary, rating }: RatedAlternative): string {
   const concerns = [...rating.findings, ...rating.unrecognizedNames].map(({ name }) => name.toLowerCase());
-  return [
-    `${formatMedicationTitle(summary)}, ${formatForm(summary.form ?? '').toLowerCase()}: ${describeLabels(summary).join('; ')}.`,
+  const verdictSentences = [
     `${VERDICTS[rating.bucket].labels.medication}${rating.bucket === 'safe' ? ' at my level' : ''}.`,
     concerns.length > 0 && `May come from mammals: ${concerns.join(', ')}.`,
     rating.completeness !== 'complete' && 'The ingredient list is incomplete.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+  return [
+    `${formatMedicationTitle(summary)}, ${formatForm(summary.form ?? '').toLowerCase()}`,
+    ...describeLabels(summary),
+    verdictSentences.filter(Boolean).join(' '),
+  ].join('\n');
 }
