@@ -22,6 +22,7 @@ test.each([
   'Graham Crumbs',
   'Side Broccoli No Butter',
   'Original Flavor',
+  'Mild Buffalo Tenders',
 ])('"%s" mentions no trigger', (text) => {
   expect(findTriggers(text)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { Term } from './types.ts';
 
+const LIST_OPENING_LENGTH = 3;
 const SERVING_SUGGESTION_LENGTH = 10;
 
 /**
@@ -15,6 +16,8 @@ export function markPackageText(terms: Term[]): void {
       isPackageText = index < listStartIndex;
     } else if (role === 'package-text' && terms[index - 1]?.text === '.') {
       isPackageText = true;
+    } else if (isPackageText && index > listStartIndex && startsAnotherList(terms, index)) {
+      isPackageText = false;
     }
     if (isPackageText) term.section = isServingSuggestion(terms, index) ? 'negation' : 'package';
   });
@@ -29,6 +32,14 @@ function findListStartIndex(terms: Term[]): number {
     if (!isPanel && (text === ',' || text === '(')) break;
   }
   return 0;
+}
+
+/** As in "Keep refrigerated. Dipping sauce: …". */
+function startsAnotherList(terms: Term[], index: number): boolean {
+  if (terms[index - 1]?.text !== '.') return false;
+  return terms
+    .slice(index, index + LIST_OPENING_LENGTH)
+    .some(({ definition }) => definition.key !== undefined);
 }
 
 /** Cereal panels have a column "with 1/2 cup skim milk". */

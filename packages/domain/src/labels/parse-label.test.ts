@@ -38,6 +38,9 @@ describe('origins', () => {
     ['gelatin (fish or pork)', 'gelatin'],
     ['fish shaped gelatin', 'gelatin'],
     ['kosher gelatin', 'gelatin'],
+    ['gelatin (not from fish)', 'gelatin'],
+    ['non-soy glycerin', 'glycerin'],
+    ['garlic herb chops', 'unstated-meat'],
     ['pork gelatin', 'gelatin'],
     ['chicken and meat', 'unstated-meat'],
     ['chicken flavored broth', 'unstated-meat'],
@@ -50,6 +53,7 @@ describe('origins', () => {
     ['non-vegan cheese', 'dairy'],
     ['vegetarian fed beef', 'beef'],
     ['beef broth', 'beef'],
+    ['buffalo (water, salt)', 'mammal-meat'],
   ])('"%s" has only %s', (text, expectedKey) => {
     expect(listFindingKeys(text)).toEqual([expectedKey]);
   });
@@ -131,6 +135,10 @@ describe('package text', () => {
       expect(rateLabel(text)).toBe('avoid');
     },
   );
+
+  test('a list after storage advice is still read', () => {
+    expect(rateLabel('Apples. Keep refrigerated. Dip: sugar, xqzlorp')).toBe('unknown');
+  });
 
   test('a list before a second heading is still read', () => {
     expect(rateLabel('Water, xqzlorp. Ingredients: sugar')).toBe('unknown');

@@ -48,8 +48,8 @@ function getKey(
   subListKind: SubListKind,
 ): string | undefined {
   const { key, role, replacedBy, plantParents } = term.definition;
-  if (term.section === 'precaution')
-    return key === 'dairy' ? 'dairy-trace' : key === UNLISTED_KEY ? undefined : key;
+  if (term.section === 'precaution' && key === 'dairy') return 'dairy-trace';
+  if (term.section === 'precaution' && key === UNLISTED_KEY) return undefined;
   // The list is the recipe of the product that the package names.
   if (term.section === 'package' && replacedBy === 'recipe') return undefined;
   if (plantParents && getParentTerms(item).some(({ text }) => plantParents.includes(text))) return 'plant';

@@ -8,57 +8,84 @@ export const ADDITIVE_CLASSES: WordClass[] = [
   // Water, gases and rock
   {
     ...MINERAL,
-    phrases: `water, aqua, ice, seltzer, salt, seasalt, brine, curing salt, mineral, electrolyte, soda, baking powder, leavening, alkali, alum, ammonia, bentonite, carbon, carbonation,
-      charcoal, chalk, gypsum, hydrogen, limestone, mica, nigari, nitrogen, nitrous, oxygen, silica, talc, co2, propellant, sulfur, sulphur, sulfur dioxide, sulphur dioxide, sulfiting`,
+    phrases: `
+      alkali, alum, ammonia, aqua, baking powder, bentonite, brine, carbon, carbonation, chalk, charcoal,
+      co2, curing salt, electrolyte, gypsum, hydrogen, ice, leavening, limestone, mica, mineral, nigari,
+      nitrogen, nitrous, oxygen, propellant, salt, seasalt, seltzer, silica, soda, sulfiting, sulfur,
+      sulfur dioxide, sulphur, sulphur dioxide, talc, water`,
   },
   // Cations
   {
     ...MINERAL,
-    phrases: `aluminium, aluminum, ammonium, chromium, copper, cupric, ferric, ferrous, iodine, iron, manganese, molybdenum, phosphorus, selenium, silicon, titanium, zinc,
-      calcium, monocalcium, dicalcium, tricalcium, magnesium, dimagnesium, trimagnesium, monoammonium, diammonium,
-      potassium, monopotassium, dipotassium, tripotassium, tetrapotassium, sodium, monosodium, disodium, trisodium, tetrasodium, pentasodium`,
+    phrases: `
+      aluminium, aluminum, ammonium, calcium, chromium, copper, cupric, diammonium, dicalcium, dimagnesium,
+      dipotassium, disodium, ferric, ferrous, iodine, iron, magnesium, manganese, molybdenum, monoammonium,
+      monocalcium, monopotassium, monosodium, pentasodium, phosphorus, potassium, selenium, silicon, sodium,
+      tetrapotassium, tetrasodium, titanium, tricalcium, trimagnesium, tripotassium, trisodium, zinc`,
   },
   // Anions
   {
     ...MINERAL,
-    phrases: `aluminate, aluminosilicate, bicarbonate, bisulfate, bisulfite, bisulphite, bromate, carbonate, chloride, dihydrogen, dioxide, ferrocyanide, fluoride, hydrochloric,
-      hydroxide, iodate, iodide, metabisulfate, metabisulfite, metabisulphite, molybdate, monoxide, oxide, peroxide, prussiate, selenate, selenite, silicate, silico, silicoaluminate,
-      sulfate, sulfite, sulfuric, sulphate, sulphite, thiosulfate, nitrite, nitrate, bisulphate, sulphiting, stpp, phosphorous, monochloride, chlorate, hypochlorite, nacl, sodium nitrate, potassium nitrate, saltpeter, limewater, sodium phosphate,
-      phosphate, phosphoric, diphosphate, hexametaphosphate, metaphosphate, monophosphate, orthophosphate, polyphosphate, pyrophosphate, triphosphate, tripolyphosphate`,
+    phrases: `
+      aluminate, aluminosilicate, bicarbonate, bisulfate, bisulfite, bisulphate, bisulphite, bromate,
+      carbonate, chlorate, chloride, dihydrogen, dioxide, diphosphate, ferrocyanide, fluoride,
+      hexametaphosphate, hydrochloric, hydroxide, hypochlorite, iodate, iodide, limewater, metabisulfate,
+      metabisulfite, metabisulphite, metaphosphate, molybdate, monochloride, monophosphate, monoxide, nacl,
+      nitrate, nitrite, orthophosphate, oxide, peroxide, phosphate, phosphoric, phosphorous, polyphosphate,
+      potassium nitrate, prussiate, pyrophosphate, saltpeter, selenate, selenite, silicate, silico,
+      silicoaluminate, sodium nitrate, sodium phosphate, stpp, sulfate, sulfite, sulfuric, sulphate,
+      sulphite, sulphiting, thiosulfate, triphosphate, tripolyphosphate`,
   },
   // Vitamins and nutrients
   {
     ...SYNTHETIC,
-    phrases: `vitamin, vit, multivitamin, vitamin e, ascorbate, ascorbic, ascorbyl, biotin, choline, cobalamin, cyanocobalamin, methylcobalamin, ergocalciferol, folate, folic, folacin, niacin,
-      niacinamide, nicotinamide, nicotinic, pantothenate, pantothenic, phylloquinone, phytonadione, pyridoxine, retinol, retinyl, riboflavin, riboflavine, thiamin, thiamine,
-      mononitrate, mono nitrate, cyanocobalamine, pyridoxin, hydrochloride, monohydrochloride, hcl, tocopherol, tocopheryl, taurine, carnitine, creatine, glucuronolactone, picolinate, polynicotinate, glycinate, bisglycinate,
-      vitamin d2, vit d2, vitamin a palmitate, vit a palmitate, retinyl palmitate, ascorbyl palmitate, coenzyme q10,
+    phrases: `
+      ascorbate, ascorbic, ascorbyl, ascorbyl palmitate, biotin, bisglycinate, carnitine, choline,
+      cobalamin, coenzyme q10, creatine, cyanocobalamin, cyanocobalamine, ergocalciferol, folacin, folate,
+      folic, glucuronolactone, glycinate, hcl, hydrochloride, methylcobalamin, mono nitrate,
+      monohydrochloride, mononitrate, multivitamin, niacin, niacinamide, nicotinamide, nicotinic,
+      pantothenate, pantothenic, phylloquinone, phytonadione, picolinate, polynicotinate, pyridoxin,
+      pyridoxine, retinol, retinyl, retinyl palmitate, riboflavin, riboflavine, taurine, thiamin, thiamine,
+      tocopherol, tocopheryl, vit, vit a palmitate, vit d2, vitamin, vitamin a palmitate, vitamin d2,
+      vitamin e,
       ${combineWords('b', '1, 2, 3, 5, 6, 7, 9, 12')}`,
   },
   // Organic acids and their salts
   {
     ...SYNTHETIC,
-    phrases: `acetate, acetic, diacetate, adipate, adipic, benzoate, benzoic, citrate, citric, erythorbate, erythorbic, isoascorbate, isoascorbic, fumarate, fumaric, gluconate, gluconic, glucono, glucona,
-      gluconolactone, lactone, gdl, lactate, lactic, malate, malic, propionate, proprionate, propionic, sorbate, sorbic, succinate, succinic, tannic, tartaric, tartrate, bitartrate, isobutyrate, sodium lactate, potassium lactate`,
+    phrases: `
+      acetate, acetic, adipate, adipic, benzoate, benzoic, bitartrate, citrate, citric, diacetate,
+      erythorbate, erythorbic, fumarate, fumaric, gdl, glucona, gluconate, gluconic, glucono,
+      gluconolactone, isoascorbate, isoascorbic, isobutyrate, lactate, lactic, lactone, malate, malic,
+      potassium lactate, propionate, propionic, proprionate, sodium lactate, sorbate, sorbic, succinate,
+      succinic, tannic, tartaric, tartrate`,
   },
   // Preservatives, solvents and processing aids
   {
     ...SYNTHETIC,
-    phrases: `bha, bht, edta, tbhq, gallate, ethoxyquin, paraben, methylparaben, propylparaben, azodicarbonamide, benzoyl, benzyl, butane, isobutane, propane, chlorine, dicarbonate, dimethyl,
-      dimethylpolysiloxane, polydimethylsiloxane, dimethicone, silicone, dioctyl, sulfosuccinate, ethyl, triethyl, methyl, propyl, carboxymethyl, hydroxypropyl, propylene, polyethylene,
-      glycol, paraffin, petrolatum, polyvinylpyrrolidone, povidone, butyl, hydroquinone, butylhydroquinone, butylated, hydroxytoluene, hydroxyanisole, microcrystalline wax, polysiloxane, methyl silicone, polyoxyethylene, monopropylene, lauric arginate, citral, chlorofluorocarbon, lauryl sulfate`,
+    phrases: `
+      azodicarbonamide, benzoyl, benzyl, bha, bht, butane, butyl, butylated, butylhydroquinone,
+      carboxymethyl, chlorine, chlorofluorocarbon, citral, dicarbonate, dimethicone, dimethyl,
+      dimethylpolysiloxane, dioctyl, edta, ethoxyquin, ethyl, gallate, glycol, hydroquinone, hydroxyanisole,
+      hydroxypropyl, hydroxytoluene, isobutane, lauric arginate, lauryl sulfate, methyl, methyl silicone,
+      methylparaben, microcrystalline wax, monopropylene, paraben, paraffin, petrolatum,
+      polydimethylsiloxane, polyethylene, polyoxyethylene, polysiloxane, polyvinylpyrrolidone, povidone,
+      propane, propyl, propylene, propylparaben, silicone, sulfosuccinate, tbhq, triethyl`,
   },
   // Sweeteners and flavor chemicals
   {
     ...SYNTHETIC,
-    phrases: `acesulfame, advantame, aspartame, cyclamate, neotame, saccharin, splenda, sucralose, phenylalanine, glutamate, glutamic, msg, guanylate, inosinate, ribonucleotide,
-      maltol, vanillin, ethylvanillin,
+    phrases: `
+      acesulfame, advantame, aspartame, cyclamate, ethylvanillin, glutamate, glutamic, guanylate, inosinate,
+      maltol, msg, neotame, phenylalanine, ribonucleotide, saccharin, splenda, sucralose, vanillin,
       ${combineWords('artificial', 'flavor, flavour, flavoring, flavouring')}`,
   },
   // Colors
   {
     ...SYNTHETIC,
-    phrases: `color, colour, coloring, colouring, colorant, dye, pigment, lake, fd, fdc, f d and c, allura, apocarotenal, carotenal, canthaxanthin, erythrosine, indigotine, tartrazine,
-      brilliant blue, sunset yellow, red 3, red 40, yellow 5, yellow 6, blue 1, blue 2, green 3`,
+    phrases: `
+      allura, apocarotenal, blue 1, blue 2, brilliant blue, canthaxanthin, carotenal, color, colorant,
+      coloring, colour, colouring, dye, erythrosine, f d and c, fd, fdc, green 3, indigotine, lake, pigment,
+      red 3, red 40, sunset yellow, tartrazine, yellow 5, yellow 6`,
   },
 ];

@@ -8,36 +8,53 @@ export const ANIMAL_CLASSES: WordClass[] = [
     key: 'poultry',
     qualifiers: ['poultry'],
     isProtein: true,
-    phrases: `chicken, turkey, duck, goose, geese, quail, pheasant, partridge, ostrich, emu, hen, fowl, poultry, capon, squab
+    phrases: `
+      capon, chicken, duck, emu, fowl, geese, goose, hen, ostrich, partridge, pheasant, poultry, quail,
+      squab, turkey,
       ${combineWords('white meat, dark meat', 'chicken, turkey')}`,
   },
   {
     role: 'ingredient',
     key: 'poultry',
-    phrases: 'egg, yolk, eggwhite, albumen, egg albumin, eggshell, lysozyme, mayonnaise, mayo, egg protein',
+    phrases: 'albumen, egg, egg albumin, egg protein, eggshell, eggwhite, lysozyme, mayo, mayonnaise, yolk',
   },
   {
     role: 'ingredient',
     key: 'seafood',
     qualifiers: ['seafood'],
     isProtein: true,
-    phrases: `fish, seafood, shellfish, crustacean, mollusc, mollusk, marine, anchovy, albacore, bass, bonito, bream, carp, catfish, cod, codfish, eel, flounder, grouper
-      haddock, hake, halibut, herring, kipper, mackerel, mahi, menhaden, monkfish, perch, pike, pilchard, plaice, pollock, pollack, rockfish, salmon, sardine
-      shark, skipjack, smelt, snapper, sockeye, sole, sprat, sturgeon, swai, basa, pangasius, swordfish, tilapia, trout, tuna, whitefish, whiting, yellowfin
-      abalone, calamari, clam, cockle, conch, crab, crabmeat, crawfish, crayfish, cuttlefish, krill, langostino, lobster, mussel, octopus, oyster, prawn
-      mullet, milkfish, lumpfish, capelin, horse mackerel, roughy, steelhead, chinook, scungilli, whelk, periwinkle, molluscan, urchin, sablefish, lingcod, barramundi, branzino, marlin, skate, pompano, croaker, arctic char, white meat tuna, light meat tuna, white meat albacore, brisling, threadfin, scad, saury, yellowtail, wahoo, tongol, hoki, turbot, walleye, coho, chum, keta, snail, escargot, cephalopod, scallop, shrimp, squid, surimi
+    phrases: `
+      abalone, albacore, anchovy, arctic char, barramundi, basa, bass, bonito, branzino, bream, brisling,
+      calamari, capelin, carp, catfish, cephalopod, chinook, chum, clam, cockle, cod, codfish, coho, conch,
+      crab, crabmeat, crawfish, crayfish, croaker, crustacean, cuttlefish, eel, escargot, fish, flounder,
+      grouper, haddock, hake, halibut, herring, hoki, horse mackerel, keta, kipper, krill, langostino,
+      light meat tuna, lingcod, lobster, lumpfish, mackerel, mahi, marine, marlin, menhaden, milkfish,
+      mollusc, molluscan, mollusk, monkfish, mullet, mussel, octopus, oyster, pangasius, perch, periwinkle,
+      pike, pilchard, plaice, pollack, pollock, pompano, prawn, rockfish, roughy, sablefish, salmon,
+      sardine, saury, scad, scallop, scungilli, seafood, shark, shellfish, shrimp, skate, skipjack, smelt,
+      snail, snapper, sockeye, sole, sprat, squid, steelhead, sturgeon, surimi, swai, swordfish, threadfin,
+      tilapia, tongol, trout, tuna, turbot, urchin, wahoo, walleye, whelk, white meat albacore,
+      white meat tuna, whitefish, whiting, yellowfin, yellowtail,
       ${combineWords('tuna, salmon, swordfish, fish, halibut', 'steak')}`,
   },
   {
     role: 'ingredient',
     key: 'seafood',
-    phrases:
-      'caviar, roe, isinglass, oncorhynchus, salmo salar, litopenaeus, penaeus, vannamei, portunus, pelagicus, katsuwonus, pelamis, thunnus, oreochromis, clupea, harengus, engraulis, niloticus, callinectes, sapidus, homarus, americanus, placopecten, magellanicus, limanda, aspera, hypophthalmus, gadus, theragra, scomber, mytilus, edulis, nerka, gorbuscha, kisutch, alalunga, albacares, monodon, dosidicus gigas, chalcogramma, macrocephalus, ictalurus punctatus, hippoglossus, sardinella, sardina pilchardus, xiphias gladius, fish sauce, oyster sauce, worcestershire, worcestershire sauce, dashi',
+    phrases: `
+      alalunga, albacares, americanus, aspera, callinectes, caviar, chalcogramma, clupea, dashi,
+      dosidicus gigas, edulis, engraulis, fish sauce, gadus, gorbuscha, harengus, hippoglossus, homarus,
+      hypophthalmus, ictalurus punctatus, isinglass, katsuwonus, kisutch, limanda, litopenaeus,
+      macrocephalus, magellanicus, monodon, mytilus, nerka, niloticus, oncorhynchus, oreochromis,
+      oyster sauce, pelagicus, pelamis, penaeus, placopecten, portunus, roe, salmo salar, sapidus,
+      sardina pilchardus, sardinella, scomber, theragra, thunnus, vannamei, worcestershire,
+      worcestershire sauce, xiphias gladius`,
   },
   {
     role: 'ingredient',
     key: 'insect',
-    phrases:
-      'honey, creamed honey, honeycomb, carminic, beeswax, bee, royal jelly, propolis, shellac, lac, carmine, cochineal, cricket, confectioners glaze, food glaze, pharmaceutical glaze, confectionary glaze, beeswax coating, resinous glaze, confectionery glaze',
+    phrases: `
+      bee, beeswax, beeswax coating, carmine, carminic, cochineal, confectionary glaze, confectioners glaze,
+      confectionery glaze, creamed honey, cricket, food glaze, honey, honeycomb, lac, pharmaceutical glaze,
+      propolis, resinous glaze, royal jelly, shellac`,
   },
 ];

@@ -1,26 +1,34 @@
 import type { Annotation } from './types.ts';
 
 export const ANNOTATIONS: Annotation[] = [
-  { qualifiers: ['vegetable'], phrases: 'vegetable, veggie, veg, plant' },
+  { qualifiers: ['vegetable'], phrases: 'plant, veg, vegetable, veggie' },
   {
     qualifiers: ['crop'],
-    phrases: `palm, soy, soya, soybean, coconut, sunflower, safflower, canola, rapeseed, cottonseed, corn, olive, peanut, shea, illipe, pea, wheat, rice, cellulose, alginate, sodium alginate, calcium alginate, seaweed`,
+    phrases: `
+      alginate, calcium alginate, canola, cellulose, coconut, corn, cottonseed, illipe, olive, palm, pea,
+      peanut, rapeseed, rice, safflower, seaweed, shea, sodium alginate, soy, soya, soybean, sunflower,
+      wheat`,
   },
-  { qualifiers: ['meat-substitute'], phrases: 'veggie, soy, soya, tofu, tempeh, seitan' },
-  { qualifiers: ['dairy-animal'], phrases: 'cow, goat, sheep, ewe' },
-  { qualifiers: ['dairy'], phrases: 'milk, dairy, whey, butter, casein' },
+  { isDenial: true, phrases: 'non, not' },
+  { qualifiers: ['meat-substitute'], phrases: 'seitan, soy, soya, tempeh, tofu, veggie' },
+  { qualifiers: ['dairy-animal'], phrases: 'cow, ewe, goat, sheep' },
+  { qualifiers: ['dairy'], phrases: 'butter, casein, dairy, milk, whey' },
   {
     isProtein: true,
-    phrases:
-      'soy, soya, soybean, tofu, tempeh, seitan, wheat, gluten, pea, bean, chickpea, lentil, mushroom, mycoprotein',
+    phrases: `
+      bean, chickpea, gluten, lentil, mushroom, mycoprotein, pea, seitan, soy, soya, soybean, tempeh, tofu,
+      wheat`,
   },
   {
     isAllergen: true,
-    phrases: `milk, dairy, lactose, cows milk, gelatin, egg, wheat, gluten, soy, soya, soybean, peanut, nut, tree nut, treenut, almond, cashew,
-      walnut, pecan, hazelnut, filbert, pistachio, macadamia, brazil nut, brazil, pine nut, chestnut, coconut, sesame, seed, mustard,
-      celery, lupin, fish, shellfish, crustacean, mollusc, mollusk, shrimp, crab, lobster, anchovy, seafood, sulfite,
-      sulphite, sulphur dioxide, sulfur dioxide, barley, rye, oat, spelt, corn, cereal, cereals containing gluten, grain, pit, groundnut, lupine, kamut, buckwheat,
- triticale, pea, sunflower, poppy, kiwi, fruit, olive, date, cherry, prawn, oyster, clam, squid, soyabean, pinenut`,
+    phrases: `
+      almond, anchovy, barley, brazil, brazil nut, buckwheat, cashew, celery, cereal,
+      cereals containing gluten, cherry, chestnut, clam, coconut, corn, cows milk, crab, crustacean, dairy,
+      date, egg, filbert, fish, fruit, gelatin, gluten, grain, groundnut, hazelnut, kamut, kiwi, lactose,
+      lobster, lupin, lupine, macadamia, milk, mollusc, mollusk, mustard, nut, oat, olive, oyster, pea,
+      peanut, pecan, pine nut, pinenut, pistachio, pit, poppy, prawn, rye, seafood, seed, sesame, shellfish,
+      shrimp, soy, soya, soyabean, soybean, spelt, squid, sulfite, sulfur dioxide, sulphite,
+      sulphur dioxide, sunflower, tree nut, treenut, triticale, walnut, wheat`,
   },
   // In the sub-list of a color, of chocolate and of beans, these words have a narrower meaning.
   { plantParents: ['color', 'colour', 'coloring', 'colouring'], phrases: 'caramel' },
@@ -28,21 +36,27 @@ export const ANNOTATIONS: Annotation[] = [
   { plantParents: ['bean'], phrases: 'kidney' },
   {
     curing: 'introduction',
-    phrases: `cured, cure, uncured, rubbed, solution, injected, basted, marinated, brined, enhanced, coated with, prepared with, seasoned with, glazed with,
-      seasoning ingredients, rub ingredients, marinade ingredients, glaze ingredients, brine ingredients`,
+    phrases: `
+      basted, brine ingredients, brined, coated with, cure, cured, enhanced, glaze ingredients, glazed with,
+      injected, marinade ingredients, marinated, prepared with, rub ingredients, rubbed, seasoned with,
+      seasoning ingredients, solution, uncured`,
   },
   {
     curing: 'agent',
-    phrases:
-      'nitrite, sodium nitrate, potassium nitrate, saltpeter, e249, e250, e251, e252, cultured celery, curing salt',
+    phrases: `
+      cultured celery, curing salt, e249, e250, e251, e252, nitrite, potassium nitrate, saltpeter,
+      sodium nitrate`,
   },
   {
     curing: 'additive',
-    phrases: `celery powder, celery juice, celery extract, sodium lactate, potassium lactate, diacetate, erythorbate, sodium phosphate, gallate`,
+    phrases: `
+      celery extract, celery juice, celery powder, diacetate, erythorbate, gallate, potassium lactate,
+      sodium lactate, sodium phosphate`,
   },
   {
     curing: 'seasoning',
-    phrases:
-      'garlic, onion, pepper, chili, cayenne, celery, chard, cherry, acerola, lemon, citrus, corn, potato, beet, vegetable, fruit, yeast',
+    phrases: `
+      acerola, beet, cayenne, celery, chard, cherry, chili, citrus, corn, fruit, garlic, lemon, onion,
+      pepper, potato, vegetable, yeast`,
   },
 ];

@@ -8,33 +8,54 @@ export const COMPOUND_CLASSES: WordClass[] = [
   // Sauces, spreads and mixes
   {
     ...COMPOUND,
-    phrases: `sauce, seasoning, dressing, marinade, base, dip, spread, margarine, vinaigrette, aioli, soup, stew, chowder, bisque, roux, rub
-      filling, topping, coating, glaze, stuffing, batter, breading, garnish, compound, condiment, marinara, mole, gumbo, pate, refried beans, baked beans
- curry, masala, teriyaki, barbecue, barbeque, bbq, adobo, chutney, guacamole, hummus, kimchi, chimichurri, tapenade, caesar, marinara sauce, predust, breader, breaded, battered, fried, prefried, stuffed, filled, coated, covered, glazed, frosted, topped, crusted, gum base`,
+    phrases: `
+      adobo, aioli, baked beans, barbecue, barbeque, base, batter, battered, bbq, bisque, breaded, breader,
+      breading, caesar, chimichurri, chowder, chutney, coated, coating, compound, condiment, covered,
+      crusted, curry, dip, dressing, filled, filling, fried, frosted, garnish, glaze, glazed, guacamole,
+      gum base, gumbo, hummus, kimchi, margarine, marinade, marinara, marinara sauce, masala, mole, pate,
+      predust, prefried, refried beans, roux, rub, sauce, seasoning, soup, spread, stew, stuffed, stuffing,
+      tapenade, teriyaki, topped, topping, vinaigrette`,
   },
   // Bakery
   {
     ...COMPOUND,
-    phrases: `bread, breadcrumb, crumb, crouton, dough, crust, pastry, pie, tart, cake, cupcake, cookie, biscuit, cracker, wafer, waffle, pancake, crepe
-      brownie, muffin, scone, donut, doughnut, bagel, bun, roll, baguette, ciabatta, focaccia, flatbread, naan, pita, tortilla, wrap, wrapper, toast
-      panko, crackermeal, sourdough, lavash, breadstick, gingerbread, shortcake, cornflake, tempura, oreo, macaroon, ladyfinger, phyllo, filo, puff, pretzel, cone, crumble, streusel, sponge, cornbread, biscotti, pizza, granola, muesli, hamburger bun, hot dog bun, burger bun`,
+    phrases: `
+      bagel, baguette, biscotti, biscuit, bread, breadcrumb, breadstick, brownie, bun, burger bun, cake,
+      ciabatta, cone, cookie, cornbread, cornflake, cracker, crackermeal, crepe, crouton, crumb, crumble,
+      crust, cupcake, donut, dough, doughnut, filo, flatbread, focaccia, gingerbread, granola,
+      hamburger bun, hot dog bun, ladyfinger, lavash, macaroon, muesli, muffin, naan, oreo, pancake, panko,
+      pastry, phyllo, pie, pita, pizza, pretzel, puff, roll, scone, shortcake, sourdough, sponge, streusel,
+      tart, tempura, toast, tortilla, wafer, waffle, wrap, wrapper`,
   },
   // Confectionery
   {
     ...COMPOUND,
-    phrases: `chocolate, chocolatey, chocolaty, couverture, caramel, candy, confection, frosting, icing, fondant, nougat, praline, brittle, sprinkle, nonpareil
-      swirl, variegate, ripple, inclusion, drizzle, cluster, crunch, bar, snack, drink, beverage, cocktail, punch, ball, bite, chip, drop, morsel, parfait, apple crisp, cereal, truffle, mocha, choco, choc, lollipop, taffy, halva, decoration, confetti, frappe, horchata, jelly, pudding, mousse, dessert, meringue, sorbet, smoothie, shake, jelly bean, lemon curd`,
+    phrases: `
+      apple crisp, ball, bar, beverage, bite, brittle, candy, caramel, cereal, chip, choc, choco, chocolate,
+      chocolatey, chocolaty, cluster, cocktail, confection, confetti, couverture, crunch, decoration,
+      dessert, drink, drizzle, drop, fondant, frappe, frosting, halva, horchata, icing, inclusion, jelly,
+      jelly bean, lemon curd, lollipop, meringue, mocha, morsel, mousse, nonpareil, nougat, parfait,
+      praline, pudding, punch, ripple, shake, smoothie, snack, sorbet, sprinkle, swirl, taffy, truffle,
+      variegate`,
   },
   // Dishes
   {
     ...COMPOUND,
-    phrases: `salad, coleslaw, slaw, sandwich, taco, burrito, enchilada, tamale, dumpling, gyoza, wonton, ravioli, tortellini, lasagna, gnocchi, risotto, omelet, omelette
-      scrambled egg, onion ring, fish stick, chicken tender, turkey stick, chicken stick, tater tot, pad thai, lo mein, chow mein, falafel, houmous, bhaji, mochi, loaf, dragee, grissini, papadum, poppadom, eggroll, bruschetta, amaretti, veloute, enrobed, quin, vegetable ghee, vegetable suet, vegetable lard, spaetzle, fajita, blintz, porridge, compote, hashbrown, hotcake, cruller, cobbler, slider, hoagie, trail mix, pilaf, quiche, frittata, nacho, potsticker, samosa, empanada, pierogi, lasagne, patty, nugget, fritter, fries, hash brown, mashed potato, casserole, ramen, egg roll, spring roll, fried rice, steak sauce, steak fries, steak seasoning
-      animal cracker, buffalo
-      ${combineWords('burger, hamburger, sausage, hot dog', 'sauce, seasoning, relish')}
-      ${combineWords('soy, soya, oat, cashew', 'cream, yogurt, yoghurt, cheese')}
-      ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')}
-      ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')}
+    phrases: `
+      amaretti, animal cracker, bhaji, blintz, bruschetta, burrito, casserole, chicken stick,
+      chicken tender, chow mein, cobbler, coleslaw, compote, cruller, dragee, dumpling, egg roll, eggroll,
+      empanada, enchilada, enrobed, fajita, falafel, fish stick, fried rice, fries, frittata, fritter,
+      gnocchi, grissini, gyoza, hash brown, hashbrown, hoagie, hotcake, houmous, lasagna, lasagne, lo mein,
+      loaf, mashed potato, mochi, nacho, nugget, omelet, omelette, onion ring, pad thai, papadum, patty,
+      pierogi, pilaf, poppadom, porridge, potsticker, quiche, quin, ramen, ravioli, risotto, salad, samosa,
+      sandwich, scrambled egg, slaw, slider, spaetzle, spring roll, steak fries, steak sauce,
+      steak seasoning, taco, tamale, tater tot, tortellini, trail mix, turkey stick, vegetable ghee,
+      vegetable lard, vegetable suet, veloute, wonton,
+      ${combineWords('burger, hamburger, sausage, hot dog', 'sauce, seasoning, relish')},
+      ${combineWords('soy, soya, oat, cashew', 'cream, yogurt, yoghurt, cheese')},
+      ${combineWords('buffalo', 'sauce, hot sauce, wing, seasoning, style, flavor, flavored, chicken')},
+      ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')},
+      ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')},
       ${combineWords('impossible, beyond', 'sausage, meat, beef, meatball')}`,
   },
 ];

@@ -7,23 +7,36 @@ export const DAIRY_CLASSES: WordClass[] = [
     role: 'ingredient',
     key: 'dairy',
     acceptedQualifiers: ['dairy-free', 'dairy-animal'],
-    phrases: `milk, cream, butter, cheese, yogurt, yoghurt, yogourt, kefir, buttermilk, sour cream, cream cheese, ice cream, icecream
-      half and half, creme fraiche, crema, milk chocolate, white chocolate, milkshake, buttercream, cheesecake, gelato, eggnog, cheesy
-      cheddar, mozzarella, parmesan, parmigiano, reggiano, parm, romano, pecorino, asiago, provolone, ricotta, mascarpone, feta, gouda, edam
-      brie, camembert, gruyere, emmental, emmentaler, emmenthal, gorgonzola, roquefort, stilton, havarti, muenster, munster, colby, fontina, manchego
-      monterey jack, pepper jack, pepperjack, cotija, queso, asadero, paneer, halloumi, burrata, neufchatel, grana padano, chevre, comte, taleggio
-      swiss, cottage cheese, reblochon, raclette, wensleydale, red leicester, boursin, bocconcini, provola, velveeta, bleu, maasdam, dubliner, gloucester, cheshire, caerphilly, limburger, tilsit, appenzeller, cantal, mimolette, morbier, tomme, montasio, scamorza, stracciatella, caciocavallo, kefalotyri, graviera, akkawi, oaxaca, chihuahua, parmigiana, mizithra, kasseri, jarlsberg, quark, skyr, labneh, lassi, raita, tzatziki, dulce de leche, cajeta, tres leches`,
+    phrases: `
+      akkawi, appenzeller, asadero, asiago, bleu, bocconcini, boursin, brie, burrata, butter, buttercream,
+      buttermilk, caciocavallo, caerphilly, cajeta, camembert, cantal, cheddar, cheese, cheesecake, cheesy,
+      cheshire, chevre, chihuahua, colby, comte, cotija, cottage cheese, cream, cream cheese, crema,
+      creme fraiche, dubliner, dulce de leche, edam, eggnog, emmental, emmentaler, emmenthal, feta, fontina,
+      gelato, gloucester, gorgonzola, gouda, grana padano, graviera, gruyere, half and half, halloumi,
+      havarti, ice cream, icecream, jarlsberg, kasseri, kefalotyri, kefir, labneh, lassi, limburger,
+      maasdam, manchego, mascarpone, milk, milk chocolate, milkshake, mimolette, mizithra, montasio,
+      monterey jack, morbier, mozzarella, muenster, munster, neufchatel, oaxaca, paneer, parm, parmesan,
+      parmigiana, parmigiano, pecorino, pepper jack, pepperjack, provola, provolone, quark, queso, raclette,
+      raita, reblochon, red leicester, reggiano, ricotta, romano, roquefort, scamorza, skyr, sour cream,
+      stilton, stracciatella, swiss, taleggio, tilsit, tomme, tres leches, tzatziki, velveeta, wensleydale,
+      white chocolate, yoghurt, yogourt, yogurt`,
   },
   {
     role: 'ingredient',
     key: 'dairy',
-    phrases: `dairy, whey, casein, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin, lactoperoxidase, lactitol, lactulose, colostrum
-      curd, ghee, milkfat, butterfat, butteroil, sweetcream, buttered, creamery, khoa, recaldent, galactooligosaccharide, galacto oligosaccharide
-      ${combineWords('cow and, sheep and, goat and', 'cow milk, sheep milk, goat milk, ewe milk')}
-      natural and artificial butter, permeate, lacto serum, bufala, manchega, sourcream, malai, dahi, smetana, ayran, milky, from cows, cows not treated, treated cows, fed cows
-      ${combineWords('cows, goats, sheeps, ewes, buffalo, water buffalo, camel, yak', 'milk, cheese, butter, yogurt, mozzarella')}
-      lait, laitier, laitiere, lactoserum, beurre, babeurre, fromage, yaourt, leche, mantequilla, suero, lactosa, milch, vollmilch
-      vollmilchpulver, magermilchpulver, milchpulver, sahne, molke, kase, melk, kaas, burro, formaggio, leite, queijo, latticini, panna, siero, nata, mjolk, mleko, maelk, melkpoeder, weipoeder, boter, molkenpulver, butterreinfett, joghurt, yogur`,
+    phrases: `
+      ayran, babeurre, beurre, boter, bufala, burro, buttered, butterfat, butteroil, butterreinfett, casein,
+      caseinate, colostrum, cows not treated, creamery, curd, dahi, dairy, fed cows, formaggio, from cows,
+      fromage, galacto oligosaccharide, galactooligosaccharide, ghee, joghurt, kaas, kase, khoa,
+      lactalbumin, lactitol, lacto serum, lactoferrin, lactoglobulin, lactoperoxidase, lactosa, lactose,
+      lactoserum, lactulose, lait, laitier, laitiere, latticini, leche, leite, maelk, magermilchpulver,
+      malai, manchega, mantequilla, melk, melkpoeder, milch, milchpulver, milkfat, milky, mjolk, mleko,
+      molke, molkenpulver, nata, natural and artificial butter, panna, permeate, queijo, recaldent, sahne,
+      siero, smetana, sourcream, suero, sweetcream, treated cows, vollmilch, vollmilchpulver, weipoeder,
+      whey, yaourt, yogur,
+      ${combineWords('cow and, sheep and, goat and', 'cow milk, sheep milk, goat milk, ewe milk')},
+      ${combineWords('cows, goats, sheeps, ewes, buffalo', 'milk, cheese, butter, yogurt, mozzarella')},
+      ${combineWords('water buffalo, camel, yak', 'milk, cheese, butter, yogurt, mozzarella')}`,
   },
   // Cultures that are grown on milk, and then also used in plant yogurts.
   { role: 'ingredient', key: 'dairy-trace', phrases: combineWords('yogurt, yoghurt, kefir', 'culture') },
@@ -33,9 +46,13 @@ export const DAIRY_CLASSES: WordClass[] = [
     replacedBy: 'recipe',
     key: 'dairy',
     acceptedQualifiers: ['dairy-free'],
-    phrases: `creme, kreme, buttercreme, creamed, buttery, frappuccino, korma, creamer, custard, alfredo, bechamel, hollandaise, bearnaise, carbonara, ranch, ganache, toffee, butterscotch, fudge, latte
-      cappuccino, macchiato, sherbet, sundae, flan, tiramisu, shortbread, brioche, croissant, quesadilla, gratin, pesto, nutella, peanut butter cup, peanut butter chip, white chip, hot cocoa, coffee whitener, scalloped, fondue, mac and cheese,
-      ${combineWords('coconut, almond, hemp', 'yogurt, yoghurt')}
+    phrases: `
+      alfredo, bearnaise, bechamel, brioche, buttercreme, butterscotch, buttery, cappuccino, carbonara,
+      coffee whitener, creamed, creamer, creme, croissant, custard, flan, fondue, frappuccino, fudge,
+      ganache, gratin, hollandaise, hot cocoa, korma, kreme, latte, mac and cheese, macchiato, nutella,
+      peanut butter chip, peanut butter cup, pesto, quesadilla, ranch, scalloped, sherbet, shortbread,
+      sundae, tiramisu, toffee, white chip,
+      ${combineWords('coconut, almond, hemp', 'yogurt, yoghurt')},
       ${combineWords('cheese, cheese and onion, cheese onion, sour cream, sour cream and onion, butter', 'flavor seasoning, flavour seasoning, flavored seasoning, flavoured seasoning')}`,
   },
 ];

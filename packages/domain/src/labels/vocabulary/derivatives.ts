@@ -3,63 +3,73 @@ import type { Qualifier, WordClass } from './types.ts';
 
 const FAT_ORIGINS: Qualifier[] = ['vegetable', 'crop', 'microbial'];
 
+const ANIMAL_ORIGINS: Qualifier[] = ['mammal', 'poultry', 'seafood'];
+const UNSTATED_PART = { role: 'derivative', key: 'unlisted-compound', replacedBy: 'recipe' } as const;
+
 /** Substances that can come from a mammal, unless the label states another origin. */
 export const DERIVATIVE_CLASSES: WordClass[] = [
   {
     role: 'derivative',
     key: 'gelatin',
     acceptedQualifiers: ['mammal', 'seafood', 'poultry', 'meat-free'],
-    phrases: 'gelatin, gelatine, gelatina, collagen, elastin, aspic',
+    phrases: 'aspic, collagen, elastin, gelatin, gelatina, gelatine',
   },
   {
     role: 'compound',
     replacedBy: 'recipe',
     key: 'gelatin',
     acceptedQualifiers: ['meat-free'],
-    phrases: 'marshmallow, gummy, gummi, jello, jell o, panna cotta, softgel, fruit snack',
+    phrases: 'fruit snack, gummi, gummy, jell o, jello, marshmallow, panna cotta, softgel',
   },
   {
     role: 'ingredient',
     key: 'carrageenan',
-    phrases:
-      'carrageenan, carageenan, carrageenin, carragenan, carrageen, carrageenen, carraghenane, irish moss, sea moss, chondrus, eucheuma, furcellaran',
+    phrases: `
+      carageenan, carrageen, carrageenan, carrageenen, carrageenin, carragenan, carraghenane, chondrus,
+      eucheuma, furcellaran, irish moss, sea moss`,
   },
-  { role: 'ingredient', key: 'flounder-roe', phrases: 'flounder roe, flounder egg' },
+  { role: 'ingredient', key: 'flounder-roe', phrases: 'flounder egg, flounder roe' },
   {
     role: 'derivative',
     key: 'natural-flavor',
     acceptedQualifiers: ['plant', 'vegetable'],
-    phrases: 'flavor, flavour, flavoring, flavouring, aroma',
+    phrases: 'aroma, flavor, flavoring, flavour, flavouring',
   },
   // A plant before these is another item that lost its comma, as in "spices natural flavor".
   {
     role: 'derivative',
     key: 'natural-flavor',
     acceptedQualifiers: ['vegetable'],
-    phrases: `wonf, starter distillate, artificial butter flavor, artificial butter flavoring, ${combineWords('natural, natural and artificial, natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
+    phrases: `
+      artificial butter flavor, artificial butter flavoring, starter distillate, wonf,
+      ${combineWords('natural, natural and artificial', 'flavor, flavour, flavoring, flavouring')},
+      ${combineWords('natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
   },
   {
     role: 'derivative',
     key: 'enzymes',
     acceptedQualifiers: ['microbial', 'vegetable'],
-    phrases:
-      'enzyme, rennet, rennin, chymosin, lipase, protease, catalase, transglutaminase, phospholipase, peptidase, animal rennet, animal enzyme',
+    phrases: `
+      animal enzyme, animal rennet, catalase, chymosin, enzyme, lipase, peptidase, phospholipase, protease,
+      rennet, rennin, transglutaminase`,
   },
-  { role: 'ingredient', key: 'pancrelipase', phrases: 'pepsin, pancreatin, trypsin' },
+  { role: 'ingredient', key: 'pancrelipase', phrases: 'pancreatin, pepsin, trypsin' },
   {
     role: 'derivative',
     key: 'stearate',
     acceptedQualifiers: FAT_ORIGINS,
-    phrases: `stearate, stearic, stearic acid, stearin, stearine, stearoyl, stearyl, lactylate, lactylic, ssl
-      ${combineWords('magnesium, calcium', 'stearate')}
+    phrases: `
+      lactylate, lactylic, ssl, stearate, stearic, stearic acid, stearin, stearine, stearoyl, stearyl,
+      ${combineWords('magnesium, calcium', 'stearate')},
       ${combineWords('sodium stearoyl, calcium stearoyl, stearoyl', 'lactylate, 2 lactylate')}`,
   },
   {
     role: 'derivative',
     key: 'oleic-acid',
     acceptedQualifiers: FAT_ORIGINS,
-    phrases:
-      'oleic acid, oleate, fats and fatty acids, palmitate, fatty acid, caprylic, capric, lauric, palmitic acid, myristic acid',
+    phrases: `
+      capric, caprylic, fats and fatty acids, fatty acid, lauric, myristic acid, oleate, oleic acid,
+      palmitate, palmitic acid`,
   },
   {
     role: 'derivative',
@@ -71,36 +81,49 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     role: 'derivative',
     key: 'glycerides',
     acceptedQualifiers: FAT_ORIGINS,
-    phrases: `glyceride, monoglyceride, diglyceride, monodiglyceride, triglyceride, glyceryl, monostearate, datem, polyglycerol, polyricinoleate, pgpr
-      lactoester, polyricinoleic, monoester, diester, sucrose ester
+    phrases: `
+      datem, diester, diglyceride, glyceride, glyceryl, lactoester, monodiglyceride, monoester,
+      monoglyceride, monostearate, pgpr, polyglycerol, polyricinoleate, polyricinoleic, sucrose ester,
+      triglyceride,
       ${combineWords('mono and, mono', 'diglycerides, di glycerides, diglycerides of fatty acids, di glycerides of fatty acids')}`,
   },
   {
     role: 'derivative',
     key: 'polysorbate',
     acceptedQualifiers: FAT_ORIGINS,
-    phrases: 'polysorbate, sorbitan, sorbitan monostearate, sorbitan tristearate, tristearate, monooleate',
+    phrases: 'monooleate, polysorbate, sorbitan, sorbitan monostearate, sorbitan tristearate, tristearate',
   },
   {
     role: 'derivative',
     key: 'amino-acid',
     acceptedQualifiers: ['vegetable', 'crop', 'plant', 'microbial'],
-    phrases: `amino acid, cysteine, cystine, alanine, arginine, glutamine, glycine, histidine, isoleucine, leucine, lysine, methionine,
-      threonine, tryptophan, tyrosine, valine, bcaa`,
+    phrases: `
+      alanine, amino acid, arginine, bcaa, cysteine, cystine, glutamine, glycine, histidine, isoleucine,
+      leucine, lysine, methionine, threonine, tryptophan, tyrosine, valine`,
   },
   { role: 'ingredient', key: 'lanolin', phrases: 'lanolin' },
   {
     role: 'derivative',
     key: 'vitamin-d3',
     acceptedQualifiers: ['dairy-free'],
-    phrases: 'vitamin d, vitamin d3, vit d, vit d3, d3, cholecalciferol',
+    phrases: 'cholecalciferol, d3, vit d, vit d3, vitamin d, vitamin d3',
+  },
+  // Fats, tissues and cuts that say nothing without their origin
+  {
+    ...UNSTATED_PART,
+    acceptedQualifiers: [...ANIMAL_ORIGINS, 'dairy', 'vegetable', 'crop'],
+    phrases: 'fat, grease, shortening',
   },
   {
-    role: 'derivative',
-    key: 'unlisted-compound',
-    replacedBy: 'recipe',
-    acceptedQualifiers: ['mammal', 'dairy', 'vegetable', 'crop', 'plant', 'poultry', 'seafood'],
-    phrases:
-      'fat, shortening, grease, protein, peptide, heart, breast, thigh, leg, wing, fillet, filet, skin, flesh, tail, chop, drumstick, drummette, wingette, and thigh, and wing, and leg, and drumstick, albumin, phospholipid, capsule',
+    ...UNSTATED_PART,
+    acceptedQualifiers: [...ANIMAL_ORIGINS, 'dairy', 'vegetable', 'crop', 'plant'],
+    phrases: 'albumin, capsule, flesh, heart, peptide, phospholipid, protein, skin',
+  },
+  {
+    ...UNSTATED_PART,
+    acceptedQualifiers: ANIMAL_ORIGINS,
+    phrases: `
+      breast, drummette, drumstick, filet, fillet, leg, tail, thigh, wing, wingette,
+      ${combineWords('and', 'thigh, leg, wing, drumstick')}`,
   },
 ];

@@ -14,6 +14,7 @@ import { MICROBE_CLASSES } from './microbes.ts';
 import { MODIFIER_CLASSES } from './modifiers.ts';
 import { PLANT_PRODUCT_CLASSES } from './plant-products.ts';
 import { PLANT_CLASSES } from './plants.ts';
+import { PROSE_CLASSES } from './prose.ts';
 import { STATEMENT_CLASSES } from './statements.ts';
 import type { Definition, PhraseList, WordClass } from './types.ts';
 
@@ -21,6 +22,7 @@ type Vocabulary = { phraseIndex: PhraseIndex<Definition>; knownWords: Set<string
 
 export const WORD_CLASSES: WordClass[] = [
   ...MODIFIER_CLASSES,
+  ...PROSE_CLASSES,
   ...STATEMENT_CLASSES,
   ...PLANT_CLASSES,
   ...PLANT_PRODUCT_CLASSES,
@@ -59,7 +61,7 @@ export const getVocabulary = once((): Vocabulary => {
 
 /** Phrases pass through the label tokenizer, so that both have the same form. */
 export function normalizePhrases(phrases: PhraseList): string[] {
-  return tokenizeLabel(phrases.replaceAll('\n', ','))
+  return tokenizeLabel(phrases)
     .map(({ text }) => text)
     .join(' ')
     .split(',')

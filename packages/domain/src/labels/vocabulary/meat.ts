@@ -13,114 +13,133 @@ export const MEAT_CLASSES: WordClass[] = [
   {
     ...SPECIES,
     key: 'beef',
-    phrases: 'beef, bovine, cow, cattle, veal, calf, calves, ox, oxen, angus, wagyu',
+    phrases: 'angus, beef, bovine, calf, calves, cattle, cow, ox, oxen, veal, wagyu',
   },
-  { ...SPECIES, key: 'pork', phrases: 'pork, porcine, pig, swine, hog, boar, piglet' },
+  { ...SPECIES, key: 'pork', phrases: 'boar, hog, pig, piglet, porcine, pork, swine' },
   {
     ...SPECIES,
     key: 'lamb',
-    phrases: 'lamb, mutton, sheep, ewe, ovine, hogget, agneau, dagneau, cordero, lamm, agnello',
+    phrases: 'agneau, agnello, cordero, dagneau, ewe, hogget, lamb, lamm, mutton, ovine, sheep',
   },
   {
     ...SPECIES,
     key: 'mammal-meat',
-    phrases: `venison, deer, elk, moose, caribou, reindeer, antelope, bison, buffalo meat, ground buffalo, water buffalo, goat, chevon
-      cabrito, rabbit, hare, squirrel, horse, horsemeat, equine, donkey, camel, llama, alpaca, yak, kangaroo, bear meat
-      whale, seal meat, seal oil, raccoon, opossum, beaver, guinea pig, mammal, mammalian, red meat, game meat`,
+    phrases: `
+      alpaca, antelope, bear meat, beaver, bison, buffalo meat, cabrito, camel, caribou, chevon, deer,
+      donkey, elk, equine, game meat, goat, ground buffalo, guinea pig, hare, horse, horsemeat, kangaroo,
+      llama, mammal, mammalian, moose, opossum, rabbit, raccoon, red meat, reindeer, seal meat, seal oil,
+      squirrel, venison, water buffalo, whale, yak`,
   },
   {
     role: 'ingredient',
     key: 'beef',
     acceptedQualifiers: ['meat-free'],
-    phrases: `steak, beefsteak, sirloin, ribeye, rib eye, brisket, oxtail, filet mignon, prime rib, short rib, t bone, porterhouse
-      chuck roast, ground chuck, ground round, pot roast, tri tip, eye round, eye of round, top round, bottom round, round roast, round tip, new york strip, flank, rump, silverside, topside, picanha, kalbi, charolais, charolaise, hereford, entrecote, vacuno, bovino, rundvet, carpaccio, whopper, big mac, london broil, carne asada, barbacoa, birria, bulgogi, galbi, bresaola, biltong
-      cheesesteak, steakburger, beefburger, au jus, demi glace, osso buco, bovril, beefy
-      boeuf, ternera, carne de res, rindfleisch, manzo, rundvlees, veau`,
+    phrases: `
+      au jus, barbacoa, beefburger, beefsteak, beefy, big mac, biltong, birria, boeuf, bottom round, bovino,
+      bovril, bresaola, brisket, bulgogi, carne asada, carne de res, carpaccio, charolais, charolaise,
+      cheesesteak, chuck roast, demi glace, entrecote, eye of round, eye round, filet mignon, flank, galbi,
+      ground chuck, ground round, hereford, kalbi, london broil, manzo, new york strip, osso buco, oxtail,
+      picanha, porterhouse, pot roast, prime rib, rib eye, ribeye, rindfleisch, round roast, round tip,
+      rump, rundvet, rundvlees, short rib, silverside, sirloin, steak, steakburger, t bone, ternera,
+      top round, topside, tri tip, vacuno, veau, whopper`,
   },
   {
     role: 'ingredient',
     key: 'pork',
     acceptedQualifiers: ['meat-free'],
-    phrases: `gammon, prosciutto, pancetta, guanciale, speck, serrano ham, pork rind, pigskin, cotechino, lap cheong, tasso, lechon, cochinita, cracklin, iberico, berkshire, streaky, rasher, kassler, chashu, tonkotsu, tonkatsu, lardon, lardo, capicola, capocollo, coppa, carnitas, chicharron
-      chicharrones, crackling, chitterlings, chitlins, fatback, sparerib, spare rib, baby back, porchetta, al pastor, char siu, scrapple
-      spam, baconator, blt, chicken bacon, turkey bacon ranch, turkey bacon club, turkey bacon avocado
-      porc, cerdo, puerco, jambon, jamon, tocino, schwein, schweinefleisch, schinken, maiale, suino, varkensvlees`,
+    phrases: `
+      al pastor, baby back, baconator, berkshire, blt, capicola, capocollo, carnitas, cerdo, char siu,
+      chashu, chicharron, chicharrones, chicken bacon, chitlins, chitterlings, cochinita, coppa, cotechino,
+      cracklin, crackling, fatback, gammon, guanciale, iberico, jambon, jamon, kassler, lap cheong, lardo,
+      lardon, lechon, maiale, pancetta, pigskin, porc, porchetta, pork rind, prosciutto, puerco, rasher,
+      schinken, schwein, schweinefleisch, scrapple, serrano ham, spam, spare rib, sparerib, speck, streaky,
+      suino, tasso, tocino, tonkatsu, tonkotsu, turkey bacon avocado, turkey bacon club, turkey bacon ranch,
+      varkensvlees`,
   },
   {
     role: 'ingredient',
     key: 'mammal-fat',
-    phrases: `lard, tallow, suet, oleo stock, oleo oil, saindoux, manteca de cerdo, strutto
+    phrases: `
+      lard, manteca de cerdo, oleo oil, oleo stock, saindoux, strutto, suet, tallow,
       ${combineWords('beef, pork, bacon, lamb, mutton', 'fat, grease, dripping, shortening, tallow')}`,
   },
   {
     role: 'ingredient',
     key: 'mammal-meat',
-    phrases:
-      'tripe, sweetbread, offal, bone marrow, black pudding, blood sausage, haggis, white pudding, morcilla, castoreum, velvet antler, head cheese, headcheese, glandular, menudo, rocky mountain oyster',
+    phrases: `
+      black pudding, blood sausage, bone marrow, buffalo, castoreum, glandular, haggis, head cheese, headcheese,
+      menudo, morcilla, offal, rocky mountain oyster, sweetbread, tripe, velvet antler, white pudding`,
   },
   {
     role: 'compound',
     replacedBy: 'protein',
     key: 'pork',
     acceptedQualifiers: ['meat-free', 'meat-substitute'],
-    phrases:
-      'bacon, ham, pepperoni, salami, salame, mortadella, soppressata, sopressata, chorizo, nduja, andouille, linguica',
+    phrases: `
+      andouille, bacon, chorizo, ham, linguica, mortadella, nduja, pepperoni, salame, salami, soppressata,
+      sopressata`,
   },
   {
     role: 'compound',
     replacedBy: 'protein',
     key: 'beef',
     acceptedQualifiers: ['meat-free', 'meat-substitute'],
-    phrases: 'hamburger, cheeseburger, pastrami',
+    phrases: 'cheeseburger, hamburger, pastrami',
   },
   {
     role: 'compound',
     replacedBy: 'recipe',
     key: 'beef',
     acceptedQualifiers: ['meat-free', 'meat-substitute'],
-    phrases: 'bolognese, stroganoff, sloppy joe, reuben',
+    phrases: 'bolognese, reuben, sloppy joe, stroganoff',
   },
   {
     role: 'compound',
     replacedBy: 'protein',
     key: 'unstated-meat',
     acceptedQualifiers: ['mammal', 'poultry', 'meat-free', 'meat-substitute'],
-    phrases: `sausage, burger, meatball, meatloaf, meat ball, meat loaf, hot dog, hotdog, corn dog, corndog, chili dog, frank, frankfurter, wiener
-      bratwurst, brat, kielbasa, knockwurst, liverwurst, braunschweiger, bologna, jerky, cold cut, charcuterie, gyro, kebab, kabob
-      doner, shawarma, schnitzel, con carne, mincemeat, mince, chipolata, banger, saveloy, wurst, boudin, merguez, kofta, cevapi, terrine, rillettes, luncheon, lunchmeat, meaty, salisbury, corned, ragu`,
+    phrases: `
+      banger, bologna, boudin, brat, bratwurst, braunschweiger, burger, cevapi, charcuterie, chili dog,
+      chipolata, cold cut, con carne, corn dog, corndog, corned, doner, frank, frankfurter, gyro, hot dog,
+      hotdog, jerky, kabob, kebab, kielbasa, knockwurst, kofta, liverwurst, luncheon, lunchmeat, meat ball,
+      meat loaf, meatball, meatloaf, meaty, merguez, mince, mincemeat, ragu, rillettes, salisbury, sausage,
+      saveloy, schnitzel, shawarma, terrine, wiener, wurst`,
   },
   {
     role: 'compound',
     key: 'unstated-meat',
     replacedBy: 'recipe',
     acceptedQualifiers: ['mammal', 'poultry', 'meat-free'],
-    phrases: 'gravy, jus, chili with beans, bowl of chili, pho',
+    phrases: 'bowl of chili, chili with beans, gravy, jus, pho',
   },
   {
     role: 'derivative',
     key: 'unstated-meat',
     replacedBy: 'protein',
     acceptedQualifiers: ['mammal', 'poultry', 'seafood', 'meat-free'],
-    phrases: `meat, rib, rib meat, with rib meat, and rib meat, with portion of rib meat, loin, tenderloin, shank, shoulder, belly, liver, kidney, tongue, brain, intestine
-      stomach, blood, plasma, bone, marrow, cartilage, dripping, cutlet, hock, trotter, gland, spleen, lung, thymus, pancreas, adrenal, bile, tendon, gizzard, giblet, neck, cheek, snout, hide, trimmings`,
+    phrases: `
+      adrenal, and rib meat, belly, bile, blood, bone, brain, cartilage, cheek, chop, cutlet, dripping,
+      giblet, gizzard, gland, hide, hock, intestine, kidney, liver, loin, lung, marrow, meat, neck,
+      pancreas, plasma, rib, rib meat, shank, shoulder, snout, spleen, stomach, tenderloin, tendon, thymus,
+      tongue, trimmings, trotter, with portion of rib meat, with rib meat`,
   },
   {
     role: 'derivative',
     key: 'unstated-meat',
     replacedBy: 'recipe',
     acceptedQualifiers: ['mammal', 'poultry', 'seafood', 'vegetable'],
-    phrases: 'broth, stock, bouillon, consomme',
+    phrases: 'bouillon, broth, consomme, stock',
   },
   {
     role: 'ingredient',
     key: 'unstated-meat',
     qualifiers: ['mammal'],
-    phrases: 'animal, animal fat, animal shortening, viande, carne, fleisch, vlees',
+    phrases: 'animal, animal fat, animal shortening, carne, fleisch, viande, vlees',
   },
   {
     role: 'derivative',
     key: 'unstated-casing',
     acceptedQualifiers: ['mammal', 'vegetable', 'crop'],
-    phrases: 'casing, natural casing, collagen casing, sausage casing, sausage skin, collagen film, boyau',
+    phrases: 'boyau, casing, collagen casing, collagen film, natural casing, sausage casing, sausage skin',
   },
 ];

@@ -7,21 +7,32 @@ export const MICROBE_CLASSES: WordClass[] = [
   {
     ...MICROBE,
     qualifiers: ['plant'],
-    phrases: `yeast, torula, mushroom, fungus, fungi, bolete, boletus, cepe, chaga, champignon, chanterelle, cordyceps, cremini, crimini, enoki, lions mane, maitake, morel,
-      oyster mushroom, porcini, portabella, portabello, portobello, reishi, shiitake, shitake, woodear, black trumpet, king trumpet, auricularia, cantharellus cibarius, agaricus bisporus, shimeji, turkey tail, chicken of the woods, wood ear, black truffle, white truffle, summer truffle, truffle oil,
-      mycoprotein, koji, leghemoglobin`,
+    phrases: `
+      agaricus bisporus, auricularia, black truffle, black trumpet, bolete, boletus, cantharellus cibarius,
+      cepe, chaga, champignon, chanterelle, chicken of the woods, cordyceps, cremini, crimini, enoki, fungi,
+      fungus, king trumpet, koji, leghemoglobin, lions mane, maitake, morel, mushroom, mycoprotein,
+      oyster mushroom, porcini, portabella, portabello, portobello, reishi, shiitake, shimeji, shitake,
+      summer truffle, torula, truffle oil, turkey tail, white truffle, wood ear, woodear, yeast`,
   },
   // Cultures
   {
     ...MICROBE,
-    phrases: `culture, bacteria, bacterium, probiotic, acidophilus, animalis, aspergillus, bacillus, bifidobacteria, bifidobacterium, bifido, bifidum, bifidus, bulgaricus,
-      candidum, casei, cerevisiae, coagulans, cremoris, delbrueckii, lactis, lactobacillus, lactobacilli, lactococcus, leuconostoc, longum, oligosporus, oryzae,
-      paracasei, penicillium, plantarum, reuteri, rhamnosus, rhizopus, roqueforti, saccharomyces, streptococcus, subtilis, salivarius, fermentum, helveticus, brevis, breve, infantis, lactobacillus gasseri, pediococcus, acetobacter, brettanomyces, boulardii, geotrichum, propionibacterium, diacetylactis, sojae, scoby, freudenreichii, shermanii, marxianus, kluyveromyces, thermophilus, mother of vinegar`,
+    phrases: `
+      acetobacter, acidophilus, animalis, aspergillus, bacillus, bacteria, bacterium, bifido,
+      bifidobacteria, bifidobacterium, bifidum, bifidus, boulardii, brettanomyces, breve, brevis,
+      bulgaricus, candidum, casei, cerevisiae, coagulans, cremoris, culture, delbrueckii, diacetylactis,
+      fermentum, freudenreichii, geotrichum, helveticus, infantis, kluyveromyces, lactis, lactobacilli,
+      lactobacillus, lactobacillus gasseri, lactococcus, leuconostoc, longum, marxianus, mother of vinegar,
+      oligosporus, oryzae, paracasei, pediococcus, penicillium, plantarum, probiotic, propionibacterium,
+      reuteri, rhamnosus, rhizopus, roqueforti, saccharomyces, salivarius, scoby, shermanii, sojae,
+      streptococcus, subtilis, thermophilus`,
   },
   // Products of fermentation, and enzymes that food makers obtain only from microbes or plants
   {
     ...MICROBE,
-    phrases: `xanthan, xantham, gellan, curdlan, pullulan, natamycin, nisin, amylase, glucoamylase, cellulase, glucanase, hemicellulase, invertase, lactase, pectinase,
-      phytase, xylanase, glucose oxidase, lactase enzyme`,
+    phrases: `
+      amylase, cellulase, curdlan, gellan, glucanase, glucoamylase, glucose oxidase, hemicellulase,
+      invertase, lactase, lactase enzyme, natamycin, nisin, pectinase, phytase, pullulan, xantham, xanthan,
+      xylanase`,
   },
 ];

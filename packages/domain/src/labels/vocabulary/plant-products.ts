@@ -7,60 +7,102 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
   // Sugars and sweeteners
   {
     ...PLANT_PRODUCT,
-    phrases: `sugar, sugarcane, cane, syrup, molasses, treacle, agave, demerara, jaggery, muscovado, panela, piloncillo, sucanat, turbinado, dextrose, glucose,
-      fructose, sucrose, saccharose, maltose, allulose, trehalose, isomaltulose, xylose, ribose, maltodextrin, maltodextrine, malto dextrin, dextrin, dextrine, cyclodextrin, polydextrose,
-      stevia, steviol, rebaudioside, rebaudiana, rebiana, reb, truvia, thaumatin, erythritol, isomalt, maltitol, mannitol, polyglycitol, sorbitol, xylitol, inositol`,
+    phrases: `
+      agave, allulose, cane, cyclodextrin, demerara, dextrin, dextrine, dextrose, erythritol, fructose,
+      glucose, inositol, isomalt, isomaltulose, jaggery, maltitol, malto dextrin, maltodextrin,
+      maltodextrine, maltose, mannitol, molasses, muscovado, panela, piloncillo, polydextrose, polyglycitol,
+      reb, rebaudiana, rebaudioside, rebiana, ribose, saccharose, sorbitol, stevia, steviol, sucanat,
+      sucrose, sugar, sugarcane, syrup, thaumatin, treacle, trehalose, truvia, turbinado, xylitol, xylose`,
   },
   // Flours, starches and fibers
   {
     ...PLANT_PRODUCT,
-    phrases: `flour, starch, distarch, cornstarch, cornmeal, cornflour, wheatflour, wholemeal, semolina, farina, masa, masa harina, polenta, grits, groats, bran, oatbran, germ,
-      wheatgerm, graham, oatmeal, flaxmeal, popcorn, tapioca, sago, matzo, matzoh, sourdough starter, sourdough culture, levain, cellulose, methylcellulose, carboxymethylcellulose,
-      hypromellose, cmc, hpmc, inulin, fiber, fibre, oligofructose, fructan, fructooligosaccharide, fructo oligosaccharide, isomaltooligosaccharide, isomalto oligosaccharide, glucan`,
+    phrases: `
+      bran, carboxymethylcellulose, cellulose, cmc, cornflour, cornmeal, cornstarch, distarch, farina,
+      fiber, fibre, flaxmeal, flour, fructan, fructo oligosaccharide, fructooligosaccharide, germ, glucan,
+      graham, grits, groats, hpmc, hypromellose, inulin, isomalto oligosaccharide, isomaltooligosaccharide,
+      levain, masa, masa harina, matzo, matzoh, methylcellulose, oatbran, oatmeal, oligofructose, polenta,
+      popcorn, sago, semolina, sourdough culture, sourdough starter, starch, tapioca, wheatflour, wheatgerm,
+      wholemeal`,
   },
   // Plain pasta, made of grain, water and at most egg
   {
     ...PLANT_PRODUCT,
-    phrases: `pasta, noodle, couscous, ditalini, farfalle, fettuccine, fettuccini, fusilli, linguine, macaroni, orzo, penne, rigatoni, rotini, soba, spaghetti, tagliatelle,
-      udon, vermicelli, ziti, capellini, angel hair, bucatini, cavatappi, gemelli, orecchiette, pappardelle, linguini, lasagna noodle, rice paper`,
+    phrases: `
+      angel hair, bucatini, capellini, cavatappi, couscous, ditalini, farfalle, fettuccine, fettuccini,
+      fusilli, gemelli, lasagna noodle, linguine, linguini, macaroni, noodle, orecchiette, orzo,
+      pappardelle, pasta, penne, rice paper, rigatoni, rotini, soba, spaghetti, tagliatelle, udon,
+      vermicelli, ziti`,
   },
   // Gums, waxes, colors and extracts
   {
     ...PLANT_PRODUCT,
-    phrases: `gum, acacia, agar, algin, alginate, alginic, arabic, guar, karaya, locust, tara, tragacanth, pectin, lecithin, lecithine, rosin, glycerol ester of wood rosin, carnauba, candelilla,
-      palmolein, annatto, annato, anthocyanin, astaxanthin, betanin, carotene, betacarotene, carotenoid, chlorophyll, chlorophyllin, curcumin, lutein, lycopene, oleoresin,
-      caffeine, quinine, menthol, theanine, catechin, polyphenol, quercetin, resveratrol, phytosterol, plant sterol, bromelain, papain, ficin, pit, mct, medium chain triglycerides,
-      chocolate liquor, cocoa liquor, unsweetened chocolate, chocolate extract, cultured celery, celery powder, celery juice, chocolate processed with alkali, chocolate mass, caramel (color), caramel (colour), caramel (for color), caramel malt, glyceryl abietate, hydroxyethylcellulose, ethylcellulose, celery extract,
-      ${combineWords('caramel, carmel', 'color, colour, coloring, colouring, colored')}
+    phrases: `
+      acacia, agar, algin, alginate, alginic, annato, annatto, anthocyanin, arabic, astaxanthin,
+      betacarotene, betanin, bromelain, caffeine, candelilla, caramel (color), caramel (colour),
+      caramel (for color), caramel malt, carnauba, carotene, carotenoid, catechin, celery extract,
+      celery juice, celery powder, chlorophyll, chlorophyllin, chocolate extract, chocolate liquor,
+      chocolate mass, chocolate processed with alkali, cocoa liquor, cultured celery, curcumin,
+      ethylcellulose, ficin, glycerol ester of wood rosin, glyceryl abietate, guar, gum,
+      hydroxyethylcellulose, karaya, lecithin, lecithine, locust, lutein, lycopene, mct,
+      medium chain triglycerides, menthol, oleoresin, palmolein, papain, pectin, phytosterol, pit,
+      plant sterol, polyphenol, quercetin, quinine, resveratrol, rosin, tara, theanine, tragacanth,
+      unsweetened chocolate,
+      ${combineWords('caramel, carmel', 'color, colour, coloring, colouring, colored')},
       ${combineWords('color, colour, coloring, colored with, plain, ammonia', 'caramel')}`,
   },
   // Vinegars and drinks
   {
     ...PLANT_PRODUCT,
-    phrases: `vinegar, balsamic, grape must, alcohol, ethanol, ale, amaretto, beer, bourbon, brandy, burgundy, cabernet, chablis, champagne, chardonnay, chianti, cider, cognac,
-      gin, kirsch, kombucha, lager, lemonade, limeade, madeira, marsala, merlot, mirin, pinot, pinot noir, pinot grigio, porter, prosecco, riesling, rum, sake, sauterne, sauvignon, sherry,
-      tequila, triple sec, vermouth, vodka, whiskey, whisky, wine, zinfandel, cola, root beer`,
+    phrases: `
+      alcohol, ale, amaretto, balsamic, beer, bourbon, brandy, burgundy, cabernet, chablis, champagne,
+      chardonnay, chianti, cider, cognac, cola, ethanol, gin, grape must, kirsch, kombucha, lager, lemonade,
+      limeade, madeira, marsala, merlot, mirin, pinot, pinot grigio, pinot noir, porter, prosecco, riesling,
+      root beer, rum, sake, sauterne, sauvignon, sherry, tequila, triple sec, vermouth, vinegar, vodka,
+      whiskey, whisky, wine, zinfandel`,
   },
   // Condiments that are made of plants by definition
   {
     ...PLANT_PRODUCT,
-    phrases: `catsup, ketchup, dijon, gochujang, harissa, hoisin, miso, natto, shoyu, sriracha, tamari, tahini, tahina, salsa, pico de gallo, passata, pickle, relish, sauerkraut,
-      applesauce, marmalade, marzipan, coconut aminos, liquid aminos, icing sugar, candy sugar, cookie flour, salad oil, bean speck, vanilla speck, fruit cocktail, chili sauce, chilli sauce, nonpareil caper, swiss water,
-      ${combineWords('coconut, banana, apple, garlic, wood, oak, pickle', 'chips')}
-      ${combineWords('mushroom, carrot, celery, onion, kombu, seaweed, corn, bean, chickpea', 'broth, stock')}
-      aquafaba, sodium alginate, calcium alginate, norbixin, bixin, lignan, beancurd, butterbean, mafalda, soy meat, soya meat, wheat meat, plantago ovata, cornfiber, redbeet, milk (coconut), milk (soy), milk (almond), butter (cocoa), cream (coconut), dessert wine, nata de coco, kraut, sambal, soysauce, cornsyrup, hfcs, maltooligosaccharide, oligodextrin, fos, levulose, betalain, tocotrienol, aquaresin, stanol, amontillado, malbec, barolo, curacao, grenadine, mezcal, reposado, ouzo, calvados, sangria, chocolate (processed with alkali), caramel sugar syrup, caramel e150, corn cereal, rice cereal, oat cereal, wheat cereal, cereal grass, risotto rice, masala chai, macaroon coconut, tubetti, acini di pepe, spaghettini, rotelle, conchiglie, bread flour, cake flour, pastry flour, pizza flour,
-      ${combineWords('soy, soya, tamari, shoyu, tomato, hot, pepper, tabasco, sriracha, hoisin, apple, cranberry', 'sauce')}`,
+    phrases: `
+      acini di pepe, amontillado, applesauce, aquafaba, aquaresin, barolo, bean speck, beancurd, betalain,
+      bixin, bread flour, butter (cocoa), butterbean, cacao fat, cake flour, calcium alginate, calvados,
+      candy sugar, caramel e150, caramel sugar syrup, catsup, cereal grass, chili sauce, chilli sauce,
+      chocolate (processed with alkali), cocoa fat, coconut aminos, conchiglie, cookie flour, corn cereal,
+      cornfiber, cornsyrup, cream (coconut), curacao, dessert wine, dijon, fos, fruit cocktail, gochujang,
+      grenadine, harissa, hfcs, hoisin, icing sugar, ketchup, kraut, levulose, lignan, liquid aminos,
+      macaroon coconut, mafalda, malbec, maltooligosaccharide, marmalade, marzipan, masala chai, mezcal,
+      milk (almond), milk (coconut), milk (soy), miso, nata de coco, natto, nonpareil caper, norbixin,
+      oat cereal, oligodextrin, ouzo, passata, pastry flour, pickle, pico de gallo, pizza flour,
+      plantago ovata, redbeet, relish, reposado, rice cereal, risotto rice, rotelle, salad oil, salsa,
+      sambal, sangria, sauerkraut, shoyu, sodium alginate, soy meat, soya meat, soysauce, spaghettini,
+      sriracha, stanol, swiss water, tahina, tahini, tamari, tocotrienol, tubetti, vanilla speck,
+      wheat cereal, wheat meat,
+      ${combineWords('coconut, banana, apple, garlic, wood, oak, pickle', 'chips')},
+      ${combineWords('mushroom, carrot, celery, onion, kombu, seaweed, corn, bean', 'broth, stock')},
+      ${combineWords('chickpea', 'broth, stock')},
+      ${combineWords('soy, soya, tamari, shoyu, tomato, hot, pepper, tabasco, sriracha, hoisin', 'sauce')},
+      ${combineWords('apple, cranberry', 'sauce')}`,
   },
   // Plant foods whose names hold a dairy or meat word
   {
     ...PLANT_PRODUCT,
-    phrases: `${combineWords('almond, cashew, coconut, oat, rice, soy, soya, soybean, hemp, flax, pea, macadamia, hazelnut, walnut, nut, plant', 'milk')}
-      ${combineWords('almond, apple, cacao, cashew, cocoa, coconut, hazelnut, macadamia, nut, peanut, pecan, pistachio', 'butter')}
-      ${combineWords('sesame, shea, soy, sunflower, sunflower seed, pumpkin seed, sesame seed, walnut, illipe, kokum', 'butter')}
-      almondmilk, cashewmilk, coconutmilk, flaxmilk, hempmilk, nutmilk, oatmilk, ricemilk, soymilk, cocoabutter, peanutbutter, milk thistle,
-      coconut cream, cream of coconut, creamed coconut, cream of tartar, cream tartar, cream of wheat, cream of rice, cream sherry,
-      soynut butter, soy nut butter, sunbutter, seed butter, tahini butter, mango butter, pumpkin butter, sunflower meat, butter pea, butter lima, butter leaf, coco butter, cream of tarter, kidney red, cream soda, water kefir, hemp heart, butter bean, butter lettuce, butterhead, buttercrunch lettuce, butter squash, bean curd, soybean curd, soy curd, custard apple,
-      coconut meat, nut meat, walnut meat, pecan meat, kidney bean, red kidney, white kidney, blood orange, beefsteak tomato, beef tomato, lambs lettuce, hearts of palm,
-      celery rib, ribs celery, ribs of celery, pigeon pea, horse radish, horse gram, vegetable marrow, crab apple, marshmallow root, sugar snap`,
+    phrases: `
+      almondmilk, bean curd, beef tomato, beefsteak tomato, blood orange, butter bean, butter leaf,
+      butter lettuce, butter lima, butter pea, butter squash, buttercrunch lettuce, butterhead, cashewmilk,
+      celery rib, coco butter, cocoabutter, coconut cream, coconut meat, coconutmilk, crab apple,
+      cream of coconut, cream of rice, cream of tartar, cream of tarter, cream of wheat, cream sherry,
+      cream soda, cream tartar, creamed coconut, custard apple, flaxmilk, hearts of palm, hemp heart,
+      hempmilk, horse gram, horse radish, kidney bean, kidney red, lambs lettuce, mango butter,
+      marshmallow root, milk thistle, nut meat, nutmilk, oatmilk, peanutbutter, pecan meat, pigeon pea,
+      pumpkin butter, red kidney, ribs celery, ribs of celery, ricemilk, seed butter, soy curd,
+      soy nut butter, soybean curd, soymilk, soynut butter, sugar snap, sunbutter, sunflower meat,
+      tahini butter, vegetable marrow, walnut meat, water kefir, white kidney,
+      ${combineWords('almond, cashew, coconut, oat, rice, soy, soya, soybean, hemp, flax, pea', 'milk')},
+      ${combineWords('macadamia, hazelnut, walnut, nut, plant', 'milk')},
+      ${combineWords('almond, apple, cacao, cashew, cocoa, coconut, hazelnut, macadamia, nut', 'butter')},
+      ${combineWords('peanut, pecan, pistachio', 'butter')},
+      ${combineWords('sesame, shea, soy, sunflower, sunflower seed, pumpkin seed, sesame seed', 'butter')},
+      ${combineWords('walnut, illipe, kokum', 'butter')}`,
   },
 ];

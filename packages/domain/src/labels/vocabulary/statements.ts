@@ -6,31 +6,38 @@ const MEAT_GROUPS = ['mammal-meat', 'gelatin'];
 export const STATEMENT_CLASSES: WordClass[] = [
   {
     role: 'conjunction',
-    phrases:
-      'and, or, nor, with, in, on, plus, including, over, fried in, stuffed with, stuffed in, filled with, topped with, coated with, coated in, covered with, covered in, encased in, glazed with, containing, prepared with, seasoned with, breaded with, battered with, predusted with, battered and breaded with, breading set in, breading is set in, prebrowned in, prefried in, par fried in, but',
+    phrases: `
+      and, battered and breaded with, battered with, breaded with, breading is set in, breading set in, but,
+      coated in, coated with, containing, covered in, covered with, encased in, filled with, fried in,
+      glazed with, in, including, nor, on, or, over, par fried in, plus, prebrowned in, predusted with,
+      prefried in, prepared with, seasoned with, stuffed in, stuffed with, topped with, with`,
   },
-  { role: 'heading', phrases: 'ingredients, ingredient list, ingredient statement' },
+  { role: 'heading', phrases: 'ingredient list, ingredient statement, ingredients' },
   {
     role: 'quantifier',
-    phrases: `or less, less than, less of, not more than, no more than, one or more, at least one, any of
-      the following, each of, following ingredients, other ingredients, inactive ingredients`,
+    phrases: `
+      any of, at least one, each of, following ingredients, inactive ingredients, less of, less than,
+      no more than, not more than, one or more, or less, other ingredients, the following`,
   },
   {
     role: 'declaration',
-    phrases: 'contains, allergens, allergen information, allergy information, allergy advice',
+    phrases: 'allergen information, allergens, allergy advice, allergy information, contains',
   },
   {
     role: 'precaution',
-    phrases: `may contain, may also contain, might contain, can contain, could contain, may be present
-      trace, may include, facility, a factory, same factory, equipment, shared line, same line
-      production line, premises, in a plant, in a bakery, in a kitchen, in an environment, on a line, on a site, in a site, in an area, alongside
-      not suitable for, unsuitable for, come in contact with, come into contact with, cross contact, cross contamination, peut contenir, puede contener
+    phrases: `
+      a factory, alongside, can contain, come in contact with, come into contact with, could contain,
+      cross contact, cross contamination, equipment, facility, in a bakery, in a kitchen, in a plant where,
+      in a plant with, in a site, in an area, in an environment, may also contain, may be present,
+      may contain, may include, might contain, not suitable for, on a line, on a site, peut contenir,
+      premises, production line, puede contener, same factory, same line, shared line, trace, unsuitable for,
       ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
   },
-  { role: 'negation-prefix', phrases: 'no, no added, without, without added, hold the' },
+  { role: 'negation-prefix', phrases: 'hold the, no, no added, without, without added' },
   {
     role: 'negation-list',
-    phrases: `free from, free of, contains no, does not contain, do not contain, made without
+    phrases: `
+      contains no, do not contain, does not contain, free from, free of, made without,
       suitable for people with, suitable for those with`,
   },
   // These introduce the list of one part of a meat product.
@@ -38,37 +45,39 @@ export const STATEMENT_CLASSES: WordClass[] = [
   { role: 'negation-suffix', phrases: 'free' },
   {
     role: 'package-text',
-    phrases: `nutrition facts, nutrition information, nutritional information, typical values
-      serving size, servings per container, amount per serving, best before, best by, best if used by, use by
-      sell by, net wt, net weight, keep refrigerated, keep frozen, refrigerate after opening, store in
-      questions or comments, product of
+    phrases: `
+      amount per serving, best before, best by, best if used by, keep frozen, keep refrigerated, net weight,
+      net wt, nutrition facts, nutrition information, nutritional information, product of,
+      questions or comments, refrigerate after opening, sell by, serving size, servings per container,
+      store in, typical values, use by,
       ${combineWords('distributed, manufactured, produced, packed, imported, marketed', 'by, for')}`,
   },
   {
     role: 'note',
     qualifiers: ['vegetable', 'meat-free', 'dairy-free'],
     excludedGroups: [...MEAT_GROUPS, 'dairy'],
-    phrases: 'vegan, plant based, suitable for vegans, animal free',
+    phrases: 'animal free, plant based, suitable for vegans, vegan',
   },
   {
     role: 'note',
     qualifiers: ['vegetable', 'meat-free'],
     excludedGroups: MEAT_GROUPS,
-    phrases: 'vegetarian, suitable for vegetarians, meatless, meat free, non meat',
+    phrases: 'meat free, meatless, non meat, suitable for vegetarians, vegetarian',
   },
   {
     role: 'note',
     qualifiers: ['dairy-free'],
     excludedGroups: ['dairy'],
-    phrases: `non dairy, nondairy, dairy free
+    phrases: `
+      dairy free, non dairy, nondairy,
       ${combineWords('dairy and', 'gluten free, soy free, egg free, nut free, wheat free')}`,
   },
   {
     role: 'generic',
     qualifiers: ['meat-free', 'dairy-free'],
-    phrases: 'alternative, substitute, analog, analogue, replacer',
+    phrases: 'alternative, analog, analogue, replacer, substitute',
   },
   { role: 'note', phrases: combineWords('non, not', 'vegan, vegetarian, dairy free, plant based') },
   { role: 'note', excludedGroups: ['gelatin'], phrases: 'gelatin free, gelatine free' },
-  { role: 'note', qualifiers: ['microbial'], phrases: 'non animal, microbial, fungal, bacterial' },
+  { role: 'note', qualifiers: ['microbial'], phrases: 'bacterial, fungal, microbial, non animal' },
 ];

@@ -55,6 +55,8 @@ export type Definition = {
   excludedGroups?: string[];
   /** Whether "Contains" and "May contain" statements name it. */
   isAllergen?: boolean;
+  /** Cancels the qualifier that follows, as in "non-soy glycerin". */
+  isDenial?: boolean;
   /** Whether it can be the main ingredient of a sausage or burger. */
   isProtein?: boolean;
   /** The sub-list that replaces it. That of a meat must start with a protein, since it may be only a cure. */
@@ -65,7 +67,7 @@ export type Definition = {
   curing?: 'introduction' | 'agent' | 'additive' | 'seasoning';
 };
 
-/** Phrases separated by commas or line breaks. Case, accents, hyphens and plurals do not matter. */
+/** Phrases separated by commas. Case, accents, hyphens and plurals do not matter. */
 export type PhraseList = string;
 
 export type WordClass = Definition & { phrases: PhraseList };
