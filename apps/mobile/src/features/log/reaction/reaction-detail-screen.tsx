@@ -10,6 +10,7 @@ import {
   Card,
   Column,
   DiscardGuard,
+  Disclaimer,
   EmptyState,
   PageTitle,
   Screen,
@@ -48,6 +49,7 @@ export function ReactionDetailScreen(): ReactElement {
           />
           <PrecedingEntriesSection onsetAt={reaction.onsetAt} />
           <ReactionFacts reaction={reaction} />
+          <Disclaimer />
         </>
       ) : (
         <EmptyState

@@ -13,7 +13,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useWrite } from '../../../store/index.ts';
-import { Button, Column, DiscardGuard, Field, Screen, Section, SegmentedControl } from '../../../ui/index.ts';
+import {
+  Button,
+  Column,
+  DiscardGuard,
+  Disclaimer,
+  Field,
+  Screen,
+  Section,
+  SegmentedControl,
+} from '../../../ui/index.ts';
 import { ChipField, EntryFormHeader, NoteField, TimeField } from '../entries/form-parts.tsx';
 import {
   BODY_SYSTEM_LABELS,
@@ -109,6 +118,7 @@ export function ReactionFormScreen(): ReactElement {
         onChange={(notes) => updateDraft({ notes })}
       />
       <PrecedingEntriesSection onsetAt={draft.onsetAt} />
+      <Disclaimer />
       <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
     </Screen>
   );
