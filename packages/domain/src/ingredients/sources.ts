@@ -27,10 +27,6 @@ export const SOURCES = {
     title: 'Report on pancreatic enzymes',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC7217730',
   },
-  perioperativeReview: {
-    title: 'Review of surgical products',
-    url: 'https://www.pubmed.gov/38425598/',
-  },
   cdcAdditives: { title: 'CDC', url: 'https://www.cdc.gov/ticks/alpha-gal/products.html' },
   cdcFactSheet: { title: 'CDC fact sheet', url: 'https://stacks.cdc.gov/view/cdc/131347' },
   antivenomStudy: {

@@ -81,7 +81,7 @@ const traceAdditives = defineClass(
     {
       key: 'amino-acid',
       name: 'Cysteine and other amino acids',
-      otherNames: ['L-cysteine', 'glycine'],
+      otherNames: ['L-cysteine', 'glycine', 'leucine', 'histidine'],
       reason: 'Made by fermentation or from animal material, and not shown to contain alpha-gal.',
       sourceKey: 'cdc',
     },

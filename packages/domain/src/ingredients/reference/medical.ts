@@ -170,13 +170,6 @@ const purifiedCompounds = defineClass(
   { mammalRisk: 'possible', minLevelFlag: 4, isTolerable: true, evidence: 'weak', sourceKey: 'cdc' },
   [
     {
-      key: 'amino-acid',
-      name: 'Amino acids in medications',
-      otherNames: ['cysteine', 'leucine', 'histidine'],
-      reason:
-        'Usually made by fermentation, but sometimes from animal protein; the label does not say which.',
-    },
-    {
       key: 'purified-compound',
       name: 'Cholesterol and other purified compounds',
       otherNames: ['hyaluronic acid', 'sodium hyaluronate', 'hydroxyapatite', 'glycogen'],
