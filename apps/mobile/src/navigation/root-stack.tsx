@@ -8,7 +8,7 @@ import { useServices } from '../services/index.ts';
 import { useColors } from '../ui/index.ts';
 
 /** Routes that open before onboarding is finished. */
-const UNGATED_ROUTE_PATTERN = /^(onboarding|emergency|medical-card)/;
+const UNGATED_ROUTE_PATTERN = /^(onboarding|emergency|medical-card|about)/;
 
 export function RootStack(): ReactElement {
   const colors = useColors();
