@@ -79,7 +79,7 @@ for (const chainKey of ['buffalowildwings', 'ihop', 'steaknshake']) {
 
 for (const [name, chainKey, dishName] of [
   ['avoid', 'mcdonalds', 'Small French Fries'],
-  ['unknown', 'texasroadhouse', 'Au Jus'],
+  ['unknown', 'buffalowildwings', 'Bacon Patty Melt'],
 ]) {
   defineScreenshot(`dining-dish-${name}`, async (page) => {
     await openApp(page, `/chains/${chainKey}`);

@@ -51,7 +51,7 @@ function MapView({ camera, markers, onViewportChange }: MapViewProps): ReactElem
       compass={false}
       touchRotate={false}
       touchPitch={false}
-      attributionPosition={{ bottom: spacing.xxxl, left: spacing.md }}
+      attributionPosition={{ bottom: spacing.md, left: spacing.md }}
       onRegionDidChange={handleRegionChange}
     >
       <Camera

@@ -17,15 +17,15 @@ const ACCOMPANIMENT_PATTERN =
 const PURPOSE_PATTERN = /, for .*/i;
 /** Often fried or griddled, which is too uncertain to add the fat and enough to withhold Safe. */
 const POSSIBLY_COOKED_NAME_PATTERN =
-  /\b(chips|nachos|hash ?browns?|donuts?|doughnuts?|fritters?|churros?|crullers?|munchkins|falafel|salmon|hotcakes|pancakes?|french toast)\b/;
+  /\b(chips|nachos|hash ?browns?|donuts?|doughnuts?|fritters?|churros?|crullers?|munchkins|falafel|salmon|fish|shrimp|chicken|hotcakes|pancakes?|french toast)\b/;
 const POSSIBLY_COOKED_TEXT_PATTERN =
-  /\b(fried|frying|fryer|breading|breaded|battered|(cooked|prepared) in)\b/i;
+  /\b(fried|frying|fryer|breading|breaded|battered|salmon|(cooked|prepared) in)\b/i;
 
 const DRINK_CATEGORY_PATTERN =
   /\b(beverages?|drinks?|coffee|teas?|lattes?|espressos?|americano|cappuccino|macchiato|mocha|matcha|cortado|flat white|brew|frappuccino|refreshers?|lemonades?|limeade|sodas?|smoothies?|slush|coolatta|cocktails?|margaritas?|mixers|wines?|beer|steamers|hot chocolate|frozen chocolate|punch|(milk)?shakes)\b/;
 const FOOD_CATEGORY_PATTERN = /\b(desserts?|sides)\b/;
 const DRINK_NAME_PATTERN =
-  /\b(coffee|tea|latte|espresso|americano|cappuccino|macchiato|mocha|cortado|flat white|frappe|frappuccino|refresher|lemonade|limeade|soda|cola|coke|pepsi|sprite|fanta|dr pepper|punch|hi c|juice|water|milk|(milk)?shake|smoothie|slush|coolatta|hot chocolate|margarita|drink|beverage|beer)\b/;
+  /\b(coffee|tea|latte|espresso|americano|cappuccino|macchiato|mocha|matcha|cortado|flat white|frappe|frappuccino|refresher|lemonade|limeade|soda|cola|coke|pepsi|sprite|fanta|dr pepper|punch|hi c|juice|water|milk|(milk)?shake|smoothie|slush|coolatta|hot chocolate|margarita|drink|beverage|beer)\b/;
 const FOOD_NAME_PATTERN =
   /\b(cake|cookies?|muffin|donut|roll|loaf|bar|cheese|battered|sauce|dressing|chicken|steak|sirloin|ribeye|filet|soup|chili|salad|sandwich|burger|ice cream|sundae|oatmeal|beans|rice|fries|bun|bread|pie|shrimp|salmon|lobster|chestnuts|blizzard|rib|dip|salsa)\b/;
 
@@ -50,10 +50,11 @@ export function mayUseFryerOrGrill(record: MenuItemRecord): boolean {
 export function isDrink({ name, category }: Pick<MenuItemRecord, 'name' | 'category'>): boolean {
   const categoryText = splitWords(category ?? '').join(' ');
   const nameText = splitWords(name).join(' ');
-  if (FOOD_NAME_PATTERN.test(nameText) && !/\b(latte|frappuccino|(milk)?shake|soda)\b/.test(nameText))
-    return false;
-  return (
-    DRINK_NAME_PATTERN.test(nameText) ||
-    (DRINK_CATEGORY_PATTERN.test(categoryText) && !FOOD_CATEGORY_PATTERN.test(categoryText))
-  );
+  const hasDrinkCategory =
+    DRINK_CATEGORY_PATTERN.test(categoryText) && !FOOD_CATEGORY_PATTERN.test(categoryText);
+  const hasDrinkName = DRINK_NAME_PATTERN.test(nameText);
+  // With a food word in the name, as in "Coffee Cake", the name and the category must agree.
+  return FOOD_NAME_PATTERN.test(nameText)
+    ? hasDrinkName && hasDrinkCategory
+    : hasDrinkName || hasDrinkCategory;
 }

@@ -1,4 +1,4 @@
-import { once, uniqBy } from 'es-toolkit';
+import { once, sortBy, uniqBy } from 'es-toolkit';
 
 import { findIngredient } from '../ingredients/reference.ts';
 import type { ResolvedIngredient } from '../ingredients/types.ts';
@@ -41,7 +41,7 @@ export function getDishWords(name: string): string[] {
   return splitWords(name.replaceAll(NEGATION_PATTERN, ' '));
 }
 
-/** Returns the triggers and brands that a dish's name mentions. */
+/** Returns the triggers and brands that a dish's name mentions, in its order. */
 export function findNameTriggers(name: string): ResolvedIngredient[] {
   const unambiguousName = name
     .replaceAll(TURKEY_BACON_PATTERN, 'turkey')
@@ -67,7 +67,11 @@ export function findNameTriggers(name: string): ResolvedIngredient[] {
     index += matchedWords.length;
   }
   triggers.push(...findTriggers(otherWords.join(' ')).map(({ name, key }) => ({ name, key })));
-  return uniqBy(triggers, ({ name, key }) => `${name}/${key}`);
+  const text = words.join(' ');
+  return sortBy(
+    uniqBy(triggers, ({ name, key }) => `${name}/${key}`),
+    [({ name }) => text.indexOf(splitWords(name).join(' '))],
+  );
 }
 
 function replaceMeat(keys: string[], term: string, precedingText: string, isMeatless: boolean): string[] {

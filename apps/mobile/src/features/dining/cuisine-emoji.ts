@@ -1,5 +1,5 @@
 import tacoEmoji from '@lobehub/fluent-emoji-3d/assets/1f32e.webp';
-import friesEmoji from '@lobehub/fluent-emoji-3d/assets/1f35f.webp';
+import footballEmoji from '@lobehub/fluent-emoji-3d/assets/1f3c8.webp';
 import pizzaEmoji from '@lobehub/fluent-emoji-3d/assets/1f355.webp';
 import chickenEmoji from '@lobehub/fluent-emoji-3d/assets/1f357.webp';
 import pastaEmoji from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
@@ -7,7 +7,7 @@ import plateEmoji from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import flatbreadEmoji from '@lobehub/fluent-emoji-3d/assets/1f959.webp';
 import pancakesEmoji from '@lobehub/fluent-emoji-3d/assets/1f95e.webp';
 import takeoutEmoji from '@lobehub/fluent-emoji-3d/assets/1f961.webp';
-import smoothieEmoji from '@lobehub/fluent-emoji-3d/assets/1f964.webp';
+import cupEmoji from '@lobehub/fluent-emoji-3d/assets/1f964.webp';
 import pretzelEmoji from '@lobehub/fluent-emoji-3d/assets/1f968.webp';
 import sandwichEmoji from '@lobehub/fluent-emoji-3d/assets/1f96a.webp';
 import shrimpEmoji from '@lobehub/fluent-emoji-3d/assets/1f990.webp';
@@ -16,12 +16,12 @@ import coffeeEmoji from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 
 import type { EmojiSource } from '../../ui/index.ts';
 
-/** None shows red meat, since it may stand beside a count of safe dishes. */
+/** None shows red meat or fries, since it may stand beside a count of safe dishes. */
 const EMOJI_BY_CUISINE = new Map([
   ['Asian', takeoutEmoji],
   ['Bakery', cupcakeEmoji],
   ['Breakfast', pancakesEmoji],
-  ['Burger', friesEmoji],
+  ['Burger', cupEmoji],
   ['Chicken', chickenEmoji],
   ['Chinese', takeoutEmoji],
   ['Coffee', coffeeEmoji],
@@ -32,9 +32,9 @@ const EMOJI_BY_CUISINE = new Map([
   ['Pizza', pizzaEmoji],
   ['Sandwich', sandwichEmoji],
   ['Seafood', shrimpEmoji],
-  ['Smoothie', smoothieEmoji],
+  ['Smoothie', cupEmoji],
   ['Snack', pretzelEmoji],
-  ['Sports Bar', chickenEmoji],
+  ['Sports Bar', footballEmoji],
   ['Tex-Mex', tacoEmoji],
 ]);
 

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { storeSetting } from '../../../../../dev/fakes/stored-records.ts';
 import { findDishRow, serveSampleMenu, storeTolerance } from '../../../test/dining.tsx';
@@ -105,6 +105,8 @@ test('a pin’s count equals its menu’s, with a tolerance', async () => {
   const services = createLocatedServices();
   storeTolerance(services, 'dairy');
   await searchNearby(services, 'starbucks');
+  await waitFor(() => expect(screen.queryAllByText('Chick-fil-A')).toHaveLength(0));
+  await screen.findAllByText('Starbucks');
   await pressButton('Map');
   const [pin] = await screen.findAllByRole('button', { name: /^Starbucks, \d+ safe/ });
   const [safeCount] = /\d+/.exec(pin.props['aria-label']);

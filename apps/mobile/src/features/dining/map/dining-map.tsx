@@ -10,6 +10,7 @@ import { useServices } from '../../../services/index.ts';
 import type { MapCamera, MapViewport } from '../../../services/map.ts';
 import {
   createThemedStyles,
+  Disclaimer,
   FilterChip,
   IconButton,
   SCREEN_MARGIN,
@@ -25,6 +26,7 @@ import { usePlaceMarkers } from './use-place-markers.tsx';
 const UNITED_STATES: MapCamera = { lat: 38.5, lng: -96, zoom: 2 };
 /** At zoom 0, the miles at the equator that half of a phone's width covers. */
 const HALF_SCREEN_MILES = 9000;
+const FITTED_PLACE_COUNT = 8;
 
 type DiningMapProps = {
   search: DiningSearch;
@@ -74,11 +76,16 @@ export function DiningMap({
 
   return (
     <View style={styles.screen}>
-      <MapView
-        camera={camera}
-        markers={[...userMarkers, ...placeMarkers]}
-        onViewportChange={handleViewportChange}
-      />
+      <View style={styles.screen}>
+        <MapView
+          camera={camera}
+          markers={[...userMarkers, ...placeMarkers]}
+          onViewportChange={handleViewportChange}
+        />
+        <View style={styles.recenter}>
+          <IconButton icon={CrosshairIcon} label="Center on my location" onPress={onRecenter} />
+        </View>
+      </View>
       <View pointerEvents="box-none" style={[styles.top, { top: insets.top + spacing.sm }]}>
         {children}
         <View pointerEvents="box-none" style={styles.status}>
@@ -93,18 +100,18 @@ export function DiningMap({
           )}
         </View>
       </View>
-      <View style={styles.recenter}>
-        <IconButton icon={CrosshairIcon} label="Center on my location" onPress={onRecenter} />
+      <View style={styles.footer}>
+        <Text variant="caption" color="secondaryText" isCentered maxFontSizeMultiplier={1}>
+          Map data © OpenStreetMap contributors
+        </Text>
+        <Disclaimer />
       </View>
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1} style={styles.attribution}>
-        © OpenStreetMap contributors
-      </Text>
       {selectedPlace && <PlaceSheet place={selectedPlace} onClose={() => setSelectedId(null)} />}
     </View>
   );
 }
 
-/** Follows the area: it fits the farthest result once the results of a new area or radius are in. */
+/** Follows the area: it fits the nearest results once those of a new area or radius are in. */
 function useAreaCamera(
   area: SearchArea | null,
   search: DiningSearch,
@@ -121,9 +128,16 @@ function useAreaCamera(
 function fitCamera(area: SearchArea | null, { places, searchedRadiusMiles }: DiningSearch): MapCamera {
   if (!area) return UNITED_STATES;
   const { lat, lng } = area.center;
-  const distances = places.map(({ restaurant }) => getDistanceMiles(area.center, restaurant));
+  const distances = places
+    .slice(0, FITTED_PLACE_COUNT)
+    .map(({ restaurant }) => getDistanceMiles(area.center, restaurant));
   const radiusMiles = distances.length > 0 ? Math.max(0.5, ...distances) : searchedRadiusMiles;
-  return { lat, lng, zoom: Math.log2((HALF_SCREEN_MILES * getLongitudeScale(area.center)) / radiusMiles) };
+  // Clusters form at whole zoom levels, and would be needlessly wide just below one.
+  return {
+    lat,
+    lng,
+    zoom: Math.round(Math.log2((HALF_SCREEN_MILES * getLongitudeScale(area.center)) / radiusMiles)),
+  };
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -131,12 +145,5 @@ const useStyles = createThemedStyles((colors) => ({
   top: { position: 'absolute', left: 0, right: 0, paddingHorizontal: SCREEN_MARGIN, gap: spacing.md },
   status: { alignItems: 'center' },
   recenter: { position: 'absolute', right: SCREEN_MARGIN, bottom: spacing.xl },
-  attribution: {
-    position: 'absolute',
-    left: 0,
-    bottom: 0,
-    paddingHorizontal: spacing.sm,
-    borderTopRightRadius: spacing.sm,
-    backgroundColor: colors.surface,
-  },
+  footer: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 }));

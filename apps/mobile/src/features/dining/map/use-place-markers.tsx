@@ -5,8 +5,8 @@ import type { MapCamera, MapMarker } from '../../../services/map.ts';
 import type { LocatedPlace } from '../search/use-dining-search.ts';
 import { ClusterPin, PlacePin } from './pins.tsx';
 
-/** Wider than the widest pin, so that pins do not overlap. */
-const CLUSTER_RADIUS = 84;
+/** About the width of a pin, so that pins do not overlap. */
+const CLUSTER_RADIUS = 72;
 const MAX_CLUSTER_ZOOM = 18;
 
 type PlaceMarkerOptions = {

@@ -27,7 +27,7 @@ export function MenuSummary({ dishes }: { dishes: RatedDish[] }): ReactElement {
           return (
             <Badge
               key={bucket}
-              label={`${counts[bucket]} ${labels.food}`}
+              label={bucket === 'safe' ? `${counts.safe} ${labels.food}` : String(counts[bucket])}
               icon={icon}
               color={color}
               tint={tint}

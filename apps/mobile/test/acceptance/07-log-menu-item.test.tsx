@@ -1,0 +1,23 @@
+import { within } from '@testing-library/react-native';
+
+import { logCollections } from '../../src/features/log/index.ts';
+import { loadRecords } from '../../src/store/record-storage.ts';
+import { findDishRow } from '../dining.tsx';
+import { createOnboardedServices, pressButton, renderApp } from '../render-app.tsx';
+
+test('a menu item that is shown as Caution is saved with the bucket caution', async () => {
+  const services = createOnboardedServices();
+  await renderApp(services, '/chains/starbucks');
+  expect(within(await findDishRow('Cheese Danish')).getByText('Caution')).toBeOnTheScreen();
+
+  await pressButton('Log Cheese Danish');
+  await pressButton('Save');
+
+  const { meals } = loadRecords(services.storage, logCollections).recordsByCollection;
+  expect([...meals.values()]).toMatchObject([
+    {
+      method: 'menu',
+      items: [{ name: 'Cheese Danish', bucketShown: 'caution', restaurantName: 'Starbucks' }],
+    },
+  ]);
+});
