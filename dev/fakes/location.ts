@@ -24,7 +24,7 @@ export function createFakeLocationProvider(): FakeLocationProvider {
     },
     async getPosition() {
       if (!location.position) throw new Error('No position is available');
-      return location.position;
+      return { ...location.position };
     },
   };
   return location;

@@ -78,10 +78,15 @@ export async function searchRestaurants(
     );
   }
 
-  const radii = [query.radiusMiles, ...WIDER_RADII_MILES.filter((radius) => radius > query.radiusMiles)];
-  for (const radiusMiles of radii) {
-    const matches = await findNearest(index, center, radiusMiles, filter, limit);
-    if (matches.length > 0) return createPage(matches, radiusMiles);
+  const { radiusMiles } = query;
+  for (const scanRadius of SCAN_RADII_MILES.filter((radius) => radius < radiusMiles)) {
+    const matches = await findNearest(index, center, scanRadius, filter, limit);
+    if (matches.length === limit) return createPage(matches, radiusMiles);
+  }
+  const radii = [radiusMiles, ...WIDER_RADII_MILES.filter((radius) => radius > radiusMiles)];
+  for (const radius of radii) {
+    const matches = await findNearest(index, center, radius, filter, limit);
+    if (matches.length > 0) return createPage(matches, radius);
   }
   return createPage([], Math.max(...radii));
 }
@@ -126,18 +131,13 @@ async function findChainKeys(query: RestaurantQuery, index: RestaurantIndex): Pr
 async function findNearest(
   index: RestaurantIndex,
   center: Coordinates,
-  maxRadiusMiles: number,
+  radiusMiles: number,
   filter: RestaurantFilter,
   limit: number,
 ): Promise<Match[]> {
-  let matches: Match[] = [];
-  for (const radius of [...SCAN_RADII_MILES.filter((radius) => radius < maxRadiusMiles), maxRadiusMiles]) {
-    const rows = await index.findInBounds(center, getBounds(center, radius), filter, limit);
-    matches = rows
-      .map((row) => ({ row, distanceMiles: getDistanceMiles(center, row) }))
-      .filter(({ distanceMiles }) => distanceMiles <= radius)
-      .sort((left, right) => left.distanceMiles - right.distanceMiles);
-    if (matches.length === limit) break;
-  }
-  return matches;
+  const rows = await index.findInBounds(center, getBounds(center, radiusMiles), filter, limit);
+  return rows
+    .map((row) => ({ row, distanceMiles: getDistanceMiles(center, row) }))
+    .filter(({ distanceMiles }) => distanceMiles <= radiusMiles)
+    .sort((left, right) => left.distanceMiles - right.distanceMiles);
 }

@@ -119,7 +119,8 @@ function useAreaCamera(
   const radiusMiles = search.searchedRadiusMiles;
   const [state, setState] = useState({ area, radiusMiles, camera: fitCamera(area, search) });
   if (!search.pendingRequest && (state.area !== area || state.radiusMiles !== radiusMiles)) {
-    const isSameView = area?.isMapArea && state.area !== area;
+    const isSameView =
+      area?.isMapArea && state.area !== area && !(search.isWidened && search.places.length > 0);
     setState({ area, radiusMiles, camera: isSameView ? state.camera : fitCamera(area, search) });
   }
   return [state.camera, (camera) => setState({ ...state, camera })];

@@ -19,5 +19,6 @@ export function MapStatus({ search }: { search: DiningSearch }): ReactElement | 
     return <FilterChip label={`The nearest ${places.length}. Show more`} onPress={search.fetchNextPage} />;
   }
   if (places.length === 0) return <Badge label={`No match within ${search.searchedRadiusMiles} mi`} />;
+  if (search.isWidened) return <Badge label={`Widened to ${search.searchedRadiusMiles} mi`} />;
   return <CacheNotice cachedAt={search.cachedAt} />;
 }

@@ -53,7 +53,7 @@ export function PlaceList(props: PlaceListProps): ReactElement {
     ) : (
       <Row isSpaced>
         <Text variant="detail" color="secondaryText">
-          {search.searchedRadiusMiles > filters.radiusMiles && `Nothing within ${filters.radiusMiles} mi. `}
+          {search.isWidened && `Nothing within ${filters.radiusMiles} mi. `}
           Within {search.searchedRadiusMiles} mi of {area.name}
         </Text>
         <Column>

@@ -54,8 +54,9 @@ export type DiningSearch = {
   cities: City[];
   cityRequest: RequestState;
   cuisines: string[];
-  /** Larger than the filter's radius when nothing was nearer. */
   searchedRadiusMiles: number;
+  /** True when nothing lay within the filter's radius. */
+  isWidened: boolean;
   cachedAt: string | null;
   /** Absent on the last page. */
   fetchNextPage?: () => void;
@@ -99,6 +100,7 @@ export function useDiningSearch(area: SearchArea | null, term: string, filters: 
     [pages, chains, area],
   );
 
+  const searchedRadiusMiles = pages?.[0]?.value.radiusMiles ?? radiusMiles;
   const pendingRestaurantRequest = area && !pages ? restaurantRequest : null;
   return {
     pendingRequest: chainRequest.currentData ? pendingRestaurantRequest : chainRequest,
@@ -107,7 +109,8 @@ export function useDiningSearch(area: SearchArea | null, term: string, filters: 
     cities: cityRequest.currentData ?? [],
     cityRequest,
     cuisines: uniq(allChains.flatMap((chain) => chain.cuisine ?? [])).sort(),
-    searchedRadiusMiles: pages?.[0]?.value.radiusMiles ?? radiusMiles,
+    searchedRadiusMiles,
+    isWidened: searchedRadiusMiles > radiusMiles,
     cachedAt: pages?.[0]?.cachedAt ?? chainRequest.currentData?.cachedAt ?? null,
     fetchNextPage: restaurantRequest.hasNextPage ? () => void restaurantRequest.fetchNextPage() : undefined,
   };
