@@ -17,7 +17,7 @@ export const HIGH_RISK_SECTION: DocumentSection = {
   lines: [
     'Cetuximab; also infliximab, abatacept and ustekinumab',
     'Gelatin plasma expanders, sponges and hemostats',
-    'Vaccines with gelatin, such as M-M-R II, Varivax and RabAvert',
+    'Vaccines with gelatin, such as MMR II, Varivax and RabAvert',
     'Heparin, above all at surgical doses',
     'Antivenom and other animal immune globulins',
     'Cow or pig heart valves, patches and mesh; gut sutures; bovine thrombin',

@@ -1,4 +1,4 @@
-import { findIngredient, formatForm, formatMedicationTitle } from '@alpha-gal/domain';
+import { findIngredient, formatForm, formatMedicationTitle, type SensitivityLevel } from '@alpha-gal/domain';
 
 import { useAppSelector } from '../../store/index.ts';
 import {
@@ -7,7 +7,7 @@ import {
   type SharedDocument,
   typedMedications,
 } from '../medications/index.ts';
-import { type AnaphylaxisHistory, healthProfile, LEVELS, tolerances } from '../sensitivity/index.ts';
+import { type AnaphylaxisHistory, healthProfile, tolerances } from '../sensitivity/index.ts';
 import {
   CONDITION_SUMMARY,
   EMERGENCY_SECTION,
@@ -25,6 +25,13 @@ const ANAPHYLAXIS_LINES: Record<AnaphylaxisHistory, string> = {
   yes: 'I have had anaphylaxis.',
   no: 'I have never had anaphylaxis.',
   unsure: 'I’m not sure whether I have had anaphylaxis.',
+};
+
+const AVOIDED_BY_LEVEL: Record<SensitivityLevel, string> = {
+  1: 'mammal meat and fat',
+  2: 'mammal meat, dairy and gelatin',
+  3: 'mammal meat, dairy, gelatin and additives such as carrageenan',
+  4: 'all mammal ingredients, even fillers such as lactose, stearates and glycerin',
 };
 
 export function useMedicalCard(): SharedDocument {
@@ -56,7 +63,7 @@ function useHistoryLines(): string[] {
   const { sensitivityLevel, anaphylaxisHistory } = profile;
   return [
     ANAPHYLAXIS_LINES[anaphylaxisHistory],
-    `What I avoid, by my own choice of level ${sensitivityLevel} of 4: ${LEVELS[sensitivityLevel].title.toLowerCase()}.`,
+    `I avoid ${AVOIDED_BY_LEVEL[sensitivityLevel]} (self-rated level ${sensitivityLevel} of 4).`,
     reactionNames.length > 0 ? `I have reacted to: ${reactionNames.join('; ')}.` : '',
   ];
 }
