@@ -19,6 +19,7 @@ export function createSyncDevice({
   http,
   clock = { getCurrentDate: () => new Date() },
   storage = createFakeKeyValueStorage(),
+  collectionNames = Object.keys(collections),
 }) {
   const device = {
     restart() {
@@ -28,7 +29,7 @@ export function createSyncDevice({
         ...Object.values(collections),
       ]);
     },
-    sync: () => device.store.dispatch(syncRecords(Object.values(collections))),
+    sync: () => device.store.dispatch(syncRecords(collectionNames.map((name) => collections[name]))),
     save: (name, record) => device.store.dispatch(collections[name].save(record)),
     remove: (name, id) => device.store.dispatch(collections[name].remove(id)),
     getRecords: (name) => collections[name].selectAll(device.store.getState()),

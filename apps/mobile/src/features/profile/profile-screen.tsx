@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Disclaimer, ListCard, Screen, Section, StackHeader } from '../../ui/index.ts';
 import { AccountCard } from '../account/index.ts';
 import { EmergencyNumberRow } from '../emergency/index.ts';
+import { CheckInRow } from '../log/index.ts';
+import { MyMedicationsRow } from '../medications/index.ts';
 import { SensitivitySection, TolerancesSection } from '../sensitivity/index.ts';
 import { DataSection } from './data-section.tsx';
 
@@ -15,6 +17,12 @@ export function ProfileScreen(): ReactElement {
       <Section title="In an emergency">
         <ListCard>
           <EmergencyNumberRow />
+          <MyMedicationsRow />
+        </ListCard>
+      </Section>
+      <Section title="Reminders">
+        <ListCard>
+          <CheckInRow />
         </ListCard>
       </Section>
       <DataSection />

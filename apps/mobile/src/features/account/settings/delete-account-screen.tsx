@@ -57,12 +57,13 @@ export function DeleteAccountScreen(): ReactElement | null {
     <Button label="Sign in again to delete" onPress={() => openSignIn()} />
   ) : (
     <>
-      {error && (
-        <Notice
-          title="Nothing was removed from this phone"
-          message={`We couldn’t confirm the deletion. ${error}`}
-        />
-      )}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
       <Button
         label="Delete my account"
         isDisabled={text.trim().toUpperCase() !== CONFIRMATION_WORD}
@@ -73,6 +74,12 @@ export function DeleteAccountScreen(): ReactElement | null {
   );
   return (
     <Screen header={<StackHeader />} footer={footer}>
+      {error && (
+        <Notice
+          title="Nothing was removed from this phone"
+          message={`We couldn’t confirm the deletion. ${error}`}
+        />
+      )}
       <PageTitle
         title="Delete your account?"
         description={`This deletes ${account.user.email}, and can’t be undone.`}
@@ -80,15 +87,6 @@ export function DeleteAccountScreen(): ReactElement | null {
       <Card>
         <FactList facts={FACTS} />
       </Card>
-      {!account.isExpired && (
-        <TextField
-          label={`Type ${CONFIRMATION_WORD} to confirm`}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-        />
-      )}
     </Screen>
   );
 }
