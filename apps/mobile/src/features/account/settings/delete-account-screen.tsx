@@ -77,7 +77,7 @@ export function DeleteAccountScreen(): ReactElement | null {
       {error && (
         <Notice
           title="Nothing was removed from this phone"
-          message={`We couldn’t confirm the deletion. ${error}`}
+          message={`The deletion wasn’t confirmed. ${error}`}
         />
       )}
       <PageTitle

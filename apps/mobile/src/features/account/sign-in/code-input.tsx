@@ -14,9 +14,11 @@ export function CodeInput({ label, value, onChange }: CodeInputProps): ReactElem
   const activeIndex = Math.min(value.length, SIGN_IN_CODE_LENGTH - 1);
 
   function handleTextChange(text: string): void {
-    // A paste adds several characters at once, and replaces what was typed.
-    const isPasteAfterTyping = text.startsWith(value) && text.length >= value.length + SIGN_IN_CODE_LENGTH;
-    const digits = (isPasteAfterTyping ? text.slice(value.length) : text).replace(/\D/g, '');
+    const addedText = text.startsWith(value) ? text.slice(value.length) : '';
+    // A paste, or typing after a full code, replaces what was there.
+    const isNewCode =
+      addedText.length >= SIGN_IN_CODE_LENGTH || (addedText !== '' && value.length === SIGN_IN_CODE_LENGTH);
+    const digits = (isNewCode ? addedText : text).replace(/\D/g, '');
     onChange(digits.slice(0, SIGN_IN_CODE_LENGTH));
   }
 

@@ -5,7 +5,17 @@ import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../../services/index.ts';
 import { useAppDispatch } from '../../../store/index.ts';
-import { Button, Field, Footnote, IconButton, Row, Screen, useShowToast } from '../../../ui/index.ts';
+import {
+  Button,
+  Field,
+  Footnote,
+  IconButton,
+  Row,
+  Screen,
+  Text,
+  TextLink,
+  useShowToast,
+} from '../../../ui/index.ts';
 import { useAccountContext } from '../account-provider.tsx';
 import { FormTitle } from '../form-title.tsx';
 import { startSession } from '../session/session.ts';
@@ -54,26 +64,23 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         </Row>
       }
       footer={
-        <>
-          <Button
-            label="Sign in"
-            isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-            isBusy={isBusy}
-            onPress={() => signIn(code)}
-          />
-          <Button
-            variant="plain"
-            label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-            isDisabled={remainingSeconds > 0 || isBusy}
-            onPress={resendCode}
-          />
-        </>
+        <Button
+          label="Sign in"
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          isBusy={isBusy}
+          onPress={() => signIn(code)}
+        />
       }
     >
       <FormTitle emoji={mailboxEmoji} title="Check your email" description={`We sent a code to ${email}.`} />
       <Field label="Code" error={error}>
         <CodeInput label="Code" value={code} onChange={handleCodeChange} />
       </Field>
+      {remainingSeconds > 0 ? (
+        <Text color="secondaryText">You can send a new code in {remainingSeconds} s.</Text>
+      ) : (
+        <TextLink label="Send a new code" onPress={resendCode} />
+      )}
       <Footnote
         message={`It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you can’t find it, look in your spam folder.`}
       />
