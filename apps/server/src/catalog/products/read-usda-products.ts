@@ -8,7 +8,8 @@ import type { ImportReporter, ReadResult } from '../types.ts';
 import { openUsdaFiles } from './open-usda-files.ts';
 import { BRANDED_FOOD_FORMAT, createUsdaSource, FOOD_FORMAT } from './usda-rows.ts';
 
-const BATCH_SIZE = 2000;
+/** A larger batch outlives the young generation, which raises peak memory. */
+const BATCH_SIZE = 400;
 
 type NewestRow = Omit<ProductRecord, 'source'> & { fdcId: number };
 
