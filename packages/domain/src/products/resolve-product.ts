@@ -39,7 +39,7 @@ function joinAdjacentIngredients(text: string, ingredients: ResolvedIngredient[]
       previous?.key === ingredient.key &&
       previous.range &&
       ingredient.range &&
-      text.slice(previous.range.end, ingredient.range.start) === ' '
+      /^\s+$/.test(text.slice(previous.range.end, ingredient.range.start))
     ) {
       const range = { start: previous.range.start, end: ingredient.range.end };
       joined[joined.length - 1] = { ...previous, name: text.slice(range.start, range.end), range };

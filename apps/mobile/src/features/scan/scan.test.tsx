@@ -84,6 +84,18 @@ describe('barcodes', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/One of those digits looks wrong/);
   });
 
+  test('ten digits that are no barcode can be looked up as an NDC', async () => {
+    await renderApp(createServices(), '/scan');
+    const push = interceptNavigation();
+    await typeCode('6864556259');
+
+    await pressButton(/as a medicine’s NDC/, 'link');
+
+    expect(push.mock.calls).toEqual([
+      [{ pathname: '/medications/code', params: { value: '6864556259', symbology: 'typed' } }],
+    ]);
+  });
+
   test('a product that is not found leads to the label photo', async () => {
     await renderApp(createServices(), '/scan');
     await typeCode(UNKNOWN_UPC);

@@ -11,7 +11,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { useCurrentDate, useOpenUrl, useServices } from '../../../services/index.ts';
 import { CacheNotice, useAppDispatch } from '../../../store/index.ts';
-import { formatMonth, ListCard, ListRow, Notice, Section, TextLink } from '../../../ui/index.ts';
+import { formatMonth, ListCard, ListRow, Notice, Section } from '../../../ui/index.ts';
 import { openLabelCheck } from '../navigation.ts';
 import { type FoodCheck, saveCheck } from '../records.ts';
 import { CheckResult } from '../result/check-result.tsx';
@@ -52,7 +52,6 @@ export function ProductResult({ product, cachedAt }: ProductResultProps): ReactE
       details={compact([describeProduct(product).subtitle, age])}
       needsPhoto={isOutdated || isAmbiguous || check.text === ''}
       notices={notices}
-      labelAccessory={<TextLink label="Not the same?" onPress={() => openLabelCheck({ gtin })} />}
     >
       <Section title="Source">
         <ListCard>
@@ -62,6 +61,11 @@ export function ProductResult({ product, cachedAt }: ProductResultProps): ReactE
             onPress={() => openUrl(source.url)}
           />
           <ListRow title="Barcode" subtitle={formatGtin(gtin)} />
+          <ListRow
+            title="Does your package say something else?"
+            subtitle="Check its label instead."
+            onPress={() => openLabelCheck({ gtin })}
+          />
         </ListCard>
       </Section>
     </CheckResult>

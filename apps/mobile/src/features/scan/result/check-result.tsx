@@ -3,7 +3,7 @@ import { compact, partition, uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button, Footnote, Notice, Row, Section, VerdictScreen } from '../../../ui/index.ts';
+import { Button, Column, Footnote, Notice, Row, Section, VerdictScreen } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { openLabelCheck, returnToScanTab } from '../navigation.ts';
 import { type FoodCheck, getCheckTitle } from '../records.ts';
@@ -41,10 +41,12 @@ export function CheckResult({
     <Row align="stretch">
       <Button label="Log it" variant="secondary" isFlexible onPress={() => openMealForm(check, rating)} />
       {needsPhoto ? (
-        <Button
-          label="Photograph the label"
-          onPress={() => openLabelCheck({ source: 'camera', gtin: check.gtin ?? undefined })}
-        />
+        <Column style={{ flex: 2 }}>
+          <Button
+            label="Photograph the label"
+            onPress={() => openLabelCheck({ source: 'camera', gtin: check.gtin ?? undefined })}
+          />
+        </Column>
       ) : (
         <Button label="Scan another" isFlexible onPress={returnToScanTab} />
       )}

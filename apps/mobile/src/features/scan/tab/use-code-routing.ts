@@ -6,13 +6,14 @@ import { openMedicationCode, openProductCheck } from '../navigation.ts';
 
 /** Drug packages and pharmacy vials carry these; retail foods do not. */
 const DRUG_SYMBOLOGIES: Symbology[] = ['datamatrix', 'code128', 'code39'];
-const UNHYPHENATED_NDC_PATTERN = /^\d{10,11}$/;
+/** An NDC without hyphens, or a UPC typed without the small digits at its ends. */
+const AMBIGUOUS_CODE_PATTERN = /^\d{10,11}$/;
 
 type CodeRouting = {
   routeCode(code: ScannedCode): void;
   /** Why the last code was refused. */
   error?: string;
-  /** The refused code, when it has the length of an NDC as well as of a UPC without its end digits. */
+  /** The refused code, when it may be an NDC. */
   possibleNdc?: ScannedCode;
 };
 
@@ -22,13 +23,14 @@ export function useCodeRouting(): CodeRouting {
 
   function routeCode(code: ScannedCode): void {
     const { error } = parseGtin(code.value);
+    const isAmbiguous = AMBIGUOUS_CODE_PATTERN.test(code.value);
     setRefusal({});
-    if (DRUG_SYMBOLOGIES.includes(code.symbology) || isDrugCode(code.value)) {
+    if (DRUG_SYMBOLOGIES.includes(code.symbology) || (isDrugCode(code.value) && !isAmbiguous)) {
       openMedicationCode(code);
     } else if (error) {
       setRefusal({
         error: GTIN_ERROR_MESSAGES[error],
-        possibleNdc: UNHYPHENATED_NDC_PATTERN.test(code.value) ? code : undefined,
+        possibleNdc: isAmbiguous ? code : undefined,
       });
     } else {
       openProductCheck(code);
