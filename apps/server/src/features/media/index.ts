@@ -1,7 +1,5 @@
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-
-import type { ServerDependencies } from '../../dependencies.ts';
-
-export type MediaTables = object;
-export const mediaRoutes: FastifyPluginCallbackZod<ServerDependencies> = (_app, _dependencies, done) =>
-  done();
+export { removeUnusedMedia } from './cleanup.ts';
+export { getMediaPath, getMediaUrl } from './paths.ts';
+export { mediaRoutes } from './routes.ts';
+export { storeMedia } from './store-media.ts';
+export type { MediaTables } from './tables.ts';

@@ -1,0 +1,103 @@
+import type { Media, Post, PostListRequest, PostPage, ReviewListRequest } from '@alpha-gal/api';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { getMediaUrl } from '../media/index.ts';
+import { filterDisplayName } from './text-filter.ts';
+import { isListedFor } from './visibility.ts';
+
+const PAGE_SIZE = 20;
+/** One more than a page, which shows whether another page follows. */
+const ROW_LIMIT = PAGE_SIZE + 1;
+
+type PostSelection = SelectQueryBuilder<Tables, 'posts', { sequenceNumber: string }>;
+
+export function listPosts(
+  database: Database,
+  viewerId: string | null,
+  { feed, kind, authorId, cursor }: PostListRequest,
+): Promise<PostPage> {
+  let selection = selectNewest(database, viewerId, cursor);
+  if (kind) selection = selection.where('kind', '=', kind);
+  if (authorId) selection = selection.where('authorId', '=', authorId);
+  if (feed === 'latest') return readPage(database, viewerId, selection);
+
+  // Merging a page from each followed member costs the same at any depth, however rarely they post.
+  const memberPage = selection.where('authorId', '=', sql.ref<string>('follows.followee_id'));
+  return readPage(
+    database,
+    viewerId,
+    sql`(
+      select sequence_number from follows cross join lateral ${memberPage} as member_page
+      where follower_id = ${viewerId} order by sequence_number desc limit ${ROW_LIMIT}
+    )`,
+  );
+}
+
+export function listReviews(
+  database: Database,
+  viewerId: string | null,
+  { restaurantId, scope, cursor }: ReviewListRequest,
+): Promise<PostPage> {
+  const conditions = {
+    location: sql<boolean>`restaurant_id = ${restaurantId}`,
+    own: sql<boolean>`restaurant_id = ${restaurantId} and author_id = ${viewerId}`,
+    chain: sql<boolean>`restaurant_id <> ${restaurantId}
+      and chain_key = (select chain_key from restaurants where id = ${restaurantId})`,
+  };
+  return readPage(database, viewerId, selectNewest(database, viewerId, cursor).where(conditions[scope]));
+}
+
+export async function getPost(database: Database, viewerId: string | null, id: string): Promise<Post> {
+  const { posts } = await readPage(database, viewerId, selectNewest(database, viewerId).where('id', '=', id));
+  if (!posts[0]) throw new ApiError(404, 'not_found', `No visible post has id ${id}`);
+  return posts[0];
+}
+
+function selectNewest(database: Database, viewerId: string | null, cursor?: string): PostSelection {
+  const selection = database
+    .selectFrom('posts')
+    .select('sequenceNumber')
+    .where(isListedFor(viewerId))
+    .orderBy('sequenceNumber', 'desc')
+    .limit(ROW_LIMIT);
+  return cursor ? selection.where('sequenceNumber', '<', cursor) : selection;
+}
+
+async function readPage(
+  database: Database,
+  viewerId: string | null,
+  sequenceNumbers: Expression<unknown>,
+): Promise<PostPage> {
+  const rows = await database
+    .selectFrom('posts')
+    .innerJoin('users', 'users.id', 'posts.authorId')
+    .selectAll('posts')
+    .select([
+      'users.displayName',
+      sql<Omit<Media, 'url'> | null>`(
+        select json_build_object('id', id, 'kind', kind, 'width', width, 'height', height)
+        from media where id = posts.media_id
+      )`.as('media'),
+      sql<number>`(select count(*)::integer from likes where post_id = posts.id)`.as('likeCount'),
+      sql<boolean>`exists (select from likes where post_id = posts.id and user_id = ${viewerId})`.as(
+        'isLiked',
+      ),
+    ])
+    .where(sql<boolean>`posts.sequence_number = any(array${sequenceNumbers})`)
+    .orderBy('posts.sequenceNumber', 'desc')
+    .execute();
+
+  const pageRows = rows.slice(0, PAGE_SIZE);
+  return {
+    posts: pageRows.map((row) => ({
+      ...row,
+      author: { id: row.authorId, displayName: filterDisplayName(row.displayName) },
+      media: row.media && { ...row.media, url: getMediaUrl(row.media.id) },
+      createdAt: row.createdAt.toISOString(),
+    })),
+    nextCursor: rows.length > PAGE_SIZE ? (pageRows.at(-1)?.sequenceNumber ?? null) : null,
+  };
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { USER_REQUIRED } from '../accounts/index.ts';
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+/** A signed-in user's change to the resource `:id`, which answers 204. */
+export const CHANGE_SCHEMA = {
+  security: USER_REQUIRED,
+  params: idParamsSchema,
+  response: { 204: z.undefined() },
+};
