@@ -114,6 +114,6 @@ function getSparklineAxis(aggregates: VitalAggregate[]): ValueAxis {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  card: { gap: spacing.xs },
+  card: { gap: spacing.xs, paddingHorizontal: spacing.md },
   sparkline: { height: SPARKLINE_HEIGHT },
 });

@@ -42,7 +42,7 @@ export function describeEntry({ kind, record }: LogEntry): EntryDescription {
   }
 }
 
-export function getMealTitle({ items }: Meal): string {
+function getMealTitle({ items }: Meal): string {
   return items.map(({ name }) => name).join(', ');
 }
 

@@ -62,7 +62,7 @@ export function getEntryEmoji({ kind, record }: LogEntry): EmojiSource {
 }
 
 /** A picture of meat never stands beside a Safe verdict. */
-export function getMealEmoji(meal: Meal): EmojiSource {
+function getMealEmoji(meal: Meal): EmojiSource {
   const name = meal.items[0]?.name ?? '';
   const isSafe = getMealBucket(meal) === 'safe';
   const match = FOOD_EMOJI.find(({ pattern, showsMeat }) => pattern.test(name) && !(showsMeat && isSafe));

@@ -2,33 +2,52 @@ import { getMealBucket, type LogEntry } from '@alpha-gal/domain';
 import { format } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { EmojiTile, ListRow, VerdictChip } from '../../../ui/index.ts';
+import { Column, EmojiTile, ListRow, VerdictChip } from '../../../ui/index.ts';
 import { describeEntry } from './describe-entry.ts';
 import { getEntryEmoji } from './entry-emoji.ts';
+
+/** On a narrower screen, or with larger text, the verdict goes under the name and not beside it. */
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 type EntryRowProps = {
   entry: LogEntry;
   /** Replaces the time of day. */
   timeLabel?: string;
+  /** Replaces opening the entry. */
+  onPress?: () => void;
   children?: ReactNode;
 };
 
 export function EntryRow({
   entry,
   timeLabel = format(entry.time, 'p'),
+  onPress,
   children,
 }: EntryRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const { title, details, href } = describeEntry(entry);
+  const verdictChip = entry.kind === 'meal' && (
+    <VerdictChip bucket={getMealBucket(entry.record)} subject="food" />
+  );
+  const isStacked = verdictChip && width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   return (
     <ListRow
       leading={<EmojiTile source={getEntryEmoji(entry)} />}
       title={title}
       subtitle={[timeLabel, ...details].join(' · ')}
-      trailing={entry.kind === 'meal' && <VerdictChip bucket={getMealBucket(entry.record)} subject="food" />}
-      onPress={() => router.push(href)}
+      trailing={!isStacked && verdictChip}
+      onPress={onPress ?? (() => router.push(href))}
     >
-      {children}
+      {isStacked ? (
+        <Column gap="xs" style={{ alignItems: 'flex-start', maxWidth: '100%' }}>
+          {verdictChip}
+          {children}
+        </Column>
+      ) : (
+        children
+      )}
     </ListRow>
   );
 }

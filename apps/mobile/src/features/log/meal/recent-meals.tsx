@@ -2,7 +2,6 @@ import {
   getDistinctMeals,
   getHistoryInterval,
   getLogEntries,
-  getMealBucket,
   type Meal,
   repeatMealItem,
 } from '@alpha-gal/domain';
@@ -10,10 +9,9 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useCurrentDate } from '../../../services/index.ts';
 import { useAppSelector } from '../../../store/index.ts';
-import { EmojiTile, formatRelativeTime, ListCard, ListRow, Section, VerdictChip } from '../../../ui/index.ts';
+import { formatRelativeTime, ListCard, Section } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
-import { getMealTitle } from '../entries/describe-entry.ts';
-import { getMealEmoji } from '../entries/entry-emoji.ts';
+import { EntryRow } from '../entries/entry-row.tsx';
 import { selectLogRecords } from '../records.ts';
 
 const RECENT_MEAL_COUNT = 4;
@@ -37,12 +35,10 @@ export function RecentMeals({ onRepeat }: { onRepeat: (meal: Meal) => void }): R
     <Section title="Tap to log again">
       <ListCard>
         {recentMeals.map((meal) => (
-          <ListRow
+          <EntryRow
             key={meal.id}
-            leading={<EmojiTile source={getMealEmoji(meal)} />}
-            title={getMealTitle(meal)}
-            subtitle={`Last logged ${formatRelativeTime(new Date(meal.eatenAt), currentDate)}`}
-            trailing={<VerdictChip bucket={getMealBucket(meal)} subject="food" />}
+            entry={{ kind: 'meal', time: Date.parse(meal.eatenAt), record: meal }}
+            timeLabel={formatRelativeTime(new Date(meal.eatenAt), currentDate)}
             onPress={() => onRepeat(meal)}
           />
         ))}

@@ -34,8 +34,8 @@ export const EntryLane = memo(function EntryLane({
   const reactionMarkers = markers.filter(({ kind }) => kind === 'reaction');
   const otherMarkers = markers.filter(({ kind }) => kind !== 'reaction');
   return (
-    <View aria-hidden style={{ width }}>
-      <View style={styles.lane}>
+    <View aria-hidden>
+      <View style={[styles.lane, { width }]}>
         <View style={styles.track} />
         {isSingleDay &&
           reactionMarkers.map(({ time }) => {
@@ -74,7 +74,7 @@ export const EntryLane = memo(function EntryLane({
         ))}
       </View>
       {!isSingleDay && (
-        <Row gap="lg" isWrapping style={styles.legend}>
+        <Row gap="md" isWrapping style={styles.legend}>
           {LEGEND.map(({ kind, label }) => (
             <Row key={kind}>
               <View style={styles[kind]} />
@@ -125,6 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   axis: { height: spacing.xl, marginTop: spacing.xs },
   tick: { position: 'absolute', width: TICK_LABEL_WIDTH, textAlign: 'center' },
-  firstTick: { left: 0, textAlign: 'left' },
+  firstTick: { left: -spacing.sm, textAlign: 'left' },
   legend: { marginTop: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { compact, minBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useCurrentDate, useServices } from '../../../services/index.ts';
+import { useCurrentDate } from '../../../services/index.ts';
 import {
   Card,
   Column,
@@ -25,16 +25,13 @@ const PANEL_HEIGHT = 92;
 const ENTRY_PROXIMITY = 0.03;
 
 export function TimelineChart({ timeline, vitals }: { timeline: Timeline; vitals: Vitals }): ReactElement {
-  const { storeName } = useServices().health;
   const currentDate = useCurrentDate();
   const plotWidth = useWindowDimensions().width - 2 * CARD_INSET - VALUE_AXIS_WIDTH;
   const [cursorTime, setCursorTime] = useState<number | null>(null);
   return (
     <Card>
       <Text variant="caption" color={cursorTime === null ? 'secondaryText' : 'text'} numberOfLines={1}>
-        {cursorTime === null
-          ? describeDataAge(vitals, storeName, currentDate)
-          : describeCursor(timeline, cursorTime)}
+        {cursorTime === null ? describeDataAge(vitals, currentDate) : describeCursor(timeline, cursorTime)}
       </Text>
       <ScrubArea interval={timeline.interval} plotWidth={plotWidth} onScrub={setCursorTime}>
         <Column gap="md">
@@ -58,12 +55,12 @@ export function TimelineChart({ timeline, vitals }: { timeline: Timeline; vitals
   );
 }
 
-function describeDataAge(vitals: Vitals, storeName: string, currentDate: Date): string {
+function describeDataAge(vitals: Vitals, currentDate: Date): string {
   const samples =
     vitals.status === 'ready' ? compact(VITAL_TYPES.map((type) => vitals.series[type].latestSample)) : [];
   if (samples.length === 0) return 'Touch and hold to explore';
   const latestDate = new Date(Math.max(...samples.map(({ time }) => time)));
-  return `${storeName} averages · updated ${formatRelativeTime(latestDate, currentDate)}`;
+  return `Averages · last reading ${formatRelativeTime(latestDate, currentDate)}`;
 }
 
 function describeCursor({ dayCount, interval, entries }: Timeline, cursorTime: number): string {
