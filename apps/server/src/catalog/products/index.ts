@@ -1,13 +1,11 @@
 import { CURATED_PRODUCTS } from '@alpha-gal/catalog';
-import type { ProductRecord } from '@alpha-gal/domain';
 
-import type { Database } from '../../database/connection.ts';
 import { removeOtherRows, replaceSource } from '../replace-source.ts';
 import { computeSectionVersion } from '../section-version.ts';
 import { type CatalogSection, CURATED_SOURCE, type Importer } from '../types.ts';
-import { upsertRows } from '../upsert-rows.ts';
 import { readUsdaProducts } from './read-usda-products.ts';
 import { findUsdaDownload } from './usda-download.ts';
+import { writeProducts } from './write-products.ts';
 
 const usdaImporter: Importer = {
   source: 'usda',
@@ -39,8 +37,3 @@ export const productSection: CatalogSection = {
     await writeProducts(database, CURATED_SOURCE, CURATED_PRODUCTS);
   },
 };
-
-function writeProducts(database: Database, source: string, records: ProductRecord[]): Promise<void> {
-  const rows = records.map((record) => ({ id: record.gtin, source, record }));
-  return upsertRows(database, 'products', rows);
-}

@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
 import { createTestServer, importFiles } from '../../../test/test-server.ts';
+import { productSection } from './index.ts';
 import { findUsdaDownload } from './usda-download.ts';
 
 const { database } = await createTestServer();
@@ -180,10 +181,10 @@ test('a product that the next release lacks is removed', async () => {
   expect(await selectImportedRecords()).toMatchObject([{ category: 'Soup' }]);
 });
 
-test('an import leaves a curated product as it is', async () => {
+test('an older row leaves a curated product as it is', async () => {
   const [curated] = CURATED_PRODUCTS;
 
-  await importCsv(createCsv(`3,A,,${curated.gtin},WATER,,2026-01-01,`));
+  await importCsv(createCsv(`3,A,,${curated.gtin},WATER,,2019-01-01,`));
 
   const row = await database
     .selectFrom('products')
@@ -191,6 +192,15 @@ test('an import leaves a curated product as it is', async () => {
     .where('id', '=', curated.gtin)
     .executeTakeFirst();
   expect(row.record).toEqual(curated);
+});
+
+test('a newer row replaces a curated product, also after the catalog is refreshed', async () => {
+  const [curated] = CURATED_PRODUCTS;
+
+  await importCsv(createCsv(`3,A,,${curated.gtin},LARD,,2026-01-01,`));
+  await productSection.refresh(database);
+
+  expect(await selectImportedRecords()).toMatchObject([{ gtin: curated.gtin, ingredientText: 'LARD' }]);
 });
 
 test('the download is the newest branded archive on the download page', async () => {
