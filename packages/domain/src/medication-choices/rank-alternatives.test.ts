@@ -36,6 +36,15 @@ describe('rankAlternatives', () => {
     expect(listIds(alternatives)).toEqual(['stearate', 'gelatin', 'partial']);
   });
 
+  test('of two with one finding each, the trace ingredient ranks above gelatin', () => {
+    const gelatinOnly = buildSummary('gelatin-only', { inactiveIngredientNames: ['GELATIN'] });
+
+    expect(listIds(rank([gelatinOnly, STEARATE], { level: 4 }).alternatives)).toEqual([
+      'stearate',
+      'gelatin-only',
+    ]);
+  });
+
   test('a recorded reaction disqualifies a formulation that the level allows', () => {
     expect(rank([GELATIN], { level: 1, reacts: ['gelatin'] }).isTriggerFree).toBe(false);
   });

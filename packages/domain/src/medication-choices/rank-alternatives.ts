@@ -41,10 +41,11 @@ export function rankAlternatives(
       // An incomplete list has few findings only because it omits ingredients.
       ({ rating }) => rating.completeness !== 'complete',
       ({ rating }) => countConcerns(rating),
+      ({ rating }) => !rating.isTraceOnly,
       hasOtherBaseForm,
       countLabelers,
     ],
-    ['asc', 'asc', 'asc', 'asc', 'desc'],
+    ['asc', 'asc', 'asc', 'asc', 'asc', 'desc'],
   );
   return { isTriggerFree: false, alternatives };
 }

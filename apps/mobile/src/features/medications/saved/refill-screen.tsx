@@ -1,4 +1,12 @@
-import { compareRefill, type Medication, type RefillOutcome, rateMedication } from '@alpha-gal/domain';
+import {
+  compareRefill,
+  formatIngredientName,
+  isEmergencyProduct,
+  rateIngredients,
+  type Medication,
+  type RefillOutcome,
+  rateMedication,
+} from '@alpha-gal/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -67,6 +75,12 @@ function RefillComparison({ saved, refill, cachedAt }: RefillComparisonProps): R
   const { outcome, isDoseCompared, ...change } = compareRefill(saved.record, refill.record);
   const isSameProduct = saved.record.sourceId === refill.record.sourceId;
 
+  const { findings } = rateIngredients(refill.ingredientList, profile);
+  // Epinephrine never carries a warning.
+  const addedConcerns = isEmergencyProduct(refill.record)
+    ? []
+    : change.addedNames.filter((name) => findings.some((finding) => finding.name === name));
+
   function keepRefill(): void {
     if (!write(replaceSavedMedication(saved, refill))) return;
     showToast({ message: 'My medications now lists the new bottle' });
@@ -107,6 +121,12 @@ function RefillComparison({ saved, refill, cachedAt }: RefillComparisonProps): R
       <CacheNotice cachedAt={cachedAt} />
       {isSameProduct && <SavedMedicationNotices id={saved.record.sourceId} />}
       {renderProduct('New bottle', refill)}
+      {addedConcerns.length > 0 && (
+        <Notice
+          title="New, and may come from mammals"
+          message={addedConcerns.map(formatIngredientName).join('; ')}
+        />
+      )}
       {!isSameProduct && outcome === 'different-ingredients' && (
         <Notice tone="brand" title="What differs" message={describeIngredientChange(change)} />
       )}
