@@ -112,7 +112,7 @@ describe('sharing', () => {
 
     await pressButton('Share this note');
 
-    for (const text of [CAPSULE_NDC, 'Gelatin', 'plant or animal origin', '59779-291', DISCLAIMER]) {
+    for (const text of ['NDC 0363-0003', 'Gelatin', 'plant or animal origin', '59779-291', DISCLAIMER]) {
       expect(services.sharing.sharedTexts[0]).toContain(text);
     }
   });

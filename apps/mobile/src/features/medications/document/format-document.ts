@@ -18,7 +18,7 @@ const STYLE_SHEET = `
 
 export function formatAsText({ title, introduction, sections }: SharedDocument): string {
   const paragraphs = sections.map((section) =>
-    [`${section.title}:`, ...section.lines.map((line) => (section.isList ? `• ${line}` : line))].join('\n'),
+    [section.title, ...section.lines.map((line) => (section.isList ? `• ${line}` : line))].join('\n'),
   );
   return [title, introduction, ...paragraphs, DISCLAIMER].join('\n\n');
 }
