@@ -1,5 +1,6 @@
 import type { Collection } from '../../store/index.ts';
 
-export const watchCollections: Collection[] = [];
+export { useWatchLink } from './use-watch-link.ts';
+export { WatchStatusRow } from './watch-status-row.tsx';
 
-export function useWatchLink(): void {}
+export const watchCollections: Collection[] = [];
