@@ -1,10 +1,10 @@
 import { formatCount } from '@alpha-gal/domain';
-import pillEmoji from '@lobehub/fluent-emoji-3d/assets/1f48a.webp';
 import { router } from 'expo-router';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import type { ReactElement } from 'react';
 
-import { Badge, EmojiTile, ListRow } from '../../../ui/index.ts';
+import { Badge, IconTile, ListRow } from '../../../ui/index.ts';
 import { useMyMedications } from './use-my-medications.ts';
 
 /** A row for a `ListCard`. It leads to My medications, and reports ingredient changes. */
@@ -14,7 +14,7 @@ export function MyMedicationsRow(): ReactElement {
   const changedCount = saved.filter(({ hasChanged }) => hasChanged).length;
   return (
     <ListRow
-      leading={<EmojiTile source={pillEmoji} />}
+      leading={<IconTile icon={BookmarkSimpleIcon} />}
       title="My medications"
       subtitle={count > 0 ? formatCount(count, 'medication') : 'Save what you take, and check refills'}
       onPress={() => router.push('/medications/saved')}
