@@ -19,7 +19,9 @@ const featureSchema = z.object({
   geometry: z
     .union([
       z.object({ type: z.literal('Point'), coordinates: z.tuple([z.number(), z.number()], z.number()) }),
-      z.object({ type: z.string().refine((type) => type !== 'Point') }),
+      z.object({
+        type: z.string().refine((type) => type !== 'Point', 'a Point needs two numbers as coordinates'),
+      }),
     ])
     .nullish(),
   properties: z.object({

@@ -26,7 +26,7 @@ import { usePlaceMarkers } from './use-place-markers.tsx';
 const UNITED_STATES: MapCamera = { lat: 38.5, lng: -96, zoom: 2 };
 /** At zoom 0, the miles at the equator that half of a phone's width covers. */
 const HALF_SCREEN_MILES = 9000;
-const FITTED_PLACE_COUNT = 8;
+const FITTED_PLACE_COUNT = 5;
 
 type DiningMapProps = {
   search: DiningSearch;

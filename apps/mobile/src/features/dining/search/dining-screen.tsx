@@ -1,7 +1,7 @@
 import { MAX_DINING_TERM_LENGTH } from '@alpha-gal/api';
 import type { City, Coordinates } from '@alpha-gal/domain';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { Column, EmergencyButton, Row, Screen, SearchField, useShowToast } from '../../../ui/index.ts';
@@ -14,9 +14,11 @@ import { type DiningFilters, type SearchArea, useDiningSearch } from './use-dini
 import { useUserPosition } from './use-user-position.ts';
 
 const TYPING_DELAY_MS = 200;
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 375;
 
 export function DiningScreen(): ReactElement {
   const showToast = useShowToast();
+  const { width, fontScale } = useWindowDimensions();
   const [isMapShown, setIsMapShown] = useState(false);
   const [text, setText] = useState('');
   const [debouncedTerm] = useDebounce(text.trim(), TYPING_DELAY_MS);
@@ -61,6 +63,7 @@ export function DiningScreen(): ReactElement {
         <Column isFlexible>
           <SearchField
             label="Restaurant or city"
+            placeholder={width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'Search' : 'Restaurant or city'}
             maxLength={MAX_DINING_TERM_LENGTH}
             value={text}
             onChangeText={setText}

@@ -21,24 +21,25 @@ export function useUserPosition(): UserPosition {
     position: null,
   });
 
-  async function locateUser(getPermission: () => Promise<LocationPermission>): Promise<Coordinates | null> {
-    try {
-      const permission = await getPermission();
-      if (permission !== 'granted') {
-        setState({ status: permission, position: null });
-        return null;
-      }
-      setState((previous) => (previous.position ? previous : { status: 'locating', position: null }));
-      const position = await location.getPosition();
-      setState({ status: 'located', position });
-      return position;
-    } catch {
-      setState({ status: 'unavailable', position: null });
+  async function readPosition(permission: LocationPermission): Promise<Coordinates | null> {
+    if (permission !== 'granted') {
+      setState({ status: permission, position: null });
       return null;
     }
+    setState((previous) => (previous.position ? previous : { status: 'locating', position: null }));
+    const position = await location.getPosition();
+    setState({ status: 'located', position });
+    return position;
   }
 
-  const refreshPosition = useEffectEvent(() => void locateUser(location.getPermission));
+  function locateUser(permission: Promise<LocationPermission>): Promise<Coordinates | null> {
+    return permission.then(readPosition).catch(() => {
+      setState({ status: 'unavailable', position: null });
+      return null;
+    });
+  }
+
+  const refreshPosition = useEffectEvent(() => void locateUser(location.getPermission()));
   useEffect(() => {
     refreshPosition();
     // The user may come back from Settings, or from a drive.
@@ -48,5 +49,5 @@ export function useUserPosition(): UserPosition {
     return () => subscription.remove();
   }, []);
 
-  return { ...state, requestPosition: () => locateUser(location.requestPermission) };
+  return { ...state, requestPosition: () => locateUser(location.requestPermission()) };
 }
