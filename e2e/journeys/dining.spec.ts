@@ -28,7 +28,7 @@ test('after the map is dragged, "Search this area" moves the list there', async 
   await page.mouse.move(140, 640, { steps: 3 });
   await page.mouse.up();
   await pressButton(page, 'Search this area');
-  await pressButton(page, 'List');
+  await pressButton(page, /^List$/);
 
   await expect(page.getByText(/of the map’s center/)).toBeVisible();
 });
