@@ -24,8 +24,7 @@ module.exports = function configureWatchTarget(config) {
     if (!target) throw new Error(`No target is named ${TARGET_NAME}; check the order of plugins in app.json`);
 
     target.setBuildSetting('API_URL', process.env.EXPO_PUBLIC_API_URL ?? '');
-    const dependencies = target.props.packageProductDependencies ?? [];
-    if (!dependencies.some(({ props }) => props.productName === PRODUCT_NAME)) linkPackage(project, target);
+    linkPackage(project, target);
     return projectConfig;
   });
 };
