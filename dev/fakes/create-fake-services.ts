@@ -49,8 +49,10 @@ export type FakeServices = Services & {
 
 /** Fakes for the device, and the real backend client over `http`. */
 export function createFakeServices(http: AxiosInstance, storedValues?: Record<string, string>): FakeServices {
+  const clock = createFakeClock();
+  const storage = createFakeKeyValueStorage(storedValues);
   return {
-    clock: createFakeClock(),
+    clock,
     connectivity: createFakeConnectivity(http),
     DatePicker: FakeDatePicker,
     dialer: createFakeDialer(),
@@ -71,9 +73,9 @@ export function createFakeServices(http: AxiosInstance, storedValues?: Record<st
     secureStorage: createFakeSecureStorage(storedValues),
     restaurantSource: createBackendRestaurantSource(http),
     watchLink: createFakeWatchLink(),
-    purchases: createFakePurchases(),
+    purchases: createFakePurchases(storage, clock),
     sqlite: createFakeSqlite(),
     fileTransfer: createFakeFileTransfer(),
-    storage: createFakeKeyValueStorage(storedValues),
+    storage,
   };
 }

@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Database } from '../../apps/server/src/database/connection.ts';
 import type { Clock, ServerDependencies } from '../../apps/server/src/dependencies.ts';
 import type { Mailer, MailMessage } from '../../apps/server/src/mailer.ts';
+import { createFakePurchaseVerifier } from './purchase-verifier.ts';
 
 /** Every test and benchmark client has the same address. */
 const UNREACHABLE_LIMIT = 1_000_000_000;
@@ -20,6 +21,7 @@ export function createDevDependencies(
     database,
     clock: createDevClock(),
     mailer: createMemoryMailer(),
+    purchaseVerifiers: { apple: createFakePurchaseVerifier() },
     authSecret: 'development-only',
     mediaDirectory: path.join(tmpdir(), `alpha-gal-media-${randomUUID()}`),
     clientLimits: { writesPerMinute: UNREACHABLE_LIMIT, codeRequestsPerHour: UNREACHABLE_LIMIT },

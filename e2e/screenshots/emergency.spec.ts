@@ -27,3 +27,8 @@ defineScreenshot('emergency-number', async (page) => {
   await page.getByLabel('Number', { exact: true }).fill('9');
   await pressButton(page, 'Save');
 });
+
+defineScreenshot('emergency-after-crash', async (page) => {
+  await openApp(page, '/', { configureServices: (services) => (services.storage.getAllKeys = undefined) });
+  await waitForText(page, 'Something went wrong');
+});

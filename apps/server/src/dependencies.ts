@@ -1,5 +1,6 @@
 import type { Database } from './database/connection.ts';
 import type { Mailer } from './mailer.ts';
+import type { PurchaseVerifiers } from './purchase-verifier.ts';
 
 export type Clock = { getCurrentDate(): Date };
 
@@ -11,6 +12,7 @@ export type ServerDependencies = {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  purchaseVerifiers: PurchaseVerifiers;
   /** The key of the hashes of sign-in codes and rate-limit counters. */
   authSecret: string;
   /** An absolute path. A user's files go in `getUserMediaDirectory`, which is removed with the account. */

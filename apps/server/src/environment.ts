@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
+import { storeEnvironmentSchema } from './features/purchases/index.ts';
+
 const MIN_SECRET_LENGTH = 32;
 
-const databaseEnvironmentSchema = z.object({
+const serverEnvironmentSchema = storeEnvironmentSchema.extend({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error: 'must be a URL such as postgres://user@host:5432/database',
   }),
-});
-
-const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' }),
@@ -28,14 +27,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
 export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema>;
 
 export function parseServerEnvironment(variables: NodeJS.ProcessEnv): ServerEnvironment {
-  return parseEnvironment(serverEnvironmentSchema, variables);
-}
-
-function parseEnvironment<Schema extends z.ZodType>(
-  schema: Schema,
-  variables: NodeJS.ProcessEnv,
-): z.infer<Schema> {
-  const result = schema.safeParse(variables);
+  const result = serverEnvironmentSchema.safeParse(variables);
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

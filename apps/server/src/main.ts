@@ -9,6 +9,7 @@ import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { parseServerEnvironment } from './environment.ts';
+import { createStoreVerifiers } from './features/purchases/index.ts';
 import { createSmtpMailer } from './mailer.ts';
 
 await runCommand(async () => {
@@ -21,6 +22,7 @@ await runCommand(async () => {
     database,
     clock: { getCurrentDate: () => new Date() },
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    purchaseVerifiers: createStoreVerifiers(environment),
     authSecret: environment.AUTH_SECRET,
     mediaDirectory: path.resolve(environment.MEDIA_DIRECTORY),
     clientLimits: {

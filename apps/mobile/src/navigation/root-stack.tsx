@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { useMedicationRefresh } from '../features/medications/index.ts';
 import { OnboardingGate } from '../features/onboarding/index.ts';
+import { useEntitlementRefresh } from '../features/premium/index.ts';
 import { useWatchLink } from '../features/watch/index.ts';
 import { useServices } from '../services/index.ts';
 import { useColors } from '../ui/index.ts';
@@ -13,6 +14,7 @@ const UNGATED_ROUTE_PATTERN = /^(onboarding|emergency|medical-card|about)/;
 export function RootStack(): ReactElement {
   const colors = useColors();
   const { notifications } = useServices();
+  useEntitlementRefresh();
   useMedicationRefresh();
   useWatchLink();
   useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications]);

@@ -58,12 +58,13 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
-  label: { fontFamily: fonts.semibold, fontSize: 11.5, lineHeight: 15 },
+  label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
   scanButton: {
     width: 54,
     height: 52,

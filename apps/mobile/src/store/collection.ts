@@ -33,8 +33,10 @@ export function defineCollection<Value extends StoredRecord>(
 ): Collection<Value> {
   const { name: collectionName, schema, isSynced } = definition;
   // `loadRecords` and `replace` have validated every value under this name.
-  const selectRecords = (state: RootState): ReadonlyMap<string, Value> | undefined =>
+  const selectLoaded = (state: RootState): ReadonlyMap<string, Value> | undefined =>
     state.records.recordsByCollection[collectionName] as ReadonlyMap<string, Value> | undefined;
+  const selectChanges = (state: RootState): ReadonlyMap<string, Value | null> | undefined =>
+    state.records.changesByCollection[collectionName] as ReadonlyMap<string, Value | null> | undefined;
   const getDeletionId = (id: string): string => `${collectionName}/${id}`;
 
   /** Later than the record's last change even when the clock is behind, so that a change follows what it replaces. */
@@ -46,8 +48,15 @@ export function defineCollection<Value extends StoredRecord>(
 
   const collection: Collection<Value> = {
     ...definition,
-    selectAll: createSelector(selectRecords, (records) => Array.from(records?.values() ?? [])),
-    selectById: (state, id) => selectRecords(state)?.get(id),
+    selectAll: createSelector([selectLoaded, selectChanges], (loaded, changes) => {
+      const records = new Map<string, Value | null>(loaded);
+      changes?.forEach((record, id) => records.set(id, record));
+      return Array.from(records.values()).filter((record) => record !== null);
+    }),
+    selectById(state, id) {
+      const change = selectChanges(state)?.get(id);
+      return change === undefined ? selectLoaded(state)?.get(id) : (change ?? undefined);
+    },
 
     save:
       (value) =>

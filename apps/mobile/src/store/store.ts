@@ -22,7 +22,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createStore(services: Services, collections: CollectionDefinition[]): AppStore {
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { records: loadRecords(services.storage, collections) },
+    preloadedState: { records: { ...loadRecords(services.storage, collections), changesByCollection: {} } },
     // The two development checks walk the whole state on every action, and it holds years of records.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -18,7 +18,7 @@ export function Badge({
   const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
-      {BadgeIcon && <BadgeIcon size={15} color={colors[color]} weight="fill" />}
+      {BadgeIcon && <BadgeIcon size={15} color={colors[color]} weight="fill" style={{ flexShrink: 0 }} />}
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>

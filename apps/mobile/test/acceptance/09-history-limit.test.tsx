@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 
 import { storeMeal } from '../../../../dev/fakes/stored-log.ts';
-import { storeSetting } from '../../../../dev/fakes/stored-records.ts';
-import { createOnboardedServices, pressButton, renderApp, restartApp } from '../render-app.tsx';
+import { createOnboardedServices, pressButton, renderApp } from '../render-app.tsx';
 
 test('a meal from 40 days ago is hidden from a free user, and shown after the upgrade', async () => {
   const services = createOnboardedServices();
@@ -16,8 +15,9 @@ test('a meal from 40 days ago is hidden from a free user, and shown after the up
   expect(await screen.findByText('See your whole year')).toBeOnTheScreen();
   expect(screen.queryByText('Lentil soup')).not.toBeOnTheScreen();
 
-  storeSetting(services.storage, 'premium-until', addDays(new Date(), 30).toISOString());
-  await restartApp(services, '/log');
+  await pressButton(/Yearly/, 'radio');
+  await pressButton('Get Premium');
+  await screen.findByText('Premium is on. Thank you.');
   await pressButton('Year', 'tab');
 
   expect(await screen.findByText('Lentil soup')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { capitalize, upperFirst } from 'es-toolkit';
 import type { MedicationRecord } from './types.ts';
 
 const UPPERCASE_WORDS = new Set(
-  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc mmr np yf ars'.split(
+  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc ib mmr np yf ars'.split(
     ' ',
   ),
 );

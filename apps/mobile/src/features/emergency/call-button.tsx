@@ -9,9 +9,17 @@ export function getCallFailureAdvice(emergencyNumber: string): string {
   return `Dial ${emergencyNumber} on any other phone, and shout for someone nearby. In parts of the US you can text 911. Don’t drive yourself.`;
 }
 
-export function CallButton({ variant }: { variant: 'emergency' | 'onEmergencyBand' }): ReactElement {
+type CallButtonProps = { variant: 'emergency' | 'onEmergencyBand' };
+
+export function CallButton({ variant }: CallButtonProps): ReactElement {
+  return <CallNumberButton variant={variant} emergencyNumber={useEmergencyNumber()} />;
+}
+
+export function CallNumberButton({
+  variant,
+  emergencyNumber,
+}: CallButtonProps & { emergencyNumber: string }): ReactElement {
   const { dialer } = useServices();
-  const emergencyNumber = useEmergencyNumber();
   const [hasFailed, setHasFailed] = useState(false);
 
   function callEmergencyServices(): void {

@@ -144,3 +144,18 @@ describe('the second-dose timer', () => {
     expect(notifications.scheduled.has('second-dose')).toBe(false);
   });
 });
+
+test('the call button still works after the app has crashed', async () => {
+  const services = createOnboardedServices();
+  services.storage.getAllKeys = () => {
+    throw new Error('The storage is damaged');
+  };
+  // React reports the error that the boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp(services);
+
+  await pressButton('Call 911');
+
+  expect(services.dialer.dialedNumbers).toEqual(['911']);
+  consoleError.mockRestore();
+});

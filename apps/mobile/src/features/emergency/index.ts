@@ -1,4 +1,5 @@
 export { refreshBundledRecords, selectBundledRecords } from './bundled-records.ts';
+export { EmergencyFallback } from './emergency-fallback.tsx';
 export { EmergencyNumberRow } from './emergency-number-row.tsx';
 export { EmergencyNumberScreen } from './emergency-number-screen.tsx';
 export { EmergencyProduct } from './emergency-product.tsx';

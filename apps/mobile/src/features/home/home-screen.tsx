@@ -1,6 +1,5 @@
 import { format } from 'date-fns';
 import { router } from 'expo-router';
-import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { ChefHatIcon } from 'phosphor-react-native/src/icons/ChefHat';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
@@ -26,7 +25,7 @@ import {
   useColors,
 } from '../../ui/index.ts';
 import { TodaysMeals } from '../log/index.ts';
-import { MedicationSearchButton } from '../medications/index.ts';
+import { MedicationSearchButton, MyMedicationsRow } from '../medications/index.ts';
 import { LatestVitals } from '../vitals/index.ts';
 import { ActionTiles } from './action-tiles.tsx';
 
@@ -37,12 +36,6 @@ const LINKS = [
     subtitle: 'Show it to your care team',
     icon: IdentificationCardIcon,
     path: '/medical-card',
-  },
-  {
-    title: 'My medications',
-    subtitle: 'The ones you saved',
-    icon: BookmarkSimpleIcon,
-    path: '/medications/saved',
   },
 ] as const;
 
@@ -82,6 +75,7 @@ export function HomeScreen(): ReactElement {
         <LatestVitals />
       </Section>
       <ListCard>
+        <MyMedicationsRow />
         {LINKS.map(({ title, subtitle, icon, path }) => (
           <ListRow
             key={path}

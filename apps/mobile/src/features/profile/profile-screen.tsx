@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Disclaimer, ListCard, Screen, Section, StackHeader } from '../../ui/index.ts';
+import { AboutSection } from '../about/index.ts';
 import { AccountCard } from '../account/index.ts';
 import { EmergencyNumberRow } from '../emergency/index.ts';
 import { CheckInRow } from '../log/index.ts';
 import { MyMedicationsRow } from '../medications/index.ts';
+import { PremiumRow } from '../premium/index.ts';
 import { SensitivitySection, TolerancesSection } from '../sensitivity/index.ts';
 import { DataSection } from './data-section.tsx';
 
@@ -25,6 +27,12 @@ export function ProfileScreen(): ReactElement {
           <CheckInRow />
         </ListCard>
       </Section>
+      <Section title="Premium">
+        <ListCard>
+          <PremiumRow />
+        </ListCard>
+      </Section>
+      <AboutSection />
       <DataSection />
       <Disclaimer />
     </Screen>

@@ -1,7 +1,3 @@
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-
-import type { ServerDependencies } from '../../dependencies.ts';
-
-export type PurchaseTables = object;
-export const purchaseRoutes: FastifyPluginCallbackZod<ServerDependencies> = (_app, _dependencies, done) =>
-  done();
+export { createStoreVerifiers, storeEnvironmentSchema } from './create-store-verifiers.ts';
+export { purchaseRoutes } from './routes.ts';
+export type { PurchaseTables } from './tables.ts';

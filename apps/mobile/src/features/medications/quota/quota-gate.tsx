@@ -15,7 +15,9 @@ export function QuotaGate({
 }): ReactElement {
   const dispatch = useAppDispatch();
   // Decided once, so that neither midnight nor a refetch closes or recounts an open detail.
-  const [admittedProduct] = useState(() => (dispatch(checkDetailAccess(product)) ? product : null));
+  const [admittedProduct, setAdmittedProduct] = useState(() =>
+    dispatch(checkDetailAccess(product)) ? product : null,
+  );
   useEffect(() => {
     if (admittedProduct) dispatch(recordDetailOpened(admittedProduct));
   }, [dispatch, admittedProduct]);
@@ -23,7 +25,7 @@ export function QuotaGate({
   if (admittedProduct) return children;
   return (
     <Screen header={<StackHeader />}>
-      <QuotaPaywall onClose={navigateBack} />
+      <QuotaPaywall onClose={navigateBack} onActivated={() => setAdmittedProduct(product)} />
     </Screen>
   );
 }

@@ -10,13 +10,21 @@ type MedicationOpener = { openMedication: (product: QuotaSubject) => void; paywa
 /** Opens a product's detail, or the paywall when the quota is used up. The caller renders `paywall`. */
 export function useOpenMedication(): MedicationOpener {
   const dispatch = useAppDispatch();
-  const [isPaywallOpen, setIsPaywallOpen] = useState(false);
+  const [blockedProduct, setBlockedProduct] = useState<QuotaSubject | null>(null);
+
+  function openMedication(product: QuotaSubject): void {
+    const hasAccess = dispatch(checkDetailAccess(product));
+    setBlockedProduct(hasAccess ? null : product);
+    if (hasAccess) router.push({ pathname: '/medications/[id]', params: { id: product.sourceId } });
+  }
+
   return {
-    openMedication(product) {
-      if (dispatch(checkDetailAccess(product)))
-        router.push({ pathname: '/medications/[id]', params: { id: product.sourceId } });
-      else setIsPaywallOpen(true);
-    },
-    paywall: isPaywallOpen ? <QuotaPaywall onClose={() => setIsPaywallOpen(false)} /> : null,
+    openMedication,
+    paywall: blockedProduct && (
+      <QuotaPaywall
+        onClose={() => setBlockedProduct(null)}
+        onActivated={() => openMedication(blockedProduct)}
+      />
+    ),
   };
 }
