@@ -10,7 +10,6 @@ import { offlineCatalogCollections } from './features/offline-catalog/index.ts';
 import { premiumCollections } from './features/premium/index.ts';
 import { scanCollections } from './features/scan/index.ts';
 import { sensitivityCollections } from './features/sensitivity/index.ts';
-import { watchCollections } from './features/watch/index.ts';
 import { type Collection, deletions } from './store/index.ts';
 
 /** Everything that is loaded from the phone's storage at start-up. */
@@ -21,7 +20,6 @@ export const COLLECTIONS: Collection[] = [
   ...logCollections,
   ...scanCollections,
   ...medicalCardCollections,
-  ...watchCollections,
   ...communityCollections,
   ...insightsCollections,
   ...offlineCatalogCollections,

@@ -1,9 +1,19 @@
 export { recordEpinephrineDose } from './actions.ts';
 export { CheckInRow } from './check-in-row.tsx';
+export { MEAL_EMOJI, REACTION_EMOJI } from './entries/entry-emoji.ts';
+export {
+  COFACTOR_LABELS,
+  EXPOSURE_LABELS,
+  METHOD_LABELS,
+  SEVERITY_LABELS,
+  SYMPTOM_LABELS,
+  TREATMENT_LABELS,
+} from './entries/labels.ts';
 export { ExposureScreen } from './exposure/exposure-screen.tsx';
 export { MealScreen } from './meal/meal-screen.tsx';
 export { ReactionDetailScreen } from './reaction/reaction-detail-screen.tsx';
 export { ReactionFormScreen } from './reaction/reaction-form-screen.tsx';
-export { checkInsEnabled, exposures, logCollections, meals, reactions } from './records.ts';
+export { checkInsEnabled, exposures, logCollections, meals, reactions, selectLogRecords } from './records.ts';
 export { LogScreen } from './timeline/log-screen.tsx';
+export { TimelineList } from './timeline/timeline-list.tsx';
 export { TodaysMeals } from './todays-meals.tsx';

@@ -53,7 +53,7 @@ export function useMedicalCard(): SharedDocument {
   };
 }
 
-function useHistoryLines(): string[] {
+export function useHistoryLines(): string[] {
   const profile = useAppSelector(healthProfile.select);
   const reactionNames = useAppSelector(tolerances.selectAll)
     .filter(({ status }) => status === 'reacts')
@@ -68,7 +68,7 @@ function useHistoryLines(): string[] {
   ];
 }
 
-function useMedicationLines(): string[] {
+export function useMedicationLines(): string[] {
   const savedLines = useAppSelector(savedMedications.selectAll).map(({ record }) =>
     [formatMedicationTitle(record), record.form && formatForm(record.form).toLowerCase()]
       .filter(Boolean)

@@ -1,2 +1,3 @@
 export { OnboardingGate } from './onboarding-gate.tsx';
+export { OnboardingHeader } from './onboarding-header.tsx';
 export { OnboardingScreen } from './onboarding-screen.tsx';

@@ -8,6 +8,7 @@ import { CheckInRow } from '../log/index.ts';
 import { MyMedicationsRow } from '../medications/index.ts';
 import { PremiumRow } from '../premium/index.ts';
 import { SensitivitySection, TolerancesSection } from '../sensitivity/index.ts';
+import { WatchStatusRow } from '../watch/index.ts';
 import { DataSection } from './data-section.tsx';
 
 export function ProfileScreen(): ReactElement {
@@ -22,9 +23,10 @@ export function ProfileScreen(): ReactElement {
           <MyMedicationsRow />
         </ListCard>
       </Section>
-      <Section title="Reminders">
+      <Section title="Reminders and watch">
         <ListCard>
           <CheckInRow />
+          <WatchStatusRow />
         </ListCard>
       </Section>
       <Section title="Premium">
