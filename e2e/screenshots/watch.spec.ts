@@ -5,7 +5,7 @@ defineScreenshot('watch-status-installed', async (page) => {
   await openApp(page, '/profile', {
     configureServices: (services) => services.watchLink.setStatus('installed'),
   });
-  await waitForText(page, 'Set up.');
+  await waitForText(page, 'Installed.');
   await page.getByText('Apple Watch').scrollIntoViewIfNeeded();
 });
 

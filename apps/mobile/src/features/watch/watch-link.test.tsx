@@ -225,7 +225,7 @@ describe('the status row', () => {
     ['unsupported', /needs an iPhone/],
     ['not-paired', /No watch is paired/],
     ['not-installed', /Install Alpha-Gal/],
-    ['installed', /Set up/],
+    ['installed', /^Installed/],
   ])('describes the status %s', async (status, expected) => {
     await act(() => services.watchLink.setStatus(status));
 
