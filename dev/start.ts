@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 
 import { runCommand } from '../apps/server/src/commands/run-command.ts';
+import { loadSamples } from './samples/load-samples.ts';
 import { createDatabaseIfAbsent, DATABASE_URL } from './server/databases.ts';
 import { startMailCatcher } from './server/mail-catcher.ts';
 import { startDevServer } from './server/start-dev-server.ts';
@@ -26,8 +27,15 @@ await runCommand(async () => {
   const server = await startDevServer(
     DATABASE_URL,
     { host: values.lan ? '0.0.0.0' : '127.0.0.1', port },
-    { dependencyOverrides: { mailer: mailCatcher.mailer, mediaDirectory } },
+    {
+      dependencyOverrides: {
+        mailer: mailCatcher.mailer,
+        mediaDirectory,
+        contactEmail: process.env.CONTACT_EMAIL,
+      },
+    },
   );
+  await loadSamples(DATABASE_URL, mediaDirectory);
   console.log(`API      ${apiUrl} (described at /openapi.json)`);
   console.log(`Mail     ${mailCatcher.url} (sign-in codes are printed here)`);
   console.log(`Metro    http://${phoneHost}:${METRO_PORT} (for a development build)`);

@@ -17,6 +17,8 @@ export type ServerDependencies = {
   authSecret: string;
   /** An absolute path. A user's files go in `getUserMediaDirectory`, which is removed with the account. */
   mediaDirectory: string;
+  /** Published beside the community rules. */
+  contactEmail?: string;
   clientLimits: ClientLimits;
   /** The comma-separated addresses or ranges of the proxies whose X-Forwarded-For header names the client. */
   trustedProxies?: string;

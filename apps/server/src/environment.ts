@@ -19,6 +19,7 @@ const serverEnvironmentSchema = storeEnvironmentSchema.extend({
     .string({ error: `must be at least ${MIN_SECRET_LENGTH} random characters; try openssl rand -hex 32` })
     .min(MIN_SECRET_LENGTH),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),
+  CONTACT_EMAIL: z.email({ error: 'must be the address at which users reach the curators' }).optional(),
   TRUSTED_PROXIES: z.string().optional(),
   CLIENT_WRITES_PER_MINUTE: z.coerce.number().int().positive().default(600),
   CLIENT_CODE_REQUESTS_PER_HOUR: z.coerce.number().int().positive().default(30),

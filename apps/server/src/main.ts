@@ -25,6 +25,7 @@ await runCommand(async () => {
     purchaseVerifiers: createStoreVerifiers(environment),
     authSecret: environment.AUTH_SECRET,
     mediaDirectory: path.resolve(environment.MEDIA_DIRECTORY),
+    contactEmail: environment.CONTACT_EMAIL,
     clientLimits: {
       writesPerMinute: environment.CLIENT_WRITES_PER_MINUTE,
       codeRequestsPerHour: environment.CLIENT_CODE_REQUESTS_PER_HOUR,

@@ -8,7 +8,7 @@ import { runCuratorCommand } from './curator.ts';
 
 const RECIPE = { title: 'Rice', ingredients: ['1 cup rice'], steps: ['Boil it.'] };
 
-const server = await createTestServer();
+const server = await createTestServer({ contactEmail: 'curators@example.com' });
 const { app, database, dependencies } = server;
 const guest = createClient(app);
 const restaurants = await database.selectFrom('restaurants').selectAll().orderBy('id').execute();
@@ -57,6 +57,20 @@ describe('feeds', () => {
     await stranger.post();
 
     expect(await reader.listIds('/posts?feed=following')).toEqual(posts.map(({ id }) => id).reverse());
+  });
+
+  test('Following omits nothing when more members have posted than fit on a page', async () => {
+    const members = await Promise.all(range(25).map(() => createMember(server)));
+    const expectedIds = [];
+    for (const member of [...members, ...members.slice(0, 5)]) {
+      await reader.send('PUT', `/follows/${member.id}`);
+      expectedIds.unshift((await member.post()).id);
+    }
+
+    const { posts, nextCursor } = await reader.read('/posts?feed=following');
+    const lastIds = await reader.listIds(`/posts?feed=following&cursor=${nextCursor}`);
+
+    expect([...posts.map(({ id }) => id), ...lastIds]).toEqual(expectedIds);
   });
 
   test('Following needs an account', async () => {
@@ -260,6 +274,10 @@ describe('moderation', () => {
     'Assorted sides at Dickey’s in Cumming',
   ])('the filter accepts “%s”', async (body) => {
     expect((await author.post({ kind: 'text', body })).body).toBe(body);
+  });
+
+  test('a guest reads the contact address', async () => {
+    expect(await guest.read('/contact')).toEqual({ email: 'curators@example.com' });
   });
 
   test('an objectionable name is replaced', async () => {

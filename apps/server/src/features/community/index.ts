@@ -1,3 +1,4 @@
+import { contactSchema } from '@alpha-gal/api';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
@@ -10,5 +11,8 @@ export type { CommunityTables } from './tables.ts';
 export const communityRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, dependencies, done) => {
   app.register(postRoutes, dependencies);
   app.register(memberRoutes, dependencies);
+  app.get('/contact', { schema: { response: { 200: contactSchema } } }, () => ({
+    email: dependencies.contactEmail ?? null,
+  }));
   done();
 };

@@ -22,18 +22,23 @@ export function listPosts(
   let selection = selectNewest(database, viewerId, cursor);
   if (kind) selection = selection.where('kind', '=', kind);
   if (authorId) selection = selection.where('authorId', '=', authorId);
-  if (feed === 'latest') return readPage(database, viewerId, selection);
+  return readPage(database, viewerId, feed === 'latest' ? selection : limitToFollowed(selection, viewerId));
+}
 
-  // Merging a page from each followed member costs the same at any depth, however rarely they post.
-  const memberPage = selection.where('authorId', '=', sql.ref<string>('follows.followee_id'));
-  return readPage(
-    database,
-    viewerId,
-    sql`(
-      select sequence_number from follows cross join lateral ${memberPage} as member_page
+/**
+ * A page can hold posts only from the `ROW_LIMIT` followed members who posted last. Finding them takes one
+ * index look-up for each follow, at any depth and however rarely they post.
+ */
+function limitToFollowed(selection: PostSelection, viewerId: string | null): Expression<unknown> {
+  const memberPosts = selection.where('authorId', '=', sql.ref<string>('followee_id'));
+  return sql`(
+    with latest_authors as (
+      select followee_id from follows cross join lateral ${memberPosts.limit(1)} as latest_post
       where follower_id = ${viewerId} order by sequence_number desc limit ${ROW_LIMIT}
-    )`,
-  );
+    )
+    select sequence_number from latest_authors cross join lateral ${memberPosts} as member_posts
+    order by sequence_number desc limit ${ROW_LIMIT}
+  )`;
 }
 
 export function listReviews(
