@@ -3,6 +3,7 @@ import type { Chain, City, Restaurant, RestaurantPage, RestaurantQuery } from '@
 
 import { toRequestError } from '../../services/index.ts';
 import { api, type Cached, fetchWithCache, getServices } from '../../store/index.ts';
+import { COMMUNITY_TAG } from '../community/index.ts';
 
 export const {
   useSearchRestaurantsInfiniteQuery,
@@ -10,7 +11,7 @@ export const {
   useListChainsQuery,
   useGetRestaurantQuery,
   useGetMenuQuery,
-} = api.injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: [COMMUNITY_TAG] }).injectEndpoints({
   endpoints: (build) => ({
     searchRestaurants: build.infiniteQuery<Cached<RestaurantPage>, Omit<RestaurantQuery, 'offset'>, number>({
       infiniteQueryOptions: {
@@ -51,6 +52,8 @@ export const {
     }),
 
     getRestaurant: build.query<Cached<Restaurant>, string>({
+      // A review changes the restaurant's rating.
+      providesTags: [COMMUNITY_TAG],
       queryFn(id, queryApi) {
         const services = getServices(queryApi);
         return fetchWithCache(services, {

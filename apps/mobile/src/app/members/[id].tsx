@@ -1,0 +1,1 @@
+export { MemberPostsScreen as default } from '../../features/community/index.ts';

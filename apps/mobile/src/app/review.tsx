@@ -1,0 +1,1 @@
+export { ReviewFormScreen as default } from '../features/community/index.ts';
