@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from './dependencies.ts';
 import { accountRoutes, registerAuthentication } from './features/accounts/index.ts';
@@ -15,8 +15,10 @@ import { purchaseRoutes } from './features/purchases/index.ts';
 import { snapshotRoutes } from './features/snapshots/index.ts';
 import { syncRoutes } from './features/sync/index.ts';
 import { ApiError } from './http/api-error.ts';
+import { registerConnectionDrain } from './http/drain.ts';
 import { handleError } from './http/error-handler.ts';
 import { registerOpenApi } from './http/openapi.ts';
+import { compileSerializer } from './http/serializer.ts';
 import { registerWriteLimit } from './http/write-limit.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -33,7 +35,7 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
     routerOptions: { maxParamLength: 600 },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'No route matches the method and path');
@@ -46,6 +48,7 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
     done();
   });
 
+  registerConnectionDrain(app);
   registerOpenApi(app);
   registerWriteLimit(app, dependencies.clientLimits.writesPerMinute);
   registerAuthentication(app, dependencies);

@@ -22,7 +22,7 @@ export async function createTestServer(dependencyOverrides = {}) {
     await database.destroy();
     await temporaryDatabase.drop();
   });
-  return { app, database, dependencies, logLines };
+  return { app, database, databaseUrl: temporaryDatabase.url, dependencies, logLines };
 }
 
 /** Imports a directory that holds `contentsByFileName`, and returns what the import reported. */

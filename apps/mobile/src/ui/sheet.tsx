@@ -14,13 +14,18 @@ import { Text } from './text.tsx';
 import { createThemedStyles } from './theme.ts';
 import { radii, SCREEN_MARGIN, spacing } from './tokens.ts';
 
-type SheetProps = { onClose: () => void; children: ReactNode };
+type SheetProps = {
+  onClose: () => void;
+  /** Leaves the screen behind undimmed, as a map needs. */
+  isBackdropClear?: boolean;
+  children: ReactNode;
+};
 
 /**
  * A modal sheet that is open while it is mounted. Its children render outside the current screen,
  * so they navigate with `router` rather than with navigation hooks.
  */
-export function Sheet({ onClose, children }: SheetProps): ReactElement {
+export function Sheet({ onClose, isBackdropClear, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -53,7 +58,7 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
       accessible={false}
       topInset={insets.top}
       onDismiss={handleDismiss}
-      backdropComponent={Backdrop}
+      backdropComponent={isBackdropClear ? ClearBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -106,6 +111,10 @@ export function ConfirmSheet({
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.08} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

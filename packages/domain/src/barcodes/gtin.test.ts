@@ -46,9 +46,9 @@ test.each([
   expect(parseGtin(value)).toEqual({ error });
 });
 
-test('one wrong digit in a UPC-A is always refused', () => {
+test('one wrong digit in a UPC-A is always refused', async () => {
   const offsetArbitrary = fc.integer({ min: 1, max: 9 });
-  fc.assert(
+  await fc.assert(
     fc.property(upcArbitrary, fc.nat(11), offsetArbitrary, (upc, index, offset) => {
       const mistyped = [...upc].with(index, String((Number(upc[index]) + offset) % 10)).join('');
       fc.pre(!mistyped.startsWith('0000'));
@@ -58,8 +58,8 @@ test('one wrong digit in a UPC-A is always refused', () => {
   );
 });
 
-test('a key is printed as the UPC-A that it came from', () => {
-  fc.assert(
+test('a key is printed as the UPC-A that it came from', async () => {
+  await fc.assert(
     fc.property(upcArbitrary, (upc) => formatGtin(parseGtin(upc).gtin) === upc),
     PROPERTY_OPTIONS,
   );

@@ -9,13 +9,13 @@ test('Nashville is about 155 miles from Louisville', () => {
   );
 });
 
-test('the bounds of a radius hold every point within it', () => {
+test('the bounds of a radius hold every point within it', async () => {
   const coordinates = fc.record({
     lat: fc.double({ min: 18, max: 71, noNaN: true }),
     lng: fc.double({ min: -168, max: -66, noNaN: true }),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(coordinates, coordinates, (center, point) => {
       const { south, north, west, east } = getBounds(center, getDistanceMiles(center, point) + 0.01);
       return point.lat >= south && point.lat <= north && point.lng >= west && point.lng <= east;

@@ -29,8 +29,8 @@ const ending = fc.constantFrom('', '.', '. May contain milk.', '. Contains: soy.
 const label = fc.tuple(items, ending).map(([names, suffix]) => names.join(', ') + suffix);
 const level = fc.constantFrom(1, 2, 3, 4);
 
-test('adding a trigger never improves a verdict', () => {
-  fc.assert(
+test('adding a trigger never improves a verdict', async () => {
+  await fc.assert(
     fc.property(items, ending, trigger, fc.nat(), level, (names, suffix, added, position, userLevel) => {
       const extendedNames = names.toSpliced(position % (names.length + 1), 0, added);
 
@@ -43,8 +43,8 @@ test('adding a trigger never improves a verdict', () => {
   );
 });
 
-test('raising the level never improves a verdict', () => {
-  fc.assert(
+test('raising the level never improves a verdict', async () => {
+  await fc.assert(
     fc.property(label, (text) => {
       const severities = ([1, 2, 3, 4] as const).map((userLevel) => SEVERITY[rateLabel(text, userLevel)]);
 
@@ -54,8 +54,8 @@ test('raising the level never improves a verdict', () => {
   );
 });
 
-test('letter case and spacing change nothing', () => {
-  fc.assert(
+test('letter case and spacing change nothing', async () => {
+  await fc.assert(
     fc.property(
       label,
       fc.constantFrom(' ', '   ', '\t', '\u00a0'),
@@ -74,8 +74,8 @@ test('letter case and spacing change nothing', () => {
   );
 });
 
-test('an unrecognized word anywhere prevents safe', () => {
-  fc.assert(
+test('an unrecognized word anywhere prevents safe', async () => {
+  await fc.assert(
     fc.property(
       label,
       fc.nat(),
@@ -96,8 +96,8 @@ test('an unrecognized word anywhere prevents safe', () => {
   );
 });
 
-test('every name is the text of its range, whatever the text', () => {
-  fc.assert(
+test('every name is the text of its range, whatever the text', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.oneof(item, fc.string({ unit: 'grapheme', maxLength: 4 }))), (parts) => {
       const text = parts.join(' ');
       const { ingredients, unrecognizedNames } = parseLabel(text);

@@ -57,7 +57,7 @@ describe('days', () => {
 
   test.each(['America/New_York', 'America/Santiago', 'Asia/Kathmandu', 'Pacific/Kiritimati'])(
     'in %s, each day ends where the next begins',
-    (timeZone) => {
+    async (timeZone) => {
       vi.stubEnv('TZ', timeZone);
       const dates = fc.date({
         min: new Date('2026-01-01'),
@@ -65,7 +65,7 @@ describe('days', () => {
         noInvalidDate: true,
       });
 
-      fc.assert(
+      await fc.assert(
         fc.property(dates, (date) => {
           const { endTime } = getDayInterval(date, 1);
           return getDayInterval(new Date(endTime), 1).startTime === endTime;

@@ -26,8 +26,8 @@ const profileArbitrary = fc.record({
   ),
 });
 
-test('a digest has the bucket of its full list for every profile', () => {
-  fc.assert(
+test('a digest has the bucket of its full list for every profile', async () => {
+  await fc.assert(
     fc.property(listArbitrary, profileArbitrary, (list, profile) => {
       expect(rateDigest(createDigest(list), profile).bucket).toBe(rateIngredients(list, profile).bucket);
     }),

@@ -50,7 +50,7 @@ describe('resolveProduct', () => {
     expect(rateProduct({ category, ingredientText }).bucket).toBe(bucket);
   });
 
-  test('a name or category never improves a verdict', () => {
+  test('a name or category never improves a verdict', async () => {
     const titleArbitrary = fc.constantFrom(
       'VEGAN',
       'DAIRY FREE',
@@ -60,7 +60,7 @@ describe('resolveProduct', () => {
       'HAM',
     );
     const textArbitrary = fc.constantFrom('MILK, SALT', 'SAUSAGE', 'GELATIN', 'LARD', 'XQZWORD', '');
-    fc.assert(
+    await fc.assert(
       fc.property(titleArbitrary, titleArbitrary, textArbitrary, (name, category, ingredientText) => {
         const { bucket } = rateProduct({ name, category, ingredientText });
         expect(compareBuckets(bucket, rateProduct({ ingredientText }).bucket)).toBeLessThanOrEqual(0);

@@ -158,8 +158,8 @@ describe('for any list and profile', () => {
     reacts: fc.array(keyArbitrary, { maxLength: 1 }),
   });
 
-  test('raising the level never improves the verdict', () => {
-    fc.assert(
+  test('raising the level never improves the verdict', async () => {
+    await fc.assert(
       fc.property(keysArbitrary, profileArbitrary, (keys, profile) => {
         const raisedBucket = getBucket(buildList(keys), { ...profile, level: profile.level + 1 });
         expect(compareBuckets(raisedBucket, getBucket(buildList(keys), profile))).toBeLessThanOrEqual(0);
@@ -168,8 +168,8 @@ describe('for any list and profile', () => {
     );
   });
 
-  test('a partial list is never safe', () => {
-    fc.assert(
+  test('a partial list is never safe', async () => {
+    await fc.assert(
       fc.property(keysArbitrary, profileArbitrary, (keys, profile) => {
         expect(getBucket(buildList(keys, { completeness: 'partial' }), profile)).not.toBe('safe');
       }),

@@ -22,7 +22,7 @@ export const PRIVACY: AboutDocument = {
     },
     {
       title: 'Searches and location',
-      text: 'Searches and barcodes go to our server, which answers without recording them. Verdicts are worked out on your phone. Your location is rounded to about a kilometer before it is sent, and is not stored.',
+      text: 'Searches and barcodes go to our server, which answers without recording them. Verdicts are worked out on your phone. Your location is rounded to about a kilometer before it is sent, and our server doesn’t keep it.',
     },
     {
       title: 'Photos and voice',

@@ -18,7 +18,7 @@ export function PlaceSheet({ place, onClose }: { place: LocatedPlace; onClose: (
   }
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet isBackdropClear onClose={onClose}>
       <Column gap="md">
         <Row gap="md">
           <EmojiTile source={getCuisineEmoji(chain.cuisine)} />
