@@ -1,5 +1,5 @@
 import { createFakeFileTransfer } from '../../dev/fakes/file-transfer.ts';
-import { readPickedMedia } from '../../dev/samples/picked-media.ts';
+import { readPickedMedia } from '../../apps/mobile/test/picked-media.ts';
 import { createTestAccount } from '../../dev/server/test-accounts.ts';
 import { pressButton } from './fixtures.ts';
 import { createApiClient } from './sign-in.ts';

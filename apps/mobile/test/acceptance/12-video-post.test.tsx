@@ -1,12 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
-import { readPickedMedia } from '../../../../dev/samples/picked-media.ts';
+import { readPickedMedia } from '../picked-media.ts';
 import { createOnboardedServices, enterText, pressButton, renderApp } from '../render-app.tsx';
 import { signInServices } from '../sign-in.ts';
 
-const CAPTION = 'My first video';
+// The iOS and Android runs share a server, and so a feed.
+const CAPTION = `My first video from ${Platform.OS}`;
 const playSpy = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
 
 let services, account;
@@ -16,8 +18,6 @@ beforeEach(async () => {
   services.mediaPicker.video = readPickedMedia('video');
   account = await signInServices(services);
   await renderApp(services, '/community');
-  // Other test files post to the same server, though never a video.
-  await pressButton('Videos', 'checkbox');
   await pressButton('New post');
   await enterText('What would you like to share?', CAPTION);
   await pressButton(/^Video$/);
@@ -25,18 +25,24 @@ beforeEach(async () => {
 });
 afterEach(() => services.http.delete('/account', { headers: account.headers }));
 
+async function findPostCard() {
+  await screen.findByText(CAPTION);
+  return screen
+    .getAllByTestId('post')
+    .map((card) => within(card))
+    .find((card) => card.queryByText(CAPTION));
+}
+
 async function postAndPlay() {
   await pressButton(/^Post$/);
-  await screen.findByText(CAPTION);
-  await pressButton('Play video');
+  await userEvent.press((await findPostCard()).getByRole('button', { name: 'Play video' }));
   return playSpy.mock.contexts[0];
 }
 
 test('a posted video appears in the feed, and its timestamp reads "just now"', async () => {
   await pressButton(/^Post$/);
 
-  expect(await screen.findByText(CAPTION)).toBeVisible();
-  expect(screen.getByText('Video · just now')).toBeVisible();
+  expect((await findPostCard()).getByText('Video · just now')).toBeVisible();
 });
 
 test('the posted video plays, muted', async () => {

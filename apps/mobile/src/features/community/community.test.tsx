@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestAccount, createTestEmail } from '../../../../../dev/server/test-accounts.ts';
 import {
@@ -12,6 +13,9 @@ import { signInServices, submitEmailAndCode } from '../../../test/sign-in.ts';
 import { DISCLAIMER } from '../../ui/index.ts';
 import { rateRecipe } from './recipes/rate-recipe.ts';
 
+// The iOS and Android runs share a server, so each has its own text and restaurant.
+const BODY = `Hello from ${Platform.OS}`;
+const RESTAURANT_INDEX = Platform.select({ ios: -1, android: -2 });
 const RECIPE = { title: 'Eggs', ingredients: ['3 eggs', '1 tbsp butter'], steps: ['Stir over low heat.'] };
 
 describe('rateRecipe', () => {
@@ -42,7 +46,7 @@ describe('screens', () => {
     for (const { headers } of accounts) await services.http.delete('/account', { headers });
   });
 
-  async function createPost(body = { kind: 'text', body: 'Hello all' }) {
+  async function createPost(body = { kind: 'text', body: BODY }) {
     return (await services.http.post('/posts', body, { headers: author.headers })).data;
   }
 
@@ -66,7 +70,7 @@ describe('screens', () => {
   test('a like that fails is taken back', async () => {
     await createPost();
     await renderSignedIn(authorPath);
-    await screen.findByText('Hello all');
+    await screen.findByText(BODY);
     await act(() => services.connectivity.setOnline(false));
 
     await pressButton('Like, 0 likes');
@@ -78,13 +82,13 @@ describe('screens', () => {
   test('the feed is readable offline after a restart', async () => {
     await createPost();
     await renderApp(services, '/community');
-    await screen.findByText('Hello all');
+    await screen.findByText(BODY);
     await act(() => services.connectivity.setOnline(false));
 
     await restartApp(services, '/community');
 
     expect(await screen.findByText(/This copy was saved/)).toBeVisible();
-    expect(screen.getByText('Hello all')).toBeVisible();
+    expect(screen.getByText(BODY)).toBeVisible();
   });
 
   test('a phone whose clock is behind shows "just now"', async () => {
@@ -169,8 +173,7 @@ describe('screens', () => {
 
     beforeEach(async () => {
       const { restaurants } = (await services.http.get('/restaurants?lat=36.16&lng=-86.78')).data;
-      // Dining's tests use the nearest restaurants of the same server.
-      await renderSignedIn(`/restaurants/${encodeURIComponent(restaurants.at(-1).id)}`);
+      await renderSignedIn(`/restaurants/${encodeURIComponent(restaurants.at(RESTAURANT_INDEX).id)}`);
       await pressButton('Reviews', 'tab');
       await pressButton('Write review');
     });

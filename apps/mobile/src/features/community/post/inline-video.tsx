@@ -37,7 +37,6 @@ export function InlineVideo({ uri, isOnScreen, onError }: InlineVideoProps): Rea
     <>
       {/* Android's default surface ignores rounded corners. */}
       <VideoView
-        testID="video"
         player={player}
         nativeControls={hasStarted}
         contentFit="contain"

@@ -37,7 +37,7 @@ type PostCardProps = { post: Post; actions: PostActions; isOnScreen: boolean };
 export function PostCard({ post, actions, isOnScreen }: PostCardProps): ReactElement {
   const { id, body, media, recipe, review, isHidden } = post;
   return (
-    <Card style={styles.card}>
+    <Card testID="post" style={styles.card}>
       <PostHeader post={post} actions={actions} />
       {isHidden && (
         <Notice

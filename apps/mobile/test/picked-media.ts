@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { PickedVideo } from '../../apps/mobile/src/services/media-picker.ts';
+import type { PickedVideo } from '../src/services/media-picker.ts';
 
 const FILES = {
   photo: { fileName: 'photo.jpg', mimeType: 'image/jpeg', width: 720, height: 450 },
