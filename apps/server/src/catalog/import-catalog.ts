@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Database } from '../database/connection.ts';
 import { runCatalogTransaction, vacuumDatabase } from './catalog-transaction.ts';
 import { CATALOG_SECTIONS } from './sections.ts';
+import { markSnapshotOutdated } from './snapshot/publish-snapshot.ts';
 import type { ImportOptions } from './types.ts';
 
 /** Imports each source whose files are in `directory`, one transaction per source. */
@@ -29,9 +30,10 @@ export async function importCatalog(
 
   for (const { importer, filePaths } of jobs) {
     try {
-      const summary = await runCatalogTransaction(database, (transaction) =>
-        importer.importFiles(transaction, filePaths, options),
-      );
+      const summary = await runCatalogTransaction(database, async (transaction) => {
+        await markSnapshotOutdated(transaction);
+        return importer.importFiles(transaction, filePaths, options);
+      });
       options.reporter.reportSummary(importer.source, summary);
     } catch (error) {
       throw new Error(`Import of ${importer.source} failed and changed nothing`, { cause: error });

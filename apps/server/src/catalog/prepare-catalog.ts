@@ -1,32 +1,27 @@
 import type { Database } from '../database/connection.ts';
 import { runCatalogTransaction, vacuumDatabase } from './catalog-transaction.ts';
+import { isVersionStored, storeVersion } from './catalog-versions.ts';
 import { CATALOG_SECTIONS } from './sections.ts';
-import type { CatalogSection } from './types.ts';
+import { markSnapshotOutdated, publishSnapshot } from './snapshot/publish-snapshot.ts';
+
+/** Brings the catalog and its offline snapshot up to date, before the API serves them. */
+export async function prepareCatalog(database: Database): Promise<void> {
+  await refreshSections(database);
+  await publishSnapshot(database);
+}
 
 /** Refreshes each section whose curated records or rules have changed since it was stored. */
-export async function prepareCatalog(database: Database): Promise<void> {
+export async function refreshSections(database: Database): Promise<void> {
   let hasChanged = false;
   for (const section of CATALOG_SECTIONS) {
     const version = await section.getVersion();
-    if (await isCurrent(database, section, version)) continue;
+    if (await isVersionStored(database, section.name, version)) continue;
     hasChanged = true;
     await runCatalogTransaction(database, async (transaction) => {
       await section.refresh(transaction);
-      await transaction
-        .insertInto('catalogVersions')
-        .values({ name: section.name, version })
-        .onConflict((conflict) => conflict.column('name').doUpdateSet({ version }))
-        .execute();
+      await storeVersion(transaction, section.name, version);
+      await markSnapshotOutdated(transaction);
     });
   }
   if (hasChanged) await vacuumDatabase(database);
-}
-
-async function isCurrent(database: Database, section: CatalogSection, version: string): Promise<boolean> {
-  const stored = await database
-    .selectFrom('catalogVersions')
-    .select('version')
-    .where('name', '=', section.name)
-    .executeTakeFirst();
-  return stored?.version === version;
 }

@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { createConsoleReporter } from '../catalog/console-reporter.ts';
 import { importCatalog } from '../catalog/import-catalog.ts';
-import { prepareCatalog } from '../catalog/prepare-catalog.ts';
+import { refreshSections } from '../catalog/prepare-catalog.ts';
+import { publishSnapshot } from '../catalog/snapshot/publish-snapshot.ts';
 import { connectDatabase, DEFAULT_DATABASE_URL } from '../database/connection.ts';
 import { migrateDatabase } from '../database/migrate.ts';
 import { runCommand } from './run-command.ts';
@@ -20,10 +21,12 @@ await runCommand(async () => {
 
   const database = connectDatabase(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   await migrateDatabase(database);
-  await prepareCatalog(database);
+  await refreshSections(database);
   await importCatalog(database, path.resolve(directory), {
     reporter: createConsoleReporter(),
     allowsRemovals: values['allow-removals'],
   });
+  console.log('Building the offline snapshot');
+  await publishSnapshot(database);
   await database.destroy();
 });

@@ -1,0 +1,52 @@
+import { range, zipObject } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.ts';
+import { createNumbering, type Numbering, type SnapshotWriter } from './snapshot-writer.ts';
+import { writeProducts } from './write-products.ts';
+
+const BATCH_SIZE = 10_000;
+
+/** Copies the products and the server's search tables, so that both rank alike. Returns the number of products. */
+export async function writeMedications(database: Database, writer: SnapshotWriter): Promise<number> {
+  const getProductNumber = createNumbering();
+  const productCount = await writeProducts(database, writer, getProductNumber);
+  await writeCandidates(database, writer, getProductNumber);
+
+  const words = await database.selectFrom('medicationWords').selectAll().orderBy('word').execute();
+  for (const row of words)
+    writer.insertRow('words', { word: row.word, product_count: row.productCount, score: row.score });
+  return productCount;
+}
+
+async function writeCandidates(
+  database: Database,
+  writer: SnapshotWriter,
+  getProductNumber: Numbering,
+): Promise<void> {
+  const candidates = database.selectFrom('medicationCandidates as candidate');
+  const { lastNumber } = await candidates
+    .select(sql<number>`coalesce(max(number), 0)`.as('lastNumber'))
+    .executeTakeFirstOrThrow();
+
+  for (const previousNumber of range(0, lastNumber, BATCH_SIZE)) {
+    const rows = await candidates
+      .innerJoin('medications', 'medications.id', 'candidate.id')
+      .selectAll('candidate')
+      .select('wordWeights')
+      .where('number', '>', previousNumber)
+      .where('number', '<=', previousNumber + BATCH_SIZE)
+      .orderBy('number')
+      .execute();
+    for (const { number, id, searchName, words, wordWeights, numbers, score } of rows) {
+      writer.insertRow('candidates', {
+        number,
+        product_number: getProductNumber(id),
+        search_name: searchName,
+        word_weights: JSON.stringify(zipObject(words, wordWeights)),
+        numbers: JSON.stringify(numbers),
+        score,
+      });
+    }
+  }
+}
