@@ -1,9 +1,9 @@
 import { chainSchema, type Menu, menuSchema, restaurantPageSchema, restaurantSchema } from '@alpha-gal/api';
 import type { Chain, City, Restaurant, RestaurantPage, RestaurantQuery } from '@alpha-gal/domain';
 
-import { toRequestError } from '../../services/index.ts';
-import { api, type Cached, fetchWithCache, getServices } from '../../store/index.ts';
+import { api, type Cached } from '../../store/index.ts';
 import { COMMUNITY_TAG } from '../community/index.ts';
+import { fetchCatalog } from '../offline-catalog/index.ts';
 
 export const {
   useSearchRestaurantsInfiniteQuery,
@@ -19,60 +19,44 @@ export const {
         getNextPageParam: (lastPage) => lastPage.value.nextOffset,
       },
       queryFn({ queryArg, pageParam: offset }, queryApi) {
-        const services = getServices(queryApi);
         const query = { ...queryArg, offset };
-        return fetchWithCache(services, {
-          key: `restaurant-search/${JSON.stringify(query)}`,
-          schema: restaurantPageSchema,
-          request: () => services.restaurantSource.searchRestaurants(query),
+        return fetchCatalog(queryApi, {
+          cache: { key: `restaurant-search/${JSON.stringify(query)}`, schema: restaurantPageSchema },
+          request: ({ restaurantSource }) => restaurantSource.searchRestaurants(query),
         });
       },
     }),
 
     // Not cached, since each keystroke would evict a menu.
-    searchCities: build.query<City[], string>({
+    searchCities: build.query<Cached<City[]>, string>({
       queryFn: (term, queryApi) =>
-        getServices(queryApi)
-          .restaurantSource.searchCities(term)
-          .then(
-            (data) => ({ data }),
-            (cause: unknown) => ({ error: toRequestError(cause) }),
-          ),
+        fetchCatalog(queryApi, { request: ({ restaurantSource }) => restaurantSource.searchCities(term) }),
     }),
 
     listChains: build.query<Cached<Chain[]>, void>({
-      queryFn(_argument, queryApi) {
-        const services = getServices(queryApi);
-        return fetchWithCache(services, {
-          key: 'chains',
-          schema: chainSchema.array(),
-          request: () => services.restaurantSource.listChains(),
-        });
-      },
+      queryFn: (_argument, queryApi) =>
+        fetchCatalog(queryApi, {
+          cache: { key: 'chains', schema: chainSchema.array() },
+          request: ({ restaurantSource }) => restaurantSource.listChains(),
+        }),
     }),
 
     getRestaurant: build.query<Cached<Restaurant>, string>({
       // A review changes the restaurant's rating.
       providesTags: [COMMUNITY_TAG],
-      queryFn(id, queryApi) {
-        const services = getServices(queryApi);
-        return fetchWithCache(services, {
-          key: `restaurant/${id}`,
-          schema: restaurantSchema,
-          request: () => services.restaurantSource.getRestaurant(id),
-        });
-      },
+      queryFn: (id, queryApi) =>
+        fetchCatalog(queryApi, {
+          cache: { key: `restaurant/${id}`, schema: restaurantSchema },
+          request: ({ restaurantSource }) => restaurantSource.getRestaurant(id),
+        }),
     }),
 
     getMenu: build.query<Cached<Menu>, string>({
-      queryFn(chainKey, queryApi) {
-        const services = getServices(queryApi);
-        return fetchWithCache(services, {
-          key: `menu/${chainKey}`,
-          schema: menuSchema,
-          request: () => services.restaurantSource.getMenu(chainKey),
-        });
-      },
+      queryFn: (chainKey, queryApi) =>
+        fetchCatalog(queryApi, {
+          cache: { key: `menu/${chainKey}`, schema: menuSchema },
+          request: ({ restaurantSource }) => restaurantSource.getMenu(chainKey),
+        }),
     }),
   }),
 });

@@ -13,10 +13,10 @@ import type {
 } from '@alpha-gal/domain';
 import { attempt } from 'es-toolkit';
 
-import { toRequestError } from '../../services/index.ts';
-import { api, type Cached, fetchWithCache, getServices, type RootState } from '../../store/index.ts';
+import { api, type Cached, type RootState } from '../../store/index.ts';
+import { fetchCatalog } from '../offline-catalog/index.ts';
 import { selectBundledSource, selectIsBundled, selectLocalSource } from './bundled-medications.ts';
-import { markSavedMedicationDelisted, updateSavedMedication } from './saved/records.ts';
+import { markSavedMedicationDelisted, selectNewestCopy, updateSavedMedication } from './saved/records.ts';
 
 /** `isBundledOnly` marks a page found without the server, among the bundled products alone. */
 export type SearchPage = Cached<MedicationSearchPage> & { isBundledOnly?: boolean };
@@ -32,11 +32,9 @@ export const medicationApi = api.injectEndpoints({
         getNextPageParam: (lastPage) => lastPage.value.nextOffset,
       },
       async queryFn({ queryArg: term, pageParam: offset }, queryApi) {
-        const services = getServices(queryApi);
-        const result = await fetchWithCache(services, {
-          key: `medication-search/${offset}/${term}`,
-          schema: medicationSearchResponseSchema,
-          request: () => services.medicationSource.searchMedications(term, offset),
+        const result = await fetchCatalog(queryApi, {
+          cache: { key: `medication-search/${offset}/${term}`, schema: medicationSearchResponseSchema },
+          request: ({ medicationSource }) => medicationSource.searchMedications(term, offset),
         });
         if ('data' in result || offset > 0) return result;
 
@@ -50,26 +48,19 @@ export const medicationApi = api.injectEndpoints({
     }),
 
     // Too large for the persisted cache.
-    listMedicationMatches: build.query<MedicationMatchList, string>({
+    listMedicationMatches: build.query<Cached<MedicationMatchList>, string>({
       queryFn: (term, queryApi) =>
-        getServices(queryApi)
-          .medicationSource.listMatches(term)
-          .then(
-            (data) => ({ data }),
-            (cause: unknown) => ({ error: toRequestError(cause) }),
-          ),
+        fetchCatalog(queryApi, { request: ({ medicationSource }) => medicationSource.listMatches(term) }),
     }),
 
     getMedication: build.query<Cached<MedicationDetail>, string>({
       async queryFn(id, queryApi) {
-        const services = getServices(queryApi);
         const state = queryApi.getState() as RootState;
         const result = selectIsBundled(state, id)
           ? { data: { value: await selectBundledSource(state).getIngredients(id), cachedAt: null } }
-          : await fetchWithCache(services, {
-              key: `medication/${id}`,
-              schema: medicationDetailSchema,
-              request: () => services.medicationSource.getIngredients(id),
+          : await fetchCatalog(queryApi, {
+              cache: { key: `medication/${id}`, schema: medicationDetailSchema },
+              request: ({ medicationSource }) => medicationSource.getIngredients(id),
             });
         // A full disk must not fail a successful request.
         attempt(() => {
@@ -78,28 +69,23 @@ export const medicationApi = api.injectEndpoints({
           if ('error' in result && result.error.kind === 'not-found')
             queryApi.dispatch(markSavedMedicationDelisted(id));
         });
-        return result;
+        return 'data' in result ? { data: selectNewestCopy(state, result.data) } : result;
       },
     }),
 
     listAlternatives: build.query<Cached<Alternative[]>, string>({
-      queryFn(id, queryApi) {
-        const services = getServices(queryApi);
-        return fetchWithCache(services, {
-          key: `medication-alternatives/${id}`,
-          schema: medicationAlternativesSchema,
-          request: () => services.medicationSource.listAlternatives(id),
-        });
-      },
+      queryFn: (id, queryApi) =>
+        fetchCatalog(queryApi, {
+          cache: { key: `medication-alternatives/${id}`, schema: medicationAlternativesSchema },
+          request: ({ medicationSource }) => medicationSource.listAlternatives(id),
+        }),
     }),
 
     lookUpMedicationCode: build.query<CodeLookupResult, string>({
       async queryFn(identifier, queryApi) {
-        const services = getServices(queryApi);
-        const result = await fetchWithCache(services, {
-          key: `medication-code/${identifier}`,
-          schema: medicationCodeLookupSchema,
-          request: () => services.medicationSource.lookUpCode(identifier),
+        const result = await fetchCatalog(queryApi, {
+          cache: { key: `medication-code/${identifier}`, schema: medicationCodeLookupSchema },
+          request: ({ medicationSource }) => medicationSource.lookUpCode(identifier),
         });
         if ('data' in result) return result;
 

@@ -1,3 +1,7 @@
-import type { Collection } from '../../store/index.ts';
+import { installedSnapshot } from './records.ts';
 
-export const offlineCatalogCollections: Collection[] = [];
+export { fetchCatalog } from './fetch-catalog.ts';
+export { OfflineCatalogRow } from './screen/offline-catalog-row.tsx';
+export { OfflineCatalogScreen } from './screen/offline-catalog-screen.tsx';
+
+export const offlineCatalogCollections = [installedSnapshot.collection];

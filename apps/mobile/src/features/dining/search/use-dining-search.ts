@@ -106,7 +106,7 @@ export function useDiningSearch(area: SearchArea | null, term: string, filters: 
     pendingRequest: chainRequest.currentData ? pendingRestaurantRequest : chainRequest,
     places,
     chains,
-    cities: cityRequest.currentData ?? [],
+    cities: cityRequest.currentData?.value ?? [],
     cityRequest,
     cuisines: uniq(allChains.flatMap((chain) => chain.cuisine ?? [])).sort(),
     searchedRadiusMiles,

@@ -41,7 +41,7 @@ export function CodeMatches({ identifier, savedId, onTypeNdc }: CodeMatchesProps
   if (!firstProduct) {
     return (
       <NdcPrompt
-        title="Not in our catalog"
+        title={currentData.cachedAt === null ? 'Not in our catalog' : 'Not in this phone’s copy'}
         message="We don’t know this code, which says nothing about safety. Try the NDC from the package, or search by name."
         onSubmit={onTypeNdc}
       />

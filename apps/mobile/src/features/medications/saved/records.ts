@@ -4,10 +4,18 @@ import {
   type IngredientChange,
   listIngredientNames,
   type Medication,
+  type MedicationDetail,
 } from '@alpha-gal/domain';
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
-import { type AppThunk, defineCollection, storedRecordSchema } from '../../../store/index.ts';
+import {
+  type AppThunk,
+  type Cached,
+  defineCollection,
+  type RootState,
+  storedRecordSchema,
+} from '../../../store/index.ts';
 
 export const MAX_TYPED_NAME_LENGTH = 100;
 export const MAX_TYPED_NOTE_LENGTH = 300;
@@ -50,6 +58,16 @@ export function saveMedication({ record, ingredientList }: Medication): AppThunk
 /** Stores the catalog's current copy of a saved product, and ignores any other product. */
 export function updateSavedMedication({ record, ingredientList }: Medication): AppThunk {
   return changeSavedMedication(record.sourceId, { record, ingredientList, isDelisted: false });
+}
+
+/** Keeps an older offline copy from undoing an ingredient change that the saved product already has. */
+export function selectNewestCopy(state: RootState, copy: Cached<MedicationDetail>): Cached<MedicationDetail> {
+  const saved = savedMedications.selectById(state, copy.value.record.sourceId);
+  if (!saved || copy.cachedAt === null || saved.updatedAt <= copy.cachedAt) return copy;
+  const { record, ingredientList, updatedAt } = saved;
+  return isEqual(ingredientList, copy.value.ingredientList)
+    ? copy
+    : { value: { record, ingredientList, equivalentProducts: [] }, cachedAt: updatedAt };
 }
 
 export function markSavedMedicationDelisted(id: string): AppThunk {

@@ -12,7 +12,7 @@ type RatedMatchesProps = {
   /** Places the loading, error or over-limit state. */
   renderStatus: (status: ReactElement) => ReactElement;
   onClear: () => void;
-  children: (matches: Rated<FormulationSummary>[]) => ReactElement;
+  children: (matches: Rated<FormulationSummary>[], cachedAt: string | null) => ReactElement;
 };
 
 /** Loads every match of `term` and rates it here, so that no request reveals the profile or the filter. */
@@ -22,12 +22,12 @@ export function RatedMatches({ term, renderStatus, onClear, children }: RatedMat
     refetchOnMountOrArgChange: false,
   });
   const matches = useMemo(
-    () => currentData?.matches.map((summary) => rateSummary(summary, profile)),
+    () => currentData?.value.matches.map((summary) => rateSummary(summary, profile)),
     [currentData, profile],
   );
   const clearButton = <Button variant="plain" label="Show results without this filter" onPress={onClear} />;
 
-  if (currentData?.isOverLimit) {
+  if (currentData?.value.isOverLimit) {
     return renderStatus(
       <EmptyState
         emoji={searchEmoji}
@@ -38,7 +38,7 @@ export function RatedMatches({ term, renderStatus, onClear, children }: RatedMat
       </EmptyState>,
     );
   }
-  if (matches) return children(matches);
+  if (currentData && matches) return children(matches, currentData.cachedAt);
   if (!error || isFetching) return renderStatus(<ListSkeleton label="Checking every match" rowCount={3} />);
   return renderStatus(
     <ErrorState

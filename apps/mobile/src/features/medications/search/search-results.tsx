@@ -56,13 +56,17 @@ export function SearchResults({ term }: { term: string }): ReactElement {
   }
   if (results.length === 0) return <NoResults page={firstPage} />;
 
-  const header = <ResultsHeader page={firstPage} />;
   const canFilter = !firstPage.isBundledOnly;
   return (
     <>
       {canFilter && <FilterBar term={term} filter={filter} onChange={setFilter} />}
       {canFilter && isFilterActive(filter) ? (
-        <FilteredResults term={term} filter={filter} header={header} onClear={() => setFilter({})} />
+        <FilteredResults
+          term={term}
+          filter={filter}
+          renderHeader={(cachedAt) => <ResultsHeader page={{ ...firstPage, cachedAt }} />}
+          onClear={() => setFilter({})}
+        />
       ) : (
         <MedicationList
           key={term}
@@ -70,7 +74,7 @@ export function SearchResults({ term }: { term: string }): ReactElement {
             const { summary, rating } = rateMedication(result, profile);
             return { summary: { ...summary, labelerCount: result.labelerCount }, rating };
           })}
-          header={header}
+          header={<ResultsHeader page={firstPage} />}
           footer={
             isFetchNextPageError ? (
               <Button variant="plain" label="Couldn’t load more. Try again" onPress={fetchNextPage} />

@@ -1,0 +1,1 @@
+export { OfflineCatalogScreen as default } from '../../features/offline-catalog/index.ts';
