@@ -1,6 +1,5 @@
 export { recordEpinephrineDose } from './actions.ts';
 export { CheckInRow } from './check-in-row.tsx';
-export { MEAL_EMOJI, REACTION_EMOJI } from './entries/entry-emoji.ts';
 export {
   COFACTOR_LABELS,
   EXPOSURE_LABELS,

@@ -1,0 +1,1 @@
+export { TrendEntriesScreen as default } from '../../features/insights/index.ts';

@@ -1,0 +1,44 @@
+import { createExportRange, type ExportRange, getDayInterval } from '@alpha-gal/domain';
+import { useState } from 'react';
+
+import { useCurrentDate } from '../../../services/index.ts';
+import { DEFAULT_DAY_COUNT } from '../day-ranges.ts';
+
+export type RangeChoice = number | 'custom';
+type CustomDates = { firstDate: Date; lastDate: Date };
+
+export type ExportRangeState = ExportRange & {
+  isValid: boolean;
+  choice: RangeChoice;
+  /** Null unless `choice` is `custom`. */
+  customDates: CustomDates | null;
+  setChoice: (choice: RangeChoice) => void;
+  setCustomDates: (dates: CustomDates) => void;
+};
+
+export function useExportRange(): ExportRangeState {
+  const currentDate = useCurrentDate();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [customDates, setCustomDates] = useState<CustomDates | null>(null);
+  const range: ExportRange = customDates
+    ? createExportRange(customDates.firstDate, customDates.lastDate, currentDate)
+    : { interval: getDayInterval(currentDate, dayCount) };
+
+  function setChoice(choice: RangeChoice): void {
+    if (choice === 'custom') {
+      setCustomDates(customDates ?? { firstDate: new Date(range.interval.startTime), lastDate: currentDate });
+    } else {
+      setDayCount(choice);
+      setCustomDates(null);
+    }
+  }
+
+  return {
+    ...range,
+    isValid: !range.firstDayError && !range.lastDayError,
+    choice: customDates ? 'custom' : dayCount,
+    customDates,
+    setChoice,
+    setCustomDates,
+  };
+}
