@@ -2,11 +2,10 @@ import type { AxiosInstance } from 'axios';
 
 import type { Sqlite, SqlParameters } from '../../apps/mobile/src/services/sqlite.ts';
 
-/** The part of expo-sqlite's database that the fake uses. */
 export type SqlConnection = {
-  execAsync(script: string): Promise<void>;
-  getAllAsync<Row>(statement: string, parameters: SqlParameters): Promise<Row[]>;
-  closeAsync(): Promise<void>;
+  executeScript(script: string): void;
+  selectRows(statement: string, parameters: SqlParameters): unknown[];
+  close(): void;
 };
 
 /** Tests pass node:sqlite and the preview passes a WebAssembly build, since neither loads in the other. */
@@ -58,12 +57,12 @@ export function createFakeSqlite(engine?: SqlEngine): FakeSqlite {
       return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
     },
 
-    executeScript: async (fileName, script) => (await getConnection(fileName)).execAsync(script),
-    selectRows: async (fileName, statement, parameters) =>
-      (await getConnection(fileName)).getAllAsync(statement, parameters),
+    executeScript: async (fileName, script) => (await getConnection(fileName)).executeScript(script),
+    selectRows: async <Row>(fileName: string, statement: string, parameters: SqlParameters) =>
+      (await getConnection(fileName)).selectRows(statement, parameters) as Row[],
 
     async removeFile(fileName) {
-      await (await connections.get(fileName))?.closeAsync();
+      (await connections.get(fileName))?.close();
       connections.delete(fileName);
       files.delete(fileName);
     },

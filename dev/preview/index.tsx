@@ -2,12 +2,12 @@ import '@expo/metro-runtime';
 
 import { create as createAxios } from 'axios';
 import { registerRootComponent } from 'expo';
-import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { AppRoot } from '../../apps/mobile/src/app-root.tsx';
 import { getHttpDefaults } from '../../apps/mobile/src/services/http.ts';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services.ts';
 import { createFakeSqlite } from '../fakes/sqlite.ts';
+import { openWasmDatabase } from './wasm-sqlite.ts';
 
 declare global {
   // Browser tests set `apiUrl` and `configureServices` before the app starts, and drive the fakes through `services`.
@@ -22,10 +22,7 @@ const http = createAxios(
   getHttpDefaults(globalThis.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
 );
 const services = createFakeServices(http, localStorage);
-services.sqlite = createFakeSqlite({
-  http,
-  openBytes: (bytes) => deserializeDatabaseAsync(bytes, { useNewConnection: true }),
-});
+services.sqlite = createFakeSqlite({ http, openBytes: openWasmDatabase });
 services.linkOpener.openUrl = async (url) => void window.open(url, '_blank', 'noopener');
 setInterval(services.clock.tick, CLOCK_TICK_INTERVAL_MS);
 globalThis.services = services;

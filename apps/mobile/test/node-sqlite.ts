@@ -10,9 +10,9 @@ export function createNodeSqlite(http) {
       const database = new DatabaseSync(':memory:');
       database.deserialize(bytes);
       return {
-        execAsync: async (script) => database.exec(script),
-        getAllAsync: async (statement, parameters) => database.prepare(statement).all(parameters),
-        closeAsync: async () => database.close(),
+        executeScript: (script) => database.exec(script),
+        selectRows: (statement, parameters) => database.prepare(statement).all(parameters),
+        close: () => database.close(),
       };
     },
   });
