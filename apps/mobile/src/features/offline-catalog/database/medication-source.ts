@@ -6,9 +6,16 @@ import {
   medicationSearchResponseSchema,
 } from '@alpha-gal/api';
 import { createMedicationSource, type MedicationSource } from '@alpha-gal/domain';
+import { once } from 'es-toolkit';
+import { z } from 'zod';
 
 import { createMedicationStore } from './medication-store.ts';
 import type { SelectRows } from './select-rows.ts';
+
+// Uncompiled, validation takes longer than the search itself.
+const getSearchSchema = once(() => z.compile(medicationSearchResponseSchema));
+const getMatchListSchema = once(() => z.compile(medicationMatchListSchema));
+const getAlternativesSchema = once(() => z.compile(medicationAlternativesSchema));
 
 /** Validates like the backend source, so that a value this app does not know fails instead of dropping a trigger. */
 export function createOfflineMedicationSource(
@@ -18,10 +25,10 @@ export function createOfflineMedicationSource(
   const source = createMedicationSource(createMedicationStore(selectRows, productCount));
   return {
     searchMedications: async (term, offset) =>
-      medicationSearchResponseSchema.parse(await source.searchMedications(term, offset)),
-    listMatches: async (term) => medicationMatchListSchema.parse(await source.listMatches(term)),
+      getSearchSchema().parse(await source.searchMedications(term, offset)),
+    listMatches: async (term) => getMatchListSchema().parse(await source.listMatches(term)),
     getIngredients: async (id) => medicationDetailSchema.parse(await source.getIngredients(id)),
-    listAlternatives: async (id) => medicationAlternativesSchema.parse(await source.listAlternatives(id)),
+    listAlternatives: async (id) => getAlternativesSchema().parse(await source.listAlternatives(id)),
     lookUpCode: async (value) => medicationCodeLookupSchema.parse(await source.lookUpCode(value)),
   };
 }

@@ -11,7 +11,7 @@ import { CREATE_INDEXES_SQL } from '../database/indexes.ts';
 import type { InstalledSnapshot } from '../database/offline-sources.ts';
 
 /** The indexes add about this share of the file's size. */
-const INDEX_SIZE_RATIO = 0.6;
+const INDEX_SIZE_RATIO = 0.5;
 /** SQLite sorts an index in temporary files. */
 const SORT_SIZE_RATIO = 0.4;
 
@@ -33,8 +33,8 @@ export function estimateInstalledBytes({ fileBytes }: SnapshotManifest): number 
 }
 
 /** Throws a `DownloadError` for a snapshot of another format. */
-export async function fetchManifest(http: AxiosInstance): Promise<SnapshotManifest> {
-  const { data } = await http.get('/snapshots/current');
+export async function fetchManifest(http: AxiosInstance, signal: AbortSignal): Promise<SnapshotManifest> {
+  const { data } = await http.get('/snapshots/current', { signal });
   const { formatVersion } = snapshotFormatSchema.parse(data);
   if (formatVersion > SNAPSHOT_FORMAT_VERSION) throw new DownloadError('app-outdated');
   if (formatVersion < SNAPSHOT_FORMAT_VERSION) throw new DownloadError('server-outdated');
@@ -47,7 +47,7 @@ export async function downloadSnapshot(
   signal: AbortSignal,
   onProgress: (progress: DownloadProgress) => void,
 ): Promise<InstalledSnapshot> {
-  const manifest = await fetchManifest(http);
+  const manifest = await fetchManifest(http, signal);
   const requiredBytes = estimateInstalledBytes(manifest) + manifest.fileBytes * SORT_SIZE_RATIO;
   if (sqlite.getFreeBytes() < requiredBytes) throw new DownloadError('storage');
 

@@ -12,7 +12,7 @@ export const { useGetSnapshotOfferQuery } = api.injectEndpoints({
     getSnapshotOffer: build.query<SnapshotOffer, void>({
       async queryFn(_argument, queryApi) {
         try {
-          return { data: { manifest: await fetchManifest(getServices(queryApi).http) } };
+          return { data: { manifest: await fetchManifest(getServices(queryApi).http, queryApi.signal) } };
         } catch (error) {
           return error instanceof DownloadError
             ? { data: { failure: error.failure } }
