@@ -210,7 +210,7 @@ describe('with the database', () => {
 
     await pressButton(/1201 Broadway/);
 
-    expect(await screen.findAllByText(/Fries$/)).not.toHaveLength(0);
+    expect(await screen.findByText('Apple Slices')).toBeOnTheScreen();
   });
 
   test('a server that never answers is not waited for', async () => {
