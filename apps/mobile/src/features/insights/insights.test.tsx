@@ -118,7 +118,7 @@ describe('calibration', () => {
     expect(readRecord('tolerances/dairy')).toBeUndefined();
   });
 
-  test('only the ticked proposals are saved', async () => {
+  test('only the selected proposals are saved', async () => {
     await answerQuestions(/had symptoms/, /stay away/);
 
     await pressButton(/Dairy: record a reaction/, 'checkbox');
@@ -178,7 +178,7 @@ describe('export', () => {
       expect(html).toContain(text);
   });
 
-  test('unticked vitals are not in the report', async () => {
+  test('deselected vitals are not in the report', async () => {
     services.health.access = 'requested';
     await renderApp(services, '/export');
 

@@ -43,7 +43,7 @@ function createMealRows(content: ExportContent): CsvCell[][] {
     });
   const headers = [
     'Item',
-    'Rating shown',
+    'Rating at own level',
     'Possible triggers',
     'Restaurant',
     'Logged by',

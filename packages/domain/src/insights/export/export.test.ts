@@ -123,6 +123,12 @@ describe('report', () => {
     expect(getReportText({ meals })).toContain('Meals with a symptom note: 1');
   });
 
+  test('the summary dates each tick bite', () => {
+    const exposures = [buildExposure('2027-01-05T12:00', { kind: 'tick-bite' })];
+
+    expect(getReportText({ exposures })).toContain('Tick bites: Jan 5, 2027');
+  });
+
   test('an entry outside the range is left out', () => {
     expect(getReportText({ meals: [buildMeal('2026-12-01T12:00', [], { name: 'Tacos' })] })).not.toContain(
       'Tacos',

@@ -13,8 +13,8 @@ import type { ExportLabels } from './types.ts';
 
 export function renderReactions(reactions: ReactionContext[], labels: ExportLabels): Markup {
   if (reactions.length === 0) return markup`<h2>Reactions</h2><p>No reaction was logged in this period.</p>`;
-  return markup`<h2>Reactions, with the ${LOOKBACK_HOURS} hours before each</h2>${reactions.map((reaction) =>
-    renderReaction(reaction, labels),
+  return markup`<h2>Reactions, with the ${LOOKBACK_HOURS} hours before each</h2>${renderLegend()}${reactions.map(
+    (reaction) => renderReaction(reaction, labels),
   )}`;
 }
 
@@ -48,9 +48,13 @@ export function renderFullLog(entries: LogEntry[], labels: ExportLabels): Markup
         <td class="nowrap secondary">${lightFormat(entry.time, 'h:mm a')}</td>${renderEntryCells(entry, labels)}</tr>`,
     ),
   );
-  return markup`<h2 class="new-page">Full log, newest first</h2><table class="log">
-    <thead><tr><th>Date</th><th>Time</th><th>Entry (possible triggers)</th><th>Rating</th></tr></thead>
+  return markup`<h2>Full log, newest first</h2>${renderLegend()}<table class="log">
+    <thead><tr><th>Date</th><th>Time</th><th>Entry</th><th>Rating</th></tr></thead>
     <tbody>${rows}</tbody></table>`;
+}
+
+function renderLegend(): Markup {
+  return markup`<p class="caption legend">Ingredients in parentheses may come from mammals. Ratings are at the patient’s own level, so a Safe meal can contain them.</p>`;
 }
 
 /** The description cell and the rating cell. */

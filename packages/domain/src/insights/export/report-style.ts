@@ -32,7 +32,7 @@ export function renderStyleSheet(colors: ReportColors): Markup {
     .reaction td { font-size: 9pt; padding-block: 1pt; }
     .reaction td:first-child { width: 62pt; }
     .reaction .nowrap { width: 42pt; }
-    .new-page { break-before: page; }
+    .legend { break-after: avoid; }
     .log { font-size: 8.5pt; }
     .log td { padding-block: 1pt; }
     .log .first td { border-top: 1px solid ${colors.border}; }

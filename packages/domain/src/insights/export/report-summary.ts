@@ -1,3 +1,4 @@
+import { format } from 'date-fns';
 import { countBy } from 'es-toolkit';
 
 import { groupEntriesByDay } from '../../log/entries.ts';
@@ -39,10 +40,14 @@ export function renderSummary(trends: Trends, labels: ExportLabels): Markup {
   const symptomNoteCount = entries.filter(
     ({ kind, record }) => kind === 'meal' && record.symptomNote?.trim(),
   ).length;
+  const tickBiteDays = entries
+    .filter(({ kind, record }) => kind === 'exposure' && record.kind === 'tick-bite')
+    .map(({ time }) => format(time, 'PP'));
   return markup`<h2>Summary</h2>
     <div class="columns totals">${totals.map(({ label, value }) => markup`<div><b>${value.toLocaleString('en-US')}</b>${label}</div>`)}</div>
     ${symptomTexts.length > 0 && markup`<p><b>Symptoms:</b> ${symptomTexts.join(LIST_SEPARATOR)}</p>`}
     ${cofactorTexts.length > 0 && markup`<p><b>Cofactors:</b> ${cofactorTexts.join(LIST_SEPARATOR)}</p>`}
+    ${tickBiteDays.length > 0 && markup`<p><b>Tick bites:</b> ${tickBiteDays.join(LIST_SEPARATOR)}</p>`}
     ${symptomNoteCount > 0 && markup`<p><b>Meals with a symptom note:</b> ${symptomNoteCount}, in the full log and not counted as reactions</p>`}
     ${records.length > 0 && renderCounts(trends)}`;
 }
