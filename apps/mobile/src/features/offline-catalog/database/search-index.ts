@@ -34,11 +34,17 @@ export function createSearchIndex(selectRows: SelectRows): Omit<MedicationIndex,
         `with typed as materialized (${getTrigramsSql('select $word as word')})
          select word, product_count as productCount
          from (
-           select indexed.word,
-             1.0 * count(*) / (trigram_count + (select count(*) from typed) - count(*)) as similarity
-           from typed cross join word_trigrams as indexed using (trigram)
-           group by indexed.word
-           having similarity >= ${MIN_SIMILARITY}
+           select word,
+             1.0 * shared_count / (trigram_count + (select count(*) from typed) - shared_count) as similarity
+           from (
+             -- Thousands of words share the trigram of the first letter, so it is compared and not looked up.
+             select indexed.word, trigram_count,
+               count(*) + (substr(indexed.word, 1, 1) = substr($word, 1, 1)) as shared_count
+             from typed cross join word_trigrams as indexed using (trigram)
+             where trigram not like '  _'
+             group by indexed.word
+           )
+           where similarity >= ${MIN_SIMILARITY}
          ) cross join words using (word)
          order by similarity desc, word
          limit ${MAX_SIMILAR_WORD_COUNT}`,
