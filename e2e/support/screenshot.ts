@@ -1,10 +1,14 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
 import { test } from './fixtures.ts';
 
 const ANIMATION_DURATION_MS = 500;
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
 
 /**
- * Saves the state that `arrange` reaches as screenshots/<name>-<theme>.png, in both themes.
+ * Saves the state that `arrange` reaches as screenshots/<name>-<theme>.png, in both themes,
+ * and fails on a serious accessibility finding.
  * A larger `height` shows the whole of a long screen.
  */
 export function defineScreenshot(name, arrange, { height = 844 } = {}) {
@@ -16,5 +20,15 @@ export function defineScreenshot(name, arrange, { height = 844 } = {}) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
     }
+    expect(await findSeriousViolations(page)).toEqual([]);
   });
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).include('#root').analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replaceAll(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+    );
 }

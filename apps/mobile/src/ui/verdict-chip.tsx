@@ -7,15 +7,16 @@ import { VERDICTS, type VerdictSubject } from './verdicts.ts';
 type VerdictChipProps = {
   bucket: Bucket;
   subject: VerdictSubject;
-  /** Follows the verdict, as in "Review: gelatin". */
+  /** Follows the verdict, as in "Review: gelatin" or "Safe at your level". */
   detail?: string;
 };
 
 export function VerdictChip({ bucket, subject, detail }: VerdictChipProps): ReactElement {
   const { labels, icon, color, tint } = VERDICTS[bucket];
+  const separator = bucket === 'safe' ? ' ' : ': ';
   return (
     <Badge
-      label={detail ? `${labels[subject]}: ${detail}` : labels[subject]}
+      label={detail ? labels[subject] + separator + detail : labels[subject]}
       icon={icon}
       color={color}
       tint={tint}
