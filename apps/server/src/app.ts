@@ -1,5 +1,6 @@
 import type { Writable } from 'node:stream';
 
+import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -21,6 +22,8 @@ import { registerOpenApi } from './http/openapi.ts';
 import { compileSerializer } from './http/serializer.ts';
 import { registerWriteLimit } from './http/write-limit.ts';
 
+/** Only long menus and match lists are this large, and they shrink to a tenth even at the fastest level. */
+const COMPRESSION_THRESHOLD_BYTES = 64 * 1024;
 const MAX_BODY_BYTES = 1024 * 1024;
 
 /** Builds the API without listening. It logs only when given a `logStream`. */
@@ -49,6 +52,12 @@ export function buildApp(dependencies: ServerDependencies, logStream?: Writable)
   });
 
   registerConnectionDrain(app);
+  app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   registerOpenApi(app);
   registerWriteLimit(app, dependencies.clientLimits.writesPerMinute);
   registerAuthentication(app, dependencies);

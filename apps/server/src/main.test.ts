@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,6 +12,9 @@ import { startProductionServer } from '../../../dev/server/start-production-serv
 import { buildMedicationRecord } from '../../../packages/domain/test/builders.ts';
 import { createTestServer, toJsonLines } from '../test/test-server.ts';
 import { createSignedInUser } from '../test/test-users.ts';
+import { removeAbandonedUploads } from './features/media/cleanup.ts';
+
+const DAY_MS = 86_400_000;
 
 const { app, database, databaseUrl, dependencies } = await createTestServer();
 const directory = await mkdtemp(path.join(tmpdir(), 'main-test-'));
@@ -85,6 +89,26 @@ test('a kill during a sync keeps what was acknowledged, and nothing of the rest'
   const { records } = (await app.inject({ url: '/tolerances', headers: user.headers })).json();
   expect(await write).toBeNull();
   expect(records.map(({ id }) => id)).toEqual(['dairy']);
+});
+
+test('a kill during an upload serves nothing, and its files are removed later', async () => {
+  const [server, user] = await Promise.all([startServer(), createSignedInUser(dependencies)]);
+  const body = new FormData();
+  body.set('file', await openAsBlob(path.join(import.meta.dirname, '../../../dev/samples/photo.jpg')));
+  const { release } = await blockWrite('media', () =>
+    fetch(`${server.url}/media`, { method: 'POST', headers: user.headers, body }).catch(() => null),
+  );
+
+  await server.stop('SIGKILL');
+  await release();
+  await removeAbandonedUploads({
+    database,
+    mediaDirectory: directory,
+    clock: { getCurrentDate: () => new Date(Date.now() + DAY_MS) },
+  });
+
+  expect(await database.selectFrom('media').select('id').execute()).toEqual([]);
+  expect(await readdir(path.join(directory, 'incoming'))).toEqual([]);
 });
 
 test('a kill during an import leaves none of its records', async () => {

@@ -3,7 +3,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { bandColors } from './colors.ts';
 import { IconButton } from './icon-button.tsx';
@@ -11,6 +11,8 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { radii, spacing } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 /** Goes to Home when there is no previous screen, as after a deep link. */
 export function navigateBack(): void {
@@ -51,6 +53,7 @@ type TabHeaderProps = { title: string; overline?: string; children?: ReactNode }
 
 /** The header of a tab, always with the Emergency button; `children` follow that button. */
 export function TabHeader({ title, overline, children }: TabHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <Row isSpaced isWrapping>
       <Column>
@@ -59,7 +62,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? 'subtitle' : 'title'}>
           {title}
         </Text>
       </Column>

@@ -11,6 +11,7 @@ export function AboutSection(): ReactElement {
         <ListRow title={PRIVACY.title} onPress={() => router.push('/about/privacy')} />
         <ListRow title={TERMS.title} onPress={() => router.push('/about/terms')} />
         <ListRow title={CREDITS.title} onPress={() => router.push('/about/credits')} />
+        <ListRow title="Community rules and contact" onPress={() => router.push('/community-rules')} />
       </ListCard>
     </Section>
   );

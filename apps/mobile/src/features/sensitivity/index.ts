@@ -8,5 +8,5 @@ export {
   tolerances,
   useSensitivityProfile,
 } from './records.ts';
-export { LevelRow, SensitivitySection, TolerancesSection } from './sensitivity-sections.tsx';
+export { SensitivitySection, TolerancesSection } from './sensitivity-sections.tsx';
 export { ToleranceScreen } from './tolerance-screen.tsx';

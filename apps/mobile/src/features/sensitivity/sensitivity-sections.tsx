@@ -23,7 +23,7 @@ import { ANAPHYLAXIS_LABELS } from './anaphylaxis-picker.tsx';
 import { LEVELS } from './level-picker.tsx';
 import { healthProfile, type Tolerance, tolerances, useSensitivityProfile } from './records.ts';
 
-export function LevelRow(): ReactElement {
+function LevelRow(): ReactElement {
   const { sensitivityLevel } = useSensitivityProfile();
   const { title, emoji } = LEVELS[sensitivityLevel];
   return (
