@@ -2,7 +2,6 @@ import { accountCollections } from './features/account/index.ts';
 import { communityCollections } from './features/community/index.ts';
 import { diningCollections } from './features/dining/index.ts';
 import { emergencyCollections } from './features/emergency/index.ts';
-import { insightsCollections } from './features/insights/index.ts';
 import { logCollections } from './features/log/index.ts';
 import { medicalCardCollections } from './features/medical-card/index.ts';
 import { medicationCollections } from './features/medications/index.ts';
@@ -21,7 +20,6 @@ export const COLLECTIONS: Collection[] = [
   ...scanCollections,
   ...medicalCardCollections,
   ...communityCollections,
-  ...insightsCollections,
   ...offlineCatalogCollections,
   ...emergencyCollections,
   ...medicationCollections,

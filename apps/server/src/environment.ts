@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { z } from 'zod';
 
 import { storeEnvironmentSchema } from './features/purchases/index.ts';
 
+/** Each worker opens up to 10 of PostgreSQL's default 100 connections. */
+const MAX_DEFAULT_WORKER_COUNT = 3;
 const MIN_SECRET_LENGTH = 32;
 
 const serverEnvironmentSchema = storeEnvironmentSchema.extend({
@@ -11,6 +15,11 @@ const serverEnvironmentSchema = storeEnvironmentSchema.extend({
   }),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  WORKER_COUNT: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' }),
   MAIL_FROM: z
     .string({ error: 'must be a sender such as Alpha-Gal Safety <hello@example.com>' })

@@ -21,7 +21,7 @@ const directory = await mkdtemp(path.join(tmpdir(), 'main-test-'));
 afterAll(() => rm(directory, { recursive: true }));
 
 async function startServer() {
-  const server = await startProductionServer(databaseUrl, { MEDIA_DIRECTORY: directory });
+  const server = await startProductionServer(databaseUrl, { MEDIA_DIRECTORY: directory, WORKER_COUNT: '1' });
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }

@@ -12,7 +12,7 @@ export { ExposureScreen } from './exposure/exposure-screen.tsx';
 export { MealScreen } from './meal/meal-screen.tsx';
 export { ReactionDetailScreen } from './reaction/reaction-detail-screen.tsx';
 export { ReactionFormScreen } from './reaction/reaction-form-screen.tsx';
-export { checkInsEnabled, exposures, logCollections, meals, reactions, selectLogRecords } from './records.ts';
+export { checkInsEnabled, logCollections, meals, selectLogRecords } from './records.ts';
 export { LogScreen } from './timeline/log-screen.tsx';
 export { TimelineList } from './timeline/timeline-list.tsx';
 export { TodaysMeals } from './todays-meals.tsx';

@@ -4,8 +4,10 @@ import { Disclaimer, ListCard, Screen, Section, StackHeader } from '../../ui/ind
 import { AboutSection } from '../about/index.ts';
 import { AccountCard } from '../account/index.ts';
 import { EmergencyNumberRow } from '../emergency/index.ts';
+import { CalibrationRow, ExportRow, TrendsRow } from '../insights/index.ts';
 import { CheckInRow } from '../log/index.ts';
 import { MyMedicationsRow } from '../medications/index.ts';
+import { OfflineCatalogRow } from '../offline-catalog/index.ts';
 import { PremiumRow } from '../premium/index.ts';
 import { SensitivitySection, TolerancesSection } from '../sensitivity/index.ts';
 import { WatchStatusRow } from '../watch/index.ts';
@@ -32,6 +34,10 @@ export function ProfileScreen(): ReactElement {
       <Section title="Premium">
         <ListCard>
           <PremiumRow />
+          <OfflineCatalogRow />
+          <TrendsRow />
+          <CalibrationRow />
+          <ExportRow />
         </ListCard>
       </Section>
       <AboutSection />

@@ -5,6 +5,7 @@ import {
   type TimelineDayCount,
 } from '@alpha-gal/domain';
 import { router } from 'expo-router';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactElement, useState } from 'react';
@@ -105,6 +106,14 @@ export function LogScreen(): ReactElement {
           }
           footer={
             <Column gap="lg">
+              {!isLogEmpty && (
+                <Button
+                  variant="secondary"
+                  icon={ChartBarIcon}
+                  label="See trends"
+                  onPress={() => router.push('/trends')}
+                />
+              )}
               {hiddenCount > 0 && (
                 <HiddenEntriesNotice hiddenCount={hiddenCount} onUpgrade={() => setOpenSheet('paywall')} />
               )}
