@@ -45,7 +45,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       chain_key text collate "C" primary key,
       location_count integer not null,
       has_complete_dishes boolean not null,
-      dish_groups json not null
+      dish_groups json not null,
+      revision uuid not null default gen_random_uuid()
     );
 
     create table cities (

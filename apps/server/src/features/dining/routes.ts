@@ -18,12 +18,14 @@ import {
   searchRestaurants,
   SOURCES,
 } from '@alpha-gal/domain';
+import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { createCityIndex, findMenu, findRestaurant, listChains } from './queries.ts';
+import { createMenuCache } from './menu-cache.ts';
+import { createCityIndex, findRestaurant, listChains } from './queries.ts';
 import { createRestaurantIndex } from './restaurant-index.ts';
 
 export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
@@ -31,6 +33,8 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   { database, clock },
   done,
 ) => {
+  const menuCache = createMenuCache(database);
+
   async function getRestaurant(id: string): Promise<Restaurant> {
     const restaurant = await findRestaurant(database, id);
     if (!restaurant) throw new ApiError(404, 'not_found', `No restaurant has id ${id}`);
@@ -59,11 +63,11 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   app.get(
     '/menuItems',
     { schema: { querystring: menuRequestSchema, response: { 200: menuResponseSchema } } },
-    async ({ query: { restaurantId, chainKey = '' } }) => {
+    async ({ query: { restaurantId, chainKey = '' } }, reply: FastifyReply) => {
       const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
-      const menu = await findMenu(database, key, clock.getCurrentDate());
-      if (!menu) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
-      return menu;
+      const json = await menuCache.findMenuJson(key, clock.getCurrentDate());
+      if (!json) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 

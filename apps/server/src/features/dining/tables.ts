@@ -23,6 +23,8 @@ export type DiningTables = {
     locationCount: number;
     hasCompleteDishes: boolean;
     dishGroups: DishGroup[];
+    /** New after every import or refresh. */
+    revision: string;
   };
   cities: City & { searchName: string; population: number };
 };
