@@ -7,6 +7,7 @@ import { AppRoot } from '../../apps/mobile/src/app-root.tsx';
 import { getHttpDefaults } from '../../apps/mobile/src/services/http.ts';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services.ts';
 import { createFakeSqlite } from '../fakes/sqlite.ts';
+import { makeMediaUploadable } from './uploadable-media.ts';
 import { openWasmDatabase } from './wasm-sqlite.ts';
 
 declare global {
@@ -23,6 +24,7 @@ const http = createAxios(
 );
 const services = createFakeServices(http, localStorage);
 services.sqlite = createFakeSqlite({ http, openBytes: openWasmDatabase });
+makeMediaUploadable(services.mediaPicker);
 services.linkOpener.openUrl = async (url) => void window.open(url, '_blank', 'noopener');
 setInterval(services.clock.tick, CLOCK_TICK_INTERVAL_MS);
 globalThis.services = services;

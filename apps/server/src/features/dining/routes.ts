@@ -5,6 +5,7 @@ import {
   diningIdSchema,
   ingredientReferenceSchema,
   menuRequestSchema,
+  type MenuResponse,
   menuResponseSchema,
   restaurantPageSchema,
   restaurantSchema,
@@ -18,7 +19,6 @@ import {
   searchRestaurants,
   SOURCES,
 } from '@alpha-gal/domain';
-import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -63,11 +63,13 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   app.get(
     '/menuItems',
     { schema: { querystring: menuRequestSchema, response: { 200: menuResponseSchema } } },
-    async ({ query: { restaurantId, chainKey = '' } }, reply: FastifyReply) => {
+    async ({ query: { restaurantId, chainKey = '' } }, reply) => {
       const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
       const json = await menuCache.findMenuJson(key, clock.getCurrentDate());
       if (!json) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
-      return reply.type('application/json; charset=utf-8').send(json);
+      // Fastify sends a Buffer as it is, without the schema's serializer.
+      void reply.type('application/json; charset=utf-8');
+      return json as unknown as MenuResponse;
     },
   );
 
