@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { ImportOptions, ImportSummary, ReadResult } from './types.ts';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 
 /** A table with the text columns `id` and `source`, and the way to write records into it. */
 export type SourceTarget<CatalogRecord> = {

@@ -2,10 +2,11 @@ import { range, zipObject } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
+import { fetchBatches } from './fetch-batches.ts';
 import { createNumbering, type Numbering, type SnapshotWriter } from './snapshot-writer.ts';
 import { writeProducts } from './write-products.ts';
 
-const BATCH_SIZE = 10_000;
+const BATCH_SIZE = 2000;
 
 /** Copies the products and the server's search tables, so that both rank alike. Returns the number of products. */
 export async function writeMedications(database: Database, writer: SnapshotWriter): Promise<number> {
@@ -29,15 +30,17 @@ async function writeCandidates(
     .select(sql<number>`coalesce(max(number), 0)`.as('lastNumber'))
     .executeTakeFirstOrThrow();
 
-  for (const previousNumber of range(0, lastNumber, BATCH_SIZE)) {
-    const rows = await candidates
+  const batches = fetchBatches(range(0, lastNumber, BATCH_SIZE), (previousNumber) =>
+    candidates
       .innerJoin('medications', 'medications.id', 'candidate.id')
       .selectAll('candidate')
       .select('wordWeights')
       .where('number', '>', previousNumber)
       .where('number', '<=', previousNumber + BATCH_SIZE)
       .orderBy('number')
-      .execute();
+      .execute(),
+  );
+  for await (const rows of batches) {
     for (const { number, id, searchName, words, wordWeights, numbers, score } of rows) {
       writer.insertRow('candidates', {
         number,

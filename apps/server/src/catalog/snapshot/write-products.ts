@@ -3,9 +3,10 @@ import { chunk, difference } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
+import { fetchBatches } from './fetch-batches.ts';
 import { createNumbering, type Numbering, type Row, type SnapshotWriter } from './snapshot-writer.ts';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
 
 /** Returns the number of products. */
 export async function writeProducts(
@@ -23,8 +24,8 @@ export async function writeProducts(
     .orderBy('medications.id');
   const ids = (await products.select('id').execute()).map(({ id }) => id);
 
-  for (const batchIds of chunk(ids, BATCH_SIZE)) {
-    const rows = await products
+  const batches = fetchBatches(chunk(ids, BATCH_SIZE), (batchIds) =>
+    products
       .innerJoin('medicationFormulations as formulation', 'formulation.id', 'formulationId')
       .select(['record', 'ingredientList', 'codes', 'formulationId', 'labelerCount', 'labels'])
       .select(['medications.summary', 'medications.substitutionId'])
@@ -34,7 +35,9 @@ export async function writeProducts(
         ),
       )
       .where(sql<boolean>`medications.id = any(${batchIds})`)
-      .execute();
+      .execute(),
+  );
+  for await (const rows of batches) {
     for (const { record, summary, substitutionId, labelerCount, isAlternative, ...row } of rows) {
       writer.insertRow('products', {
         number: getProductNumber(record.sourceId),
