@@ -44,6 +44,8 @@ export function ScreenContent({
   const styles = useStyles();
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a screen that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + bottomInset }]}
     >

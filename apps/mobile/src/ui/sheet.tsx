@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -56,11 +57,13 @@ export function Sheet({ onClose, isBackdropClear, children }: SheetProps): React
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       topInset={insets.top}
       onDismiss={handleDismiss}
       backdropComponent={isBackdropClear ? ClearBackdrop : Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView>
         <View
@@ -109,6 +112,15 @@ export function ConfirmSheet({
   );
 }
 
+// The library's own background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
@@ -119,6 +131,13 @@ function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
-  handle: { width: 40, height: 5, backgroundColor: colors.border },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    margin: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, gap: spacing.xl },
 }));

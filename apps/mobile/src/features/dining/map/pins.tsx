@@ -63,7 +63,7 @@ export function ClusterPin({
 export function UserDot(): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible aria-label="Your location" style={styles.halo}>
+    <View accessible role="img" aria-label="Your location" style={styles.halo}>
       <View style={styles.dot} />
     </View>
   );
