@@ -1,7 +1,7 @@
 export * from './api.ts';
 export * from './collection.ts';
 export * from './hooks.ts';
-export { type StoredRecord, storedRecordSchema } from './record-storage.ts';
+export { removeUnreadableRecords, type StoredRecord, storedRecordSchema } from './record-storage.ts';
 export * from './response-cache.ts';
 export type { AppThunk, RootState } from './store.ts';
 export { StoreProvider } from './store-provider.tsx';

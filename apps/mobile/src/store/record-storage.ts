@@ -42,6 +42,12 @@ export function removeRecord(storage: KeyValueStorage, collectionName: string, i
   storage.remove(`${collectionName}/${id}`);
 }
 
+export function removeUnreadableRecords(storage: KeyValueStorage, collectionName: string): void {
+  for (const key of storage.getAllKeys()) {
+    if (key.startsWith(`${UNREADABLE_KEY_PREFIX}${collectionName}/`)) storage.remove(key);
+  }
+}
+
 export function loadRecords(
   storage: KeyValueStorage,
   definitions: CollectionDefinition[],

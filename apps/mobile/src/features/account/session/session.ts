@@ -1,7 +1,14 @@
 import { sessionResponseSchema, type User, userSchema, type VerifyCodeResponse } from '@alpha-gal/api';
 import { isEqual, noop } from 'es-toolkit';
 
-import { api, type AppThunk, type Collection, deletions, type StoredRecord } from '../../../store/index.ts';
+import {
+  api,
+  type AppThunk,
+  type Collection,
+  deletions,
+  removeUnreadableRecords,
+  type StoredRecord,
+} from '../../../store/index.ts';
 import { type Account, currentAccount, SESSION_TOKEN_KEY, syncProgress } from '../records.ts';
 import { setSyncState, storeChanges } from '../sync/changes.ts';
 import { isReactsEntry } from '../sync/conflicts.ts';
@@ -30,8 +37,7 @@ export function endSession(collections: Collection[]): AppThunk {
       // Marked as synced, what stays is not uploaded to the next account.
       const keptChanges = collection.selectAll(getState()).map((record) => ({ record, isDeletion: false }));
       dispatch(storeChanges(collection, setSyncState(keptChanges, 'synced')));
-      for (const key of storage.getAllKeys())
-        if (key.startsWith(`unreadable/${collection.name}/`)) storage.remove(key);
+      removeUnreadableRecords(storage, collection.name);
     }
     dispatch(currentAccount.remove());
     dispatch(api.util.resetApiState());

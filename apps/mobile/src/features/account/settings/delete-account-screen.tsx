@@ -8,6 +8,8 @@ import { useAppDispatch, useAppSelector } from '../../../store/index.ts';
 import {
   Button,
   Card,
+  type Fact,
+  FactList,
   Notice,
   PageTitle,
   Screen,
@@ -16,7 +18,6 @@ import {
   useShowToast,
 } from '../../../ui/index.ts';
 import { useAccountContext } from '../account-provider.tsx';
-import { type Fact, FactList } from '../fact-list.tsx';
 import { currentAccount } from '../records.ts';
 import { deleteAccount } from '../session/session.ts';
 import { openSignIn } from '../sign-in/open-sign-in.ts';

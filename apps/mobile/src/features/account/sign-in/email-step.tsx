@@ -7,9 +7,8 @@ import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../../services/index.ts';
 import { useAppSelector } from '../../../store/index.ts';
-import { Button, Footnote, Screen, StackHeader, TextField } from '../../../ui/index.ts';
+import { Button, type Fact, FactList, Footnote, Screen, StackHeader, TextField } from '../../../ui/index.ts';
 import { useAccountContext } from '../account-provider.tsx';
-import { type Fact, FactList } from '../fact-list.tsx';
 import { FormTitle } from '../form-title.tsx';
 import { countChanges } from '../sync/changes.ts';
 import { useAccountRequest } from '../use-account-request.ts';

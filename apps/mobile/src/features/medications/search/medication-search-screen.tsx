@@ -35,6 +35,7 @@ export function MedicationSearchScreen(): ReactElement {
           <Column isFlexible>
             <SearchField
               label="Search a medication"
+              placeholder="Name or NDC"
               autoFocus
               maxLength={MAX_QUERY_LENGTH}
               value={text}

@@ -1,15 +1,17 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 
-import { Column, Row, Text, useColors } from '../../ui/index.ts';
+import { Column, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
 
 export type Fact = { icon: Icon; text: string };
 
-/** What an action does to the user's data, one statement a line. */
+/** Short statements, each beside an icon. */
 export function FactList({ facts }: { facts: Fact[] }): ReactElement {
   const colors = useColors();
   return (
-    <Column gap="lg">
+    <Column gap="md">
       {facts.map(({ icon: FactIcon, text }) => (
         <Row key={text} gap="md" align="flex-start">
           <FactIcon size={24} color={colors.brand} duotoneColor={colors.brand} weight="duotone" />
