@@ -18,7 +18,10 @@ import { useColors } from './theme.ts';
 const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
 
 /** "Capsule · Haleon", without the parts that the record lacks. */
-export function describeMedicationOrigin({ form, labeler }: Pick<MedicationRecord, 'form' | 'labeler'>): string {
+export function describeMedicationOrigin({
+  form,
+  labeler,
+}: Pick<MedicationRecord, 'form' | 'labeler'>): string {
   return [form && formatForm(form), labeler && formatLabeler(labeler)].filter(Boolean).join(' · ');
 }
 

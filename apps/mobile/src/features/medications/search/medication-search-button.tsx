@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import {
   BUTTON_HEIGHT,
-  Column,
   createThemedStyles,
   radii,
+  Row,
   spacing,
   Text,
   Touchable,
@@ -20,10 +20,10 @@ export function MedicationSearchButton(): ReactElement {
   return (
     <Touchable onPress={() => router.push('/medications')} style={styles.button}>
       <MagnifyingGlassIcon size={22} color={colors.secondaryText} />
-      <Column isFlexible>
+      <Row isFlexible isSpaced isWrapping gap="xs">
         <Text color="secondaryText">Search a medication</Text>
-      </Column>
-      <QuotaBadge />
+        <QuotaBadge />
+      </Row>
     </Touchable>
   );
 }
