@@ -5,7 +5,7 @@ import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { range } from 'es-toolkit';
+import { once as runOnce, range } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { startProductionServer } from '../../../dev/server/start-production-server.ts';
@@ -49,12 +49,14 @@ function pushTolerance(server, { headers }, id) {
 async function blockWrite(tableName, startWrite) {
   const transaction = await database.startTransaction().execute();
   await sql`lock table ${sql.table(tableName)} in exclusive mode`.execute(transaction);
+  const release = runOnce(() => transaction.rollback().execute());
+  onTestFinished(release);
   const write = startWrite();
   const blockedQueries = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   await expect
     .poll(async () => (await blockedQueries.execute(database)).rows.length, { timeout: 50_000 })
     .toBe(1);
-  return { write, release: () => transaction.rollback().execute() };
+  return { write, release };
 }
 
 test('SIGTERM lets a request in progress finish', async () => {
@@ -62,14 +64,7 @@ test('SIGTERM lets a request in progress finish', async () => {
   const { write, release } = await blockWrite('synced_records', () => pushTolerance(server, user, 'dairy'));
 
   const exitCode = server.stop('SIGTERM');
-  await expect
-    .poll(() =>
-      fetch(`${server.url}/health`).then(
-        ({ ok }) => ok,
-        () => false,
-      ),
-    )
-    .toBe(false);
+  await expect.poll(() => server.logLines.join(), { timeout: 8000 }).toContain('draining requests');
   await release();
 
   expect((await write).status).toBe(200);

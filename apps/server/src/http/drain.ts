@@ -5,6 +5,7 @@ export function registerConnectionDrain(app: FastifyInstance): void {
   let isClosing = false;
   app.addHook('preClose', (done) => {
     isClosing = true;
+    app.log.info('draining requests');
     done();
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {

@@ -46,6 +46,7 @@ export function PostList({ query, emptyState, children }: PostListProps): ReactE
   return (
     <>
       <FlashList
+        tabIndex={0}
         data={posts}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
