@@ -10,6 +10,7 @@ test('a fresh install leads from onboarding to an ibuprofen verdict', async ({ p
   await pressButton(page, 'Continue');
   await pressButton(page, 'No, never', 'radio');
   await pressButton(page, 'Continue');
+  await pressButton(page, 'Not now');
 
   await pressButton(page, /Search a medication/);
   await page.getByRole('searchbox').fill('ibuprofen');
