@@ -6,6 +6,10 @@ export const SOURCES = {
     url: 'https://cdc.gov/alpha-gal-syndrome/products-that-contain-alpha-gal/index.html',
   },
   commins: { title: 'Commins 2020', url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8344025' },
+  patientGuide: {
+    title: 'Alpha-gal Information, a patient site',
+    url: 'https://alphagalinformation.org/what-is-ags/',
+  },
   comminsIngredients: {
     title: 'Commins 2020, table 2',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8344025/table/T2',

@@ -33,8 +33,8 @@ const hiddenAdditives = defineClass(
     {
       key: 'flounder-roe',
       name: 'Flounder roe',
-      reason: 'Unlike other seafood, flounder eggs have caused reactions in people with alpha-gal allergy.',
-      sourceKey: 'commins',
+      reason: 'Unlike other seafood, flounder eggs are reported to contain alpha-gal.',
+      sourceKey: 'patientGuide',
     },
   ],
 );
