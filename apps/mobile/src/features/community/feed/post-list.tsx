@@ -11,7 +11,8 @@ import type { PostQuery } from '../queries.ts';
 import { RequestFailure } from '../request-failure.tsx';
 import { usePosts } from './use-posts.ts';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
+/** With the default `minimumViewTime`, a video that is started and scrolled away within 250 ms plays on. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
 /** Lets the last card scroll clear of a floating button. */
 const BOTTOM_PADDING = 88;
 
