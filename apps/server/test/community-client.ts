@@ -1,8 +1,25 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
+import { createTestServer } from './test-server.ts';
 import { createSignedInUser } from './test-users.ts';
+
+export const RECIPE = { title: 'Rice', ingredients: ['1 cup rice'], steps: ['Boil it.'] };
+
+/** A test server that loses its members and their files after each test, and two locations of one chain. */
+export async function createCommunityServer(dependencyOverrides) {
+  const server = await createTestServer(dependencyOverrides);
+  afterEach(async () => {
+    await server.database.deleteFrom('users').execute();
+    await rm(server.dependencies.mediaDirectory, { recursive: true, force: true });
+  });
+  const restaurants = await server.database.selectFrom('restaurants').selectAll().orderBy('id').execute();
+  const [restaurant, otherLocation] = Object.values(
+    Object.groupBy(restaurants, ({ chainKey }) => chainKey),
+  ).find((locations) => locations.length > 1);
+  return { server, guest: createClient(server.app), restaurant, otherLocation };
+}
 
 export function createImage() {
   return sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } });
@@ -25,8 +42,17 @@ export function createClient(app, user = {}) {
     return post({ kind, mediaId: id });
   }
 
+  async function review(restaurant, stars, fields) {
+    return (await send('POST', '/reviews', { restaurantId: restaurant.id, stars, ...fields })).json();
+  }
+
+  async function getRating(restaurant) {
+    const { rating, reviewCount } = await read(`/restaurants/${encodeURIComponent(restaurant.id)}`);
+    return [rating, reviewCount];
+  }
+
   const listIds = async (url) => (await read(url)).posts.map(({ id }) => id);
-  return { ...user, send, read, post, upload, postFile, listIds };
+  return { ...user, send, read, post, upload, postFile, review, getRating, listIds };
 }
 
 export async function createMember({ app, dependencies }, options) {

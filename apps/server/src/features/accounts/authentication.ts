@@ -12,6 +12,8 @@ const CHALLENGE_HEADERS = { 'www-authenticate': 'Bearer' };
 export const USER_REQUIRED: FastifySchema['security'] = [{ bearerToken: [] }];
 /** As a route's `schema.security`: serves guests too, and treats an invalid token as none. */
 export const USER_OPTIONAL: FastifySchema['security'] = [{ bearerToken: [] }, {}];
+/** Like `USER_REQUIRED`, but answers 403 for a suspended account. For whatever reaches other members. */
+export const UNSUSPENDED_USER_REQUIRED: FastifySchema['security'] = [{ bearerToken: [] }];
 /** Like `USER_REQUIRED`, but also admits the token of a deleted account, so that a repeated deletion succeeds. */
 export const SESSION_REQUIRED: FastifySchema['security'] = [{ bearerToken: [] }];
 
@@ -27,6 +29,8 @@ export function registerAuthentication(app: FastifyInstance, dependencies: Serve
     if (token) request.setDecorator('session', await findSession(dependencies, token));
     if (security === SESSION_REQUIRED) getSession(request);
     else if (security !== USER_OPTIONAL) getUser(request);
+    if (security === UNSUSPENDED_USER_REQUIRED && getSession(request).isSuspended)
+      throw new ApiError(403, 'account_suspended', 'A curator has suspended this account');
   });
 }
 

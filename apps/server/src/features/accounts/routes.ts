@@ -13,7 +13,13 @@ import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getSession, getUser, SESSION_REQUIRED, USER_REQUIRED } from './authentication.ts';
+import {
+  getSession,
+  getUser,
+  SESSION_REQUIRED,
+  UNSUSPENDED_USER_REQUIRED,
+  USER_REQUIRED,
+} from './authentication.ts';
 import { runCleanup, scheduleCleanup } from './cleanup.ts';
 import { deleteAccount } from './deletion.ts';
 import { createSession, deleteSession, extendSession } from './sessions.ts';
@@ -88,7 +94,7 @@ export const accountRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app,
     '/users/:id',
     {
       schema: {
-        security: USER_REQUIRED,
+        security: UNSUSPENDED_USER_REQUIRED,
         params: userParamsSchema,
         body: updateUserRequestSchema,
         response: { 200: userSchema },

@@ -12,6 +12,7 @@ export type Session = {
   tokenHash: string;
   /** Null when the account has been deleted. */
   user: User | null;
+  isSuspended: boolean;
 };
 
 /** Returns the new session's token; only its hash is stored. */
@@ -29,12 +30,14 @@ export async function findSession(dependencies: ServerDependencies, token: strin
   const tokenHash = hash('sha256', token);
   const row = await dependencies.database
     .selectFrom('sessions')
-    .select('userId')
+    .leftJoin('suspensions', 'suspensions.userId', 'sessions.userId')
+    .select(['sessions.userId', 'suspensions.userId as suspendedUserId'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', dependencies.clock.getCurrentDate())
     .executeTakeFirst();
   if (!row) return null;
-  return { tokenHash, user: row.userId === null ? null : await findUserById(dependencies, row.userId) };
+  const user = row.userId === null ? null : await findUserById(dependencies, row.userId);
+  return { tokenHash, user, isSuspended: row.suspendedUserId !== null };
 }
 
 export async function extendSession(dependencies: ServerDependencies, { tokenHash }: Session): Promise<void> {

@@ -16,6 +16,8 @@ export type AccountTables = {
     userId: string | null;
     expiresAt: Date;
   };
+  /** The accounts that a curator has barred from the community. They keep their log and their purchases. */
+  suspensions: { userId: string };
   signInCodes: { emailHash: string; codeHash: string; attemptCount: number; expiresAt: Date };
   rateLimitCounters: { keyHash: string; requestCount: number; expiresAt: Date };
   /** Deleted accounts whose media directory may still exist. */

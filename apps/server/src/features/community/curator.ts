@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
+import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { getMediaPath } from '../media/index.ts';
 import { listQueuedPosts, type QueuedPost, restorePost } from './moderation.ts';
+import { listSuspendedMembers, setSuspension } from './suspensions.ts';
 import { deletePost } from './write-posts.ts';
 
-const USAGE = 'Usage: npm run curator -- list | restore <post id> | remove <post id>';
+const USAGE =
+  'Usage: npm run curator -- list | restore <post id> | remove <post id> | suspended | suspend <user id> | reinstate <user id>';
 
 const commandSchema = z.union([
-  z.tuple([z.literal('list')]),
-  z.tuple([z.enum(['restore', 'remove']), z.uuid()]),
+  z.tuple([z.enum(['list', 'suspended'])]),
+  z.tuple([z.enum(['restore', 'remove', 'suspend', 'reinstate']), z.uuid()]),
 ]);
 
 /** Runs `npm run curator` with `commandArguments`, and returns what it prints. */
@@ -21,16 +24,36 @@ export async function runCuratorCommand(
   const command = commandSchema.safeParse(commandArguments).data;
   if (!command) throw new Error(USAGE);
 
-  const [name, postId] = command;
-  if (name === 'list') {
-    const posts = await listQueuedPosts(database);
-    return posts.map((post) => formatPost(post, mediaDirectory)).join('\n\n') || 'The queue is empty.';
+  const [name, id] = command;
+  switch (name) {
+    case 'list':
+      return formatQueue(database, mediaDirectory);
+    case 'suspended':
+      return formatSuspendedMembers(database);
+    case 'restore':
+      if (!(await restorePost(database, id))) throw new Error(`No post has id ${id}`);
+      return `Restored ${id}.`;
+    case 'remove':
+      if (!(await deletePost(dependencies, id))) throw new Error(`No post has id ${id}`);
+      return `Removed ${id}.`;
+    case 'suspend':
+      if (!(await setSuspension(database, id, true))) throw new Error(`No user has id ${id}`);
+      return `Suspended ${id}.`;
+    case 'reinstate':
+      if (!(await setSuspension(database, id, false))) throw new Error(`No user has id ${id}`);
+      return `Reinstated ${id}.`;
   }
-  const isFound = await (name === 'restore'
-    ? restorePost(database, postId)
-    : deletePost(dependencies, postId));
-  if (!isFound) throw new Error(`No post has id ${postId}`);
-  return `${name === 'restore' ? 'Restored' : 'Removed'} ${postId}.`;
+}
+
+async function formatSuspendedMembers(database: Database): Promise<string> {
+  const members = await listSuspendedMembers(database);
+  const lines = members.map(({ id, displayName }) => `${id}  ${JSON.stringify(displayName)}`);
+  return lines.join('\n') || 'No account is suspended.';
+}
+
+async function formatQueue(database: Database, mediaDirectory: string): Promise<string> {
+  const posts = await listQueuedPosts(database);
+  return posts.map((post) => formatPost(post, mediaDirectory)).join('\n\n') || 'The queue is empty.';
 }
 
 function formatPost(post: QueuedPost, mediaDirectory: string): string {

@@ -11,7 +11,7 @@ import {
   unblockMember,
   unfollowMember,
 } from './members.ts';
-import { CHANGE_SCHEMA, idParamsSchema } from './route-schemas.ts';
+import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA, idParamsSchema } from './route-schemas.ts';
 
 export const memberRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, dependencies, done) => {
   const { database } = dependencies;
@@ -22,7 +22,7 @@ export const memberRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, 
     (request) => getMember(database, findUser(request)?.id ?? null, request.params.id),
   );
 
-  app.put('/follows/:id', { schema: CHANGE_SCHEMA }, async (request, reply) => {
+  app.put('/follows/:id', { schema: CONTRIBUTION_SCHEMA }, async (request, reply) => {
     await followMember(dependencies, getUser(request).id, request.params.id);
     return reply.status(204).send();
   });

@@ -10,7 +10,7 @@ import { selectBlockedIds } from './visibility.ts';
 /** The cost of the Following feed grows with this number. */
 const MAX_FOLLOW_COUNT = 2000;
 
-/** Answers 404 too when either user has blocked the other. */
+/** Answers 404 too when either user has blocked the other, and for a suspended member other than the viewer. */
 export async function getMember(
   database: Database,
   viewerId: string | null,
@@ -33,6 +33,9 @@ export async function getMember(
     ])
     .where('id', '=', id)
     .where('id', 'not in', selectBlockedIds(viewerId))
+    .where(
+      sql<boolean>`id not in (select user_id from suspensions where user_id is distinct from ${viewerId})`,
+    )
     .executeTakeFirst();
   if (!member) throw new ApiError(404, 'not_found', `No member has id ${id}`);
   return {

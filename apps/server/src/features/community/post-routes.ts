@@ -16,12 +16,12 @@ import {
   findUser,
   getUser,
   type RateLimit,
+  UNSUSPENDED_USER_REQUIRED,
   USER_OPTIONAL,
-  USER_REQUIRED,
 } from '../accounts/index.ts';
 import { reportPost } from './moderation.ts';
 import { getPost, listPosts, listReviews } from './read-posts.ts';
-import { CHANGE_SCHEMA, idParamsSchema } from './route-schemas.ts';
+import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA, idParamsSchema } from './route-schemas.ts';
 import { addLike, createPost, deletePost, findAuthorId, removeLike, saveReview } from './write-posts.ts';
 
 const POST_LIMIT: RateLimit = { name: 'posts per hour', maxCount: 60, windowMinutes: 60 };
@@ -53,7 +53,13 @@ export const postRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, de
 
   app.post(
     '/posts',
-    { schema: { security: USER_REQUIRED, body: createPostRequestSchema, response: { 201: postSchema } } },
+    {
+      schema: {
+        security: UNSUSPENDED_USER_REQUIRED,
+        body: createPostRequestSchema,
+        response: { 201: postSchema },
+      },
+    },
     async (request, reply) => {
       const user = getUser(request);
       await countRequest(dependencies, POST_LIMIT, user.id);
@@ -69,7 +75,7 @@ export const postRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, de
     return reply.status(204).send();
   });
 
-  app.put('/posts/:id/like', { schema: CHANGE_SCHEMA }, async (request, reply) => {
+  app.put('/posts/:id/like', { schema: CONTRIBUTION_SCHEMA }, async (request, reply) => {
     await addLike(database, getUser(request).id, request.params.id);
     return reply.status(204).send();
   });
@@ -81,7 +87,7 @@ export const postRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, de
 
   app.post(
     '/posts/:id/reports',
-    { schema: { ...CHANGE_SCHEMA, body: reportRequestSchema } },
+    { schema: { ...CONTRIBUTION_SCHEMA, body: reportRequestSchema } },
     async (request, reply) => {
       const reporterId = getUser(request).id;
       await countRequest(dependencies, REPORT_LIMIT, reporterId);
@@ -107,7 +113,13 @@ export const postRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, de
 
   app.post(
     '/reviews',
-    { schema: { security: USER_REQUIRED, body: saveReviewRequestSchema, response: { 200: postSchema } } },
+    {
+      schema: {
+        security: UNSUSPENDED_USER_REQUIRED,
+        body: saveReviewRequestSchema,
+        response: { 200: postSchema },
+      },
+    },
     async (request) => {
       const user = getUser(request);
       await countRequest(dependencies, POST_LIMIT, user.id);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { USER_REQUIRED } from '../accounts/index.ts';
+import { UNSUSPENDED_USER_REQUIRED, USER_REQUIRED } from '../accounts/index.ts';
 
 export const idParamsSchema = z.object({ id: z.uuid() });
 
@@ -10,3 +10,6 @@ export const CHANGE_SCHEMA = {
   params: idParamsSchema,
   response: { 204: z.undefined() },
 };
+
+/** Like `CHANGE_SCHEMA`, for a change that a suspended user may not make. */
+export const CONTRIBUTION_SCHEMA = { ...CHANGE_SCHEMA, security: UNSUSPENDED_USER_REQUIRED };

@@ -10,9 +10,10 @@ export function selectBlockedIds(userId: string | null): RawBuilder<string> {
 
 /** The condition on `posts` for any list. `viewerId` is null for a guest. */
 export function isListedFor(viewerId: string | null): RawBuilder<boolean> {
-  if (viewerId === null) return sql`not posts.is_hidden`;
+  const isPublic = sql<boolean>`(not posts.is_hidden and posts.author_id not in (select user_id from suspensions))`;
+  if (viewerId === null) return isPublic;
   return sql`(
-    (not posts.is_hidden or posts.author_id = ${viewerId})
+    (${isPublic} or posts.author_id = ${viewerId})
     and posts.author_id not in ${selectBlockedIds(viewerId)}
     and posts.sequence_number not in (
       select sequence_number from reports join posts on posts.id = post_id where reporter_id = ${viewerId}

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { countRequest, getUser, type RateLimit, USER_REQUIRED } from '../accounts/index.ts';
+import { countRequest, getUser, type RateLimit, UNSUSPENDED_USER_REQUIRED } from '../accounts/index.ts';
 import { scheduleMediaCleanup } from './cleanup.ts';
 import { checkFileSize, checkQuota } from './limits.ts';
 import { getMediaPath } from './paths.ts';
@@ -31,7 +31,11 @@ export const mediaRoutes: FastifyPluginAsyncZod<ServerDependencies> = async (app
   app.post(
     '/media',
     {
-      schema: { security: USER_REQUIRED, consumes: ['multipart/form-data'], response: { 201: mediaSchema } },
+      schema: {
+        security: UNSUSPENDED_USER_REQUIRED,
+        consumes: ['multipart/form-data'],
+        response: { 201: mediaSchema },
+      },
     },
     async (request, reply) => {
       try {
@@ -53,6 +57,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<ServerDependencies> = async (app
       .selectAll('media')
       .where('media.id', '=', params.id)
       .where('posts.isHidden', '=', false)
+      .where('posts.authorId', 'not in', database.selectFrom('suspensions').select('userId'))
       .executeTakeFirst();
     if (!media) throw new ApiError(404, 'not_found', `No visible post has media ${params.id}`);
 
