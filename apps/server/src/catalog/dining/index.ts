@@ -1,6 +1,6 @@
 import { CURATED_CHAINS, CURATED_MENU_ITEMS, CURATED_RESTAURANTS } from '@alpha-gal/catalog';
 
-import { computeSectionVersion } from '../section-version.ts';
+import { computeSectionVersion, RULES_DIRECTORY } from '../section-version.ts';
 import type { CatalogSection } from '../types.ts';
 import { allThePlacesImporter, findAllThePlacesDownload } from './all-the-places.ts';
 import { chainImporter, menuItemImporter, restaurantImporter } from './json-lines-importers.ts';
@@ -15,7 +15,7 @@ export const diningSection: CatalogSection = {
   getVersion: () =>
     computeSectionVersion(
       [CURATED_CHAINS, CURATED_RESTAURANTS, CURATED_MENU_ITEMS],
-      ['dining', 'ingredients', 'labels', 'text'],
+      [RULES_DIRECTORY, import.meta.dirname],
     ),
   refresh: refreshDining,
 };

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 import { readJsonLines } from '../read-json-lines.ts';
-import { computeSectionVersion } from '../section-version.ts';
+import { computeSectionVersion, RULES_DIRECTORY } from '../section-version.ts';
 import type { CatalogSection, Importer } from '../types.ts';
 import { DAILYMED_ADDRESSES, listDailyMedDownloads } from './dailymed/list-downloads.ts';
 import { readDailyMed } from './dailymed/read-dailymed.ts';
@@ -40,7 +40,7 @@ export const medicationSection: CatalogSection = {
   name: 'medications',
   importers: [jsonLinesImporter, dailyMedImporter],
   listDownloads: () => listDailyMedDownloads(DAILYMED_ADDRESSES),
-  getVersion: () => computeSectionVersion(CURATED_MEDICATIONS, ['ingredients', 'medications', 'text']),
+  getVersion: () => computeSectionVersion(CURATED_MEDICATIONS, [RULES_DIRECTORY, import.meta.dirname]),
   refresh: refreshMedications,
 };
 
