@@ -2,6 +2,7 @@ import { countDishes, countDishGroups, rateMenu } from '@alpha-gal/domain';
 import { range } from 'es-toolkit';
 
 import { buildProfile } from '../../../../../packages/domain/test/builders.ts';
+import { buildChain } from '../../../../../packages/domain/test/dining-builders.ts';
 import { createTestServer, importFiles, toJsonLines } from '../../../test/test-server.ts';
 
 const NASHVILLE = 'lat=36.17&lng=-86.78';
@@ -166,6 +167,14 @@ test.each([
       countDishes(rateMenu(menuItems, profile, '2027-01-10')),
     );
   }
+});
+
+test('the list of chains shows an import at once', async () => {
+  await getJson('/chains');
+
+  await importFiles(database, { 'chains.jsonl': toJsonLines([buildChain({ chainKey: 'zenith' })]) });
+
+  expect((await getJson('/chains')).chains.map(({ chainKey }) => chainKey)).toContain('zenith');
 });
 
 describe('GET /cities', () => {

@@ -31,16 +31,15 @@ export async function listChains(database: Database): Promise<Chain[]> {
   return rows.map(({ record, ...summary }) => ({ ...record, ...summary }));
 }
 
-export async function findMenu(
+export async function getMenu(
   database: Database,
   chainKey: string,
   currentDate: Date,
-): Promise<MenuResponse | undefined> {
+): Promise<MenuResponse> {
   const [chain, rows] = await Promise.all([
-    database.selectFrom('chains').select('record').where('id', '=', chainKey).executeTakeFirst(),
+    database.selectFrom('chains').select('record').where('id', '=', chainKey).executeTakeFirstOrThrow(),
     database.selectFrom('menuItems').select('item').where('chainKey', '=', chainKey).execute(),
   ]);
-  if (!chain) return undefined;
 
   const currentDay = toLocalDay(currentDate);
   const menuItems = rows.map(({ item }) => {

@@ -5,7 +5,6 @@ import {
   diningIdSchema,
   ingredientReferenceSchema,
   menuRequestSchema,
-  type MenuResponse,
   menuResponseSchema,
   restaurantPageSchema,
   restaurantSchema,
@@ -19,13 +18,14 @@ import {
   searchRestaurants,
   SOURCES,
 } from '@alpha-gal/domain';
+import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { createMenuCache } from './menu-cache.ts';
-import { createCityIndex, findRestaurant, listChains } from './queries.ts';
+import { createCityIndex, findRestaurant } from './queries.ts';
+import { createResponseCache } from './response-cache.ts';
 import { createRestaurantIndex } from './restaurant-index.ts';
 
 export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
@@ -33,7 +33,7 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   { database, clock },
   done,
 ) => {
-  const menuCache = createMenuCache(database);
+  const responseCache = createResponseCache(database);
 
   async function getRestaurant(id: string): Promise<Restaurant> {
     const restaurant = await findRestaurant(database, id);
@@ -56,20 +56,18 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
     ({ params }) => getRestaurant(params.id),
   );
 
-  app.get('/chains', { schema: { response: { 200: chainListSchema } } }, async () => ({
-    chains: await listChains(database),
-  }));
+  app.get('/chains', { schema: { response: { 200: chainListSchema } } }, async (_request, reply) =>
+    sendJson(reply, await responseCache.getChainListJson()),
+  );
 
   app.get(
     '/menuItems',
     { schema: { querystring: menuRequestSchema, response: { 200: menuResponseSchema } } },
     async ({ query: { restaurantId, chainKey = '' } }, reply) => {
       const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
-      const json = await menuCache.findMenuJson(key, clock.getCurrentDate());
+      const json = await responseCache.findMenuJson(key, clock.getCurrentDate());
       if (!json) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
-      // Fastify sends a Buffer as it is, without the schema's serializer.
-      void reply.type('application/json; charset=utf-8');
-      return json as unknown as MenuResponse;
+      return sendJson(reply, json);
     },
   );
 
@@ -85,3 +83,8 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   }));
   done();
 };
+
+/** Fastify sends a Buffer as it is, without the serializer of the route's schema. */
+async function sendJson(reply: FastifyReply, json: Buffer): Promise<void> {
+  await reply.type('application/json; charset=utf-8').send(json);
+}
