@@ -34,7 +34,9 @@ export const SNAPSHOT_TABLES_SQL = `
     number integer primary key,
     active_refs text not null,
     inactive_refs text not null,
-    resolved_refs text not null,
+    -- Null when the resolved entries are the active ones and then the inactive ones, as they usually are.
+    other_resolved_refs text,
+    resolved_refs text as (coalesce(other_resolved_refs, replace(active_refs || inactive_refs, '][', ','))),
     unrecognized_refs text not null,
     completeness text not null,
     unii_refs text
@@ -42,11 +44,17 @@ export const SNAPSHOT_TABLES_SQL = `
 
   create table products (
     number integer primary key,
-    source_id text not null,
-    -- The id of a label is usually the start of its products' ids, and is then not stored again.
-    set_id_length integer,
+    -- The id of a label is usually a UUID that starts its products' ids. It is then stored once, as 16 bytes.
+    set_uuid blob,
+    source_id_suffix text not null,
     other_set_id text,
-    set_id text as (coalesce(substr(source_id, 1, set_id_length), other_set_id)),
+    set_id text as (
+      iif(set_uuid is null, other_set_id, lower(
+        hex(substr(set_uuid, 1, 4)) || '-' || hex(substr(set_uuid, 5, 2)) || '-' || hex(substr(set_uuid, 7, 2)) || '-' ||
+        hex(substr(set_uuid, 9, 2)) || '-' || hex(substr(set_uuid, 11))
+      ))
+    ),
+    source_id text as (iif(set_uuid is null, '', set_id) || source_id_suffix),
     name text not null,
     labeler text,
     strength text,

@@ -3,7 +3,7 @@ import { Duplex, pipeline } from 'node:stream';
 
 import { noop } from 'es-toolkit';
 import split from 'split2';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { openCatalogFile } from './open-catalog-file.ts';
 import type { ImportReporter, ReadResult } from './types.ts';
@@ -17,6 +17,7 @@ export async function* readJsonLines<CatalogRecord>(
   schema: z.ZodType<CatalogRecord>,
   reporter: ImportReporter,
 ): AsyncGenerator<ReadResult<CatalogRecord>> {
+  const compiledSchema = z.compile(schema);
   for (const filePath of filePaths) {
     const lines: AsyncIterable<string> = pipeline(
       openCatalogFile(filePath, reporter),
@@ -29,7 +30,7 @@ export async function* readJsonLines<CatalogRecord>(
     try {
       for await (const line of lines) {
         const json = line.trim();
-        if (json !== '') yield validateRecord(JSON.parse(json), schema, getLocation());
+        if (json !== '') yield validateRecord(JSON.parse(json), compiledSchema, getLocation());
         lineNumber += 1;
       }
     } catch (error) {

@@ -65,6 +65,8 @@ function createRow(source: string, record: MedicationRecord): MedicationTables['
     formulationId: createId(`${getFormulationKey(record, ingredientList)} ${substitutionKey}`),
     substitutionId: substitutionKey === undefined ? null : createId(substitutionKey),
     drugId: createId(drugNames.join(';') || record.sourceId),
+    digestId: createId(JSON.stringify(summary.digest)),
+    isDiscontinued: record.isDiscontinued ?? false,
     ...searchEntry,
     words: [...wordWeights.keys()],
     wordWeights: [...wordWeights.values()],

@@ -3,6 +3,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
@@ -12,6 +13,8 @@ import type { Database } from '../../database/connection.ts';
 import { createSnapshotWriter } from './snapshot-writer.ts';
 import { writeDining } from './write-dining.ts';
 import { writeMedications } from './write-medications.ts';
+
+const BUFFER_BYTES = 1024 * 1024;
 
 export type SnapshotFile = { manifest: SnapshotManifest; gzipPath: string };
 
@@ -29,8 +32,11 @@ export async function buildSnapshot(database: Database, outputDirectory: string)
   sqlite.exec('commit; vacuum');
 
   const hash = createHash('sha256');
-  await pipeline(createReadStream(filePath), hash);
-  await pipeline(createReadStream(filePath), createGzip(), createWriteStream(gzipPath));
+  const readFile = (): Readable => createReadStream(filePath, { highWaterMark: BUFFER_BYTES });
+  await Promise.all([
+    pipeline(readFile(), hash),
+    pipeline(readFile(), createGzip({ chunkSize: BUFFER_BYTES }), createWriteStream(gzipPath)),
+  ]);
   const manifest = {
     formatVersion: SNAPSHOT_FORMAT_VERSION,
     checksum: hash.digest('hex'),

@@ -1,5 +1,5 @@
 import type { IngredientList, MedicationRecord } from '@alpha-gal/domain';
-import { chunk, difference } from 'es-toolkit';
+import { chunk, difference, isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
@@ -7,6 +7,7 @@ import { fetchBatches } from './fetch-batches.ts';
 import { createNumbering, type Numbering, type Row, type SnapshotWriter } from './snapshot-writer.ts';
 
 const BATCH_SIZE = 250;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** Returns the number of products. */
 export async function writeProducts(
@@ -26,19 +27,15 @@ export async function writeProducts(
 
   const batches = fetchBatches(chunk(ids, BATCH_SIZE), (batchIds) =>
     products
-      .innerJoin('medicationFormulations as formulation', 'formulation.id', 'formulationId')
-      .select(['record', 'ingredientList', 'codes', 'formulationId', 'labelerCount', 'labels'])
-      .select(['medications.summary', 'medications.substitutionId'])
-      .select(
-        sql<boolean>`formulation.substitution_id is not null and formulation.summary ->> 'sourceId' = medications.id`.as(
-          'isAlternative',
-        ),
-      )
+      .innerJoin('medicationSummaries', 'medicationSummaries.id', 'medications.id')
+      .leftJoin('medicationAlternatives', 'medicationId', 'medications.id')
+      .select(['record', 'ingredientList', 'codes', 'labelerCount', 'labels'])
+      .select(['medications.summary', 'medications.formulationId', 'medications.substitutionId'])
       .where(sql<boolean>`medications.id = any(${batchIds})`)
       .execute(),
   );
   for await (const rows of batches) {
-    for (const { record, summary, substitutionId, labelerCount, isAlternative, ...row } of rows) {
+    for (const { record, summary, substitutionId, labelerCount, labels, ...row } of rows) {
       writer.insertRow('products', {
         number: getProductNumber(record.sourceId),
         ...encodeRecord(writer, record, row.ingredientList),
@@ -47,8 +44,8 @@ export async function writeProducts(
         formulation_number: getFormulationNumber(row.formulationId),
         labeler_count: labelerCount,
         substitution_number: substitutionId === null ? null : getSubstitutionNumber(substitutionId),
-        is_alternative: Number(isAlternative),
-        labels: isAlternative && labelerCount > 1 ? JSON.stringify(row.labels) : null,
+        is_alternative: Number(labels !== null),
+        labels: labels && labelerCount > 1 ? JSON.stringify(labels) : null,
       });
     }
   }
@@ -60,11 +57,8 @@ function encodeRecord(writer: SnapshotWriter, record: MedicationRecord, list: In
   const { sourceId, setId, name, labeler, strength, rxcui, sourceDate, packageNdcs, barcodes, ...rest } =
     record;
   const { activeIngredientNames, inactiveIngredientNames, uniiByIngredientName, ...attributes } = rest;
-  const isSetIdPrefix = setId !== null && sourceId.startsWith(setId);
   return {
-    source_id: sourceId,
-    set_id_length: isSetIdPrefix ? setId.length : null,
-    other_set_id: isSetIdPrefix ? null : setId,
+    ...encodeIds(sourceId, setId),
     name,
     labeler,
     strength,
@@ -81,6 +75,16 @@ function encodeRecord(writer: SnapshotWriter, record: MedicationRecord, list: In
   };
 }
 
+function encodeIds(sourceId: string, setId: string | null): Row {
+  if (setId === null || !UUID_PATTERN.test(setId) || !sourceId.startsWith(setId))
+    return { set_uuid: null, source_id_suffix: sourceId, other_set_id: setId };
+  return {
+    set_uuid: Buffer.from(setId.replaceAll('-', ''), 'hex'),
+    source_id_suffix: sourceId.slice(setId.length),
+    other_set_id: null,
+  };
+}
+
 type IngredientNames = Pick<
   MedicationRecord,
   'activeIngredientNames' | 'inactiveIngredientNames' | 'uniiByIngredientName'
@@ -93,13 +97,19 @@ function writeComposition(
   { ingredients, unrecognizedNames, completeness }: IngredientList,
 ): number {
   const resolvedRefs = ingredients.map(writer.shareValue);
-  // A name refers to its resolved entry, so the lists repeat each other and compress to about one.
+  // A name refers to its resolved entry, so the resolved list can usually be derived from the other two.
   const shareName = (name: string): number =>
     resolvedRefs[ingredients.findIndex((entry) => entry.name === name)] ?? writer.shareValue({ name });
+  const activeRefs = activeIngredientNames.map(shareName);
+  const inactiveRefs = inactiveIngredientNames.map(shareName);
+  const isConcatenation =
+    activeRefs.length > 0 &&
+    inactiveRefs.length > 0 &&
+    isEqual(resolvedRefs, [...activeRefs, ...inactiveRefs]);
   return writer.insertDistinctRow('compositions', {
-    active_refs: JSON.stringify(activeIngredientNames.map(shareName)),
-    inactive_refs: JSON.stringify(inactiveIngredientNames.map(shareName)),
-    resolved_refs: JSON.stringify(resolvedRefs),
+    active_refs: JSON.stringify(activeRefs),
+    inactive_refs: JSON.stringify(inactiveRefs),
+    other_resolved_refs: isConcatenation ? null : JSON.stringify(resolvedRefs),
     unrecognized_refs: JSON.stringify(unrecognizedNames.map(writer.shareValue)),
     completeness,
     unii_refs: uniiByIngredientName

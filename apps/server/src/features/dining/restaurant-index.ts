@@ -1,9 +1,12 @@
 import {
+  type Bounds,
+  type Coordinates,
   getLongitudeScale,
   type RestaurantFilter,
   type RestaurantIndex,
   type RestaurantRow,
 } from '@alpha-gal/domain';
+import { range } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
@@ -17,13 +20,13 @@ export function createRestaurantIndex(database: Database): RestaurantIndex {
         .select(['chainKey', 'name', 'cuisine', 'hasCompleteDishes'])
         .execute(),
 
-    findInBounds: (center, { south, north, west, east }, filter, limit) =>
+    findInBounds: (center, bounds, filter, limit) =>
       selectRestaurants(
         database,
         sql`
           select id from restaurants
-          where lat between ${south} and ${north} and lng between ${west} and ${east} and ${matchFilter(filter)}
-          order by (lat - ${center.lat}) ^ 2 + ((lng - ${center.lng}) * ${getLongitudeScale(center)}) ^ 2, id
+          where ${isInBounds(bounds)} and ${matchFilter(filter)}
+          order by ${getSquaredDistance(center)}, id
           limit ${limit}
         `,
       ),
@@ -60,6 +63,19 @@ export async function selectRestaurants(
     order by position
   `.execute(database);
   return rows;
+}
+
+/** Names the half degrees of latitude that `bounds` covers, since the index on position starts with them. */
+function isInBounds({ south, north, west, east }: Bounds): RawBuilder<boolean> {
+  const bands = range(Math.floor(south * 2), Math.floor(north * 2) + 1);
+  return sql`floor(lat * 2) = any(${bands}) and lat between ${south} and ${north} and lng between ${west} and ${east}`;
+}
+
+/** Multiplies, because the power operator is several times slower. */
+function getSquaredDistance(center: Coordinates): RawBuilder<number> {
+  const northing = sql`(lat - ${center.lat})`;
+  const easting = sql`((lng - ${center.lng}) * ${getLongitudeScale(center)})`;
+  return sql`${northing} * ${northing} + ${easting} * ${easting}`;
 }
 
 function matchFilter({ chainKeys, minRating }: RestaurantFilter): RawBuilder<unknown> {

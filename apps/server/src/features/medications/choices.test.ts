@@ -24,6 +24,8 @@ await importFiles(database, {
     }),
     buildRecord('tablet-1', { labeler: 'First Labs', packageNdcs: ['99902-001-01'] }),
     buildRecord('tablet-2', { labeler: 'Second Labs', packageNdcs: ['99903-002-01'] }),
+    buildRecord('discontinued-labeler', { labeler: 'Former Labs', isDiscontinued: true }),
+    buildRecord('discontinued-formulation', { inactiveIngredientNames: ['SUCROSE'], isDiscontinued: true }),
     buildRecord('extended', { name: 'Zelvaprin ER' }),
     buildRecord('stronger', { strength: '400 mg' }),
     buildRecord('no-strength', { strength: null }),
@@ -95,6 +97,23 @@ describe('alternatives', () => {
     expect(alternatives).toHaveLength(1);
     expect(alternatives[0].labelerCount).toBe(3);
     expect(alternatives[0].labels).toContainEqual({ labeler: 'Second Labs', productNdc: '99903-002' });
+  });
+
+  test('omit a formulation whose products are all discontinued', async () => {
+    expect(listIds(await getJson('/medications/capsule/alternatives'))).not.toContain(
+      'discontinued-formulation',
+    );
+  });
+
+  test('name no discontinued product of a formulation that is still sold', async () => {
+    const [{ sourceId, labels }] = await getJson('/medications/capsule/alternatives');
+
+    expect(sourceId).not.toBe('discontinued-labeler');
+    expect(labels.map(({ labeler }) => labeler)).not.toContain('Former Labs');
+  });
+
+  test('are listed for a discontinued product', async () => {
+    expect(listIds(await getJson('/medications/discontinued-formulation/alternatives'))).toContain('capsule');
   });
 
   test('a medicine with hundreds of formulations lists fewer, but keeps its only gelatin-free one', async () => {

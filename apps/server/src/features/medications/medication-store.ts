@@ -1,19 +1,20 @@
-import type { Alternative, MedicationDetail, MedicationStore } from '@alpha-gal/domain';
+import type {
+  Alternative,
+  MedicationDetail,
+  MedicationSearchResult,
+  MedicationStore,
+} from '@alpha-gal/domain';
 import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 import { createSearchIndex } from './search-index.ts';
+import type { MedicationTables } from './tables.ts';
 
 /** Some hand sanitizers share one formula with thousands of labels. */
 const MAX_EQUIVALENT_COUNT = 200;
 
 export function createMedicationStore(database: Database): MedicationStore {
-  const medications = database
-    .selectFrom('medications')
-    .innerJoin('medicationFormulations as formulation', 'formulation.id', 'formulationId')
-    .select(['medications.id', 'labelerCount']);
-
   return {
     ...createSearchIndex(database),
 
@@ -26,29 +27,29 @@ export function createMedicationStore(database: Database): MedicationStore {
     },
 
     async findSearchResults(ids) {
-      const rows = await medications
-        .select(['record', 'ingredientList'])
-        .where(sql<boolean>`medications.id = any(${ids})`)
-        .execute();
-      return sortByIds(rows, ids);
+      const { rows } = await sql<MedicationSearchResult>`
+        select record, ingredient_list, labeler_count
+        from unnest(${ids}::text[]) with ordinality as selected (id, position)
+        join medications using (id) join medication_summaries using (id)
+        order by position
+      `.execute(database);
+      return rows;
     },
 
     async findSummaries(ids) {
-      const rows = await medications
-        .select('medications.summary')
-        .where(sql<boolean>`medications.id = any(${ids})`)
-        .execute();
-      return sortByIds(rows, ids).map(({ summary, labelerCount }) => ({ ...summary, labelerCount }));
+      // The limit keeps each id an index look-up, in the order of `ids`; a hash join would read the whole table.
+      const { rows } = await sql<MedicationTables['medicationSummaries']>`
+        select summary, labeler_count
+        from unnest(${ids}::text[]) with ordinality as selected (id, position)
+        cross join lateral (select * from medication_summaries where id = selected.id limit 1) as summaries
+        order by position
+      `.execute(database);
+      return rows.map(({ summary, labelerCount }) => Object.assign(summary, { labelerCount }));
     },
 
     findDetail: (id) => findDetail(database, id),
     findAlternatives: (id) => findAlternatives(database, id),
   };
-}
-
-function sortByIds<Row extends { id: string }>(rows: Row[], ids: string[]): Row[] {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return ids.flatMap((id) => rowsById.get(id) ?? []);
 }
 
 async function findDetail(database: Database, id: string): Promise<MedicationDetail | undefined> {
@@ -81,10 +82,11 @@ async function findAlternatives(database: Database, id: string): Promise<Alterna
   if (medication.substitutionId === null) return [];
 
   const rows = await database
-    .selectFrom('medicationFormulations')
+    .selectFrom('medicationAlternatives')
+    .innerJoin('medicationSummaries', 'id', 'medicationId')
     .select(['summary', 'labelerCount', 'labels'])
     .where('substitutionId', '=', medication.substitutionId)
-    .where('id', '<>', medication.formulationId)
+    .where('formulationId', '<>', medication.formulationId)
     .execute();
   return rows.map(({ summary, labelerCount, labels }) => ({ ...summary, labelerCount, labels }));
 }

@@ -46,7 +46,11 @@ async function findCandidates(
 ): Promise<MedicationCandidate[]> {
   const conditions = [
     ...(filter.numbers.length > 0 ? [sql`candidate.numbers @> ${filter.numbers}::text[]`] : []),
-    ...filter.otherWordGroups.map((group) => sql`candidate.words && ${group}::text[]`),
+    // `= any` hashes a long group, where the overlap operator would compare every pair of words.
+    ...filter.otherWordGroups.map(
+      (group) =>
+        sql`exists (select from (select unnest(candidate.words)) as entry (word) where word = any(${group}::text[]))`,
+    ),
   ];
   const matchesFilter = sql.join([sql`true`, ...conditions], sql` and `);
   // A scalar subquery keeps the planner from replacing the ordered scan with a join of whole tables.
@@ -74,9 +78,11 @@ async function findCandidates(
         select candidate_number, max(score) as score
         from unnest(${filter.selectiveWords}::text[]) as selective (word)
         cross join lateral (
-          select candidate_number, score from medication_postings
-          where word = selective.word and ${postingMatchesFilter}
-          order by score desc, candidate_number
+          select * from (
+            select unnest(candidate_numbers) as candidate_number, unnest(scores) as score
+            from medication_postings where word = selective.word
+          ) as postings
+          where ${postingMatchesFilter}
           limit ${limit}
         ) as posting
         group by candidate_number

@@ -10,6 +10,9 @@ export type MedicationTables = {
     substitutionId: string | null;
     /** Equal for the same active ingredients; the number of products that share it measures popularity. */
     drugId: string;
+    /** Equal for products that every profile rates alike. */
+    digestId: string;
+    isDiscontinued: boolean;
     searchName: string;
     words: string[];
     /** The weight of each of `words`. */
@@ -23,12 +26,12 @@ export type MedicationTables = {
     record: MedicationRecord;
     ingredientList: IngredientList;
   };
-  medicationFormulations: {
-    id: string;
-    /** Null when the formulation is not offered as an alternative. */
-    substitutionId: string | null;
-    labelerCount: number;
-    summary: MedicationSummary;
+  medicationSummaries: { id: string; labelerCount: number; summary: MedicationSummary };
+  /** The product that stands for each formulation that is offered as an alternative. */
+  medicationAlternatives: {
+    substitutionId: string;
+    formulationId: string;
+    medicationId: string;
     labels: Alternative['labels'];
   };
   /** One product for each pair of formulation and name. */
@@ -41,7 +44,8 @@ export type MedicationTables = {
     numbers: string[];
     score: number;
   };
-  medicationPostings: { word: string; score: number; candidateNumber: number };
+  /** The two arrays are parallel, in descending order of score and then ascending order of number. */
+  medicationPostings: { word: string; candidateNumbers: number[]; scores: number[] };
   medicationWords: { word: string; productCount: number; score: number };
   medicationCodes: { code: string; medicationIds: string[] };
   medicationStatistics: { productCount: number };

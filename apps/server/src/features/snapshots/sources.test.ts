@@ -15,6 +15,7 @@ import { publishSnapshot } from '../../catalog/snapshot/publish-snapshot.ts';
 // The contracts of the phone's two catalog sources, run against the server and against its snapshot.
 
 const SAMPLE_TOWN = { lat: 10, lng: 10 };
+const SET_ID = '0a1b2c3d-0000-4e5f-8a6b-00c7d8e9f000';
 const NASHVILLE = { lat: 36.17, lng: -86.78 };
 
 function buildProduct(sourceId, overrides) {
@@ -39,6 +40,7 @@ const PRODUCTS = [
   buildProduct('sample:tablet-a', { labeler: 'A Labs' }),
   buildProduct('sample:tablet-b', { labeler: 'B Labs', setId: 'another-label' }),
   buildProduct('sample:strong', { strength: '800 mg', setId: null, labeler: null }),
+  buildProduct(`${SET_ID}:1`, { name: 'Uuidol', activeIngredientNames: ['UUIDOL'], setId: SET_ID }),
   ...range(45).map((index) =>
     buildProduct(`sample:page-${index}`, {
       name: 'Pagerol',
@@ -150,6 +152,10 @@ describe.each(Object.entries({ online, offline }))('%s MedicationSource', (_name
     expect(await medicationSource.listAlternatives(CAPSULE.sourceId)).toMatchObject([
       { sourceId: 'sample:tablet-a', labels: [{ labeler: 'A Labs' }, { labeler: 'B Labs' }] },
     ]);
+  });
+
+  test('a discontinued product is no alternative', async () => {
+    expect(await medicationSource.listAlternatives('sample:tablet-a')).toEqual([]);
   });
 
   test.each(['12345-678-90', '1234567890', '012345678905'])('the code %s finds its product', async (code) => {
