@@ -3,6 +3,7 @@ import { createListeners } from './listeners.ts';
 
 export type FakeNotifications = Notifications & {
   isPermitted: boolean;
+  isExactAlarmPermitted: boolean;
   scheduled: Map<string, LocalNotification>;
   tap(notification: LocalNotification): void;
 };
@@ -11,8 +12,14 @@ export function createFakeNotifications(): FakeNotifications {
   const taps = createListeners<string>();
   const notifications: FakeNotifications = {
     isPermitted: true,
+    isExactAlarmPermitted: true,
     scheduled: new Map(),
     requestPermission: async () => notifications.isPermitted,
+    hasExactAlarmPermission: async () => notifications.isExactAlarmPermitted,
+    async requestExactAlarmPermission() {
+      notifications.isExactAlarmPermitted = true;
+      return true;
+    },
     schedule: async (notification) => void notifications.scheduled.set(notification.id, notification),
     cancel: async (id) => void notifications.scheduled.delete(id),
     subscribeToTaps: taps.subscribe,

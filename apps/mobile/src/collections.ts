@@ -9,6 +9,7 @@ import { offlineCatalogCollections } from './features/offline-catalog/index.ts';
 import { premiumCollections } from './features/premium/index.ts';
 import { scanCollections } from './features/scan/index.ts';
 import { sensitivityCollections } from './features/sensitivity/index.ts';
+import { watchCollections } from './features/watch/index.ts';
 import { type Collection, deletions } from './store/index.ts';
 
 /** Everything that is loaded from the phone's storage at start-up. */
@@ -25,4 +26,5 @@ export const COLLECTIONS: Collection[] = [
   ...medicationCollections,
   ...premiumCollections,
   ...sensitivityCollections,
+  ...watchCollections,
 ];

@@ -24,3 +24,11 @@ export async function submitEmailAndCode(services, email) {
   await screen.findByText('Check your email');
   await enterText('Code', await readMailedCode(services.http, email));
 }
+
+/** Waits for the backup, so that the confirmation does not warn of unsynced changes. */
+export async function signOutFromProfile() {
+  await screen.findByText('Backed up');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByText('You’re a guest');
+}

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import type { Connectivity } from '../services/connectivity.ts';
@@ -7,11 +8,15 @@ export function createConnectivity(): Connectivity {
   let isOnline = true;
 
   function handleState(state: NetworkState): void {
-    isOnline = state.isConnected !== false;
+    const isConnected = state.isConnected !== false;
+    // Android also reports each change of signal strength, and a listener refetches and syncs.
+    if (isConnected === isOnline) return;
+    isOnline = isConnected;
     for (const listener of listeners) listener();
   }
   addNetworkStateListener(handleState);
-  void getNetworkStateAsync().then(handleState);
+  // While the state is unknown the app counts as online, so that requests are still tried.
+  getNetworkStateAsync().then(handleState, noop);
 
   return {
     isOnline: () => isOnline,

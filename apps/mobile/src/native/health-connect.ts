@@ -27,7 +27,6 @@ export function createHealthConnect(): Health {
     async getAccess() {
       const status = await HealthConnect.getSdkStatus();
       if (status !== HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
-      await HealthConnect.initialize();
       if ((await isGranted('heartRate')) || (await isGranted('hrv'))) return 'requested';
       return hasRequestedAccess ? 'denied' : 'not-requested';
     },
@@ -75,6 +74,8 @@ export function createHealthConnect(): Health {
 }
 
 async function isGranted(type: VitalType): Promise<boolean> {
+  // Every other call rejects before this one, and an export reads without calling `getAccess`.
+  await HealthConnect.initialize();
   const permissions = await HealthConnect.getGrantedPermissions();
   return permissions.some(({ recordType }) => recordType === RECORD_TYPES[type]);
 }

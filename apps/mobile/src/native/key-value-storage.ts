@@ -1,24 +1,25 @@
-import { Directory, Paths } from 'expo-file-system';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 
 import type { KeyValueStorage } from '../services/key-value-storage.ts';
-import { excludeFromBackup } from './backup-exclusion.ts';
+import { createPrivateDirectory } from './private-directory.ts';
 
 export function createKeyValueStorage(): KeyValueStorage {
-  const directory = new Directory(Paths.document, 'records');
-  directory.create({ idempotent: true });
-  excludeFromBackup(directory.uri);
+  let mmkv: MMKV | undefined;
+  // Opened during the first render, so that a failure reaches the error boundary and its emergency steps.
+  const getMmkv = (): MMKV => (mmkv ??= openMmkv());
+  return {
+    getString: (key) => getMmkv().getString(key),
+    setString: (key, value) => getMmkv().set(key, value),
+    remove: (key) => void getMmkv().remove(key),
+    getAllKeys: () => getMmkv().getAllKeys(),
+  };
+}
 
-  const mmkv = createMMKV({
+function openMmkv(): MMKV {
+  return createMMKV({
     id: 'records',
-    path: decodeURI(directory.uri).replace('file://', ''),
+    path: decodeURI(createPrivateDirectory('records').uri).replace('file://', ''),
     // By default, MMKV discards the whole file when its checksum fails.
     recoveryStrategy: 'recover-on-error',
   });
-  return {
-    getString: (key) => mmkv.getString(key),
-    setString: (key, value) => mmkv.set(key, value),
-    remove: (key) => void mmkv.remove(key),
-    getAllKeys: () => mmkv.getAllKeys(),
-  };
 }

@@ -4,19 +4,18 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
-  type LocationPermissionResponse,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { LocationPermission, LocationProvider } from '../services/location.ts';
+import type { LocationProvider } from '../services/location.ts';
 
 const MAX_POSITION_AGE_MS = 120_000;
 const POSITION_TIMEOUT_MS = 15_000;
 
 export function createLocationProvider(): LocationProvider {
   return {
-    getPermission: async () => toPermission(await getForegroundPermissionsAsync()),
-    requestPermission: async () => toPermission(await requestForegroundPermissionsAsync()),
+    getPermission: async () => (await getForegroundPermissionsAsync()).status,
+    requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
     async getPosition() {
       const { coords } =
         (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
@@ -27,8 +26,4 @@ export function createLocationProvider(): LocationProvider {
       return { lat: coords.latitude, lng: coords.longitude };
     },
   };
-}
-
-function toPermission({ status }: LocationPermissionResponse): LocationPermission {
-  return status;
 }

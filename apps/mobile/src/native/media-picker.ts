@@ -38,8 +38,15 @@ export function createMediaPicker(): MediaPicker {
         videoExportPreset: VideoExportPreset.H264_1280x720,
       });
       if (!assets?.[0]) return null;
-      const { uri, mimeType = 'video/mp4', width, height, duration, fileSize } = assets[0];
-      return { uri, mimeType, width, height, durationMs: duration ?? null, byteCount: fileSize ?? null };
+      const { uri, mimeType, width, height, duration, fileSize } = assets[0];
+      return {
+        uri,
+        mimeType: mimeType ?? 'video/mp4',
+        width,
+        height,
+        durationMs: duration ?? null,
+        byteCount: fileSize ?? null,
+      };
     },
   };
 }

@@ -23,6 +23,10 @@ export function createNotifications(): Notifications {
       return granted;
     },
 
+    hasExactAlarmPermission: async () => (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted,
+    requestExactAlarmPermission: async () =>
+      (await ExpoNotifications.requestExactAlarmPermissionsAsync()).granted,
+
     async schedule({ id, kind, title, body, date, path }) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
@@ -33,7 +37,13 @@ export function createNotifications(): Notifications {
           sound: true,
           interruptionLevel: kind === 'alarm' ? 'timeSensitive' : 'active',
         },
-        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date, channelId: kind },
+        trigger: {
+          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: kind,
+          // Some Android phones defer any other delivery by minutes to save battery.
+          delivery: kind === 'alarm' ? 'alarmClock' : 'bestEffort',
+        },
       });
     },
 

@@ -1,20 +1,16 @@
-import { noop, once } from 'es-toolkit';
-import { Directory, File, Paths } from 'expo-file-system';
+import { noop } from 'es-toolkit';
+import { type Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Sqlite } from '../services/sqlite.ts';
-import { excludeFromBackup } from './backup-exclusion.ts';
+import { createPrivateDirectory } from './private-directory.ts';
 
 export function createSqlite(): Sqlite {
   const connections = new Map<string, Promise<SQLiteDatabase>>();
+  let directory: Directory | undefined;
 
   // Not the cache directory, which the system may empty just before a trip without signal.
-  const getDirectory = once(() => {
-    const directory = new Directory(Paths.document, 'databases');
-    directory.create({ idempotent: true });
-    excludeFromBackup(directory.uri);
-    return directory;
-  });
+  const getDirectory = (): Directory => (directory ??= createPrivateDirectory('databases'));
   const getFile = (fileName: string): File => new File(getDirectory(), fileName);
 
   function getConnection(fileName: string): Promise<SQLiteDatabase> {

@@ -1,4 +1,5 @@
 export type Connectivity = {
   isOnline(): boolean;
+  /** Calls `listener` when `isOnline` changes. */
   subscribe(listener: () => void): () => void;
 };

@@ -1,7 +1,10 @@
 import { decodeWatchMessage, encodeMealStoredMessage, type WatchMeal } from '@alpha-gal/api';
 
-import { type AppThunk, deletions } from '../../store/index.ts';
+import { type AppThunk } from '../../store/index.ts';
 import { meals } from '../log/index.ts';
+import { importedMealIds } from './records.ts';
+
+const MAX_IMPORTED_ID_COUNT = 500;
 
 /**
  * Stores and acknowledges each meal in the inbox. A failed write throws and leaves its message there.
@@ -22,24 +25,25 @@ export function importMessages(): AppThunk {
   };
 }
 
-/** The watch sends a meal until it is acknowledged, and by then the user may have edited or deleted it. */
-function importMeal({ id, eatenAt, itemNames }: WatchMeal): AppThunk {
+/** The watch sends a meal until it is acknowledged, and by then the user may have edited or removed it. */
+function importMeal(meal: WatchMeal): AppThunk {
   return (dispatch, getState) => {
-    const isDeleted = deletions
-      .selectAll(getState())
-      .some(({ collectionName, recordId }) => collectionName === meals.name && recordId === id);
-    if (isDeleted || meals.selectById(getState(), id)) return;
-
-    dispatch(
-      meals.save({
-        id,
-        eatenAt,
-        method: 'voice',
-        // The watch showed no verdict.
-        items: itemNames.map((name) => ({ name, bucketShown: 'unknown', ingredientKeys: [] })),
-        notes: '',
-        symptomNote: null,
-      }),
-    );
+    const previousIds = importedMealIds.select(getState()) ?? [];
+    if (previousIds.includes(meal.id)) return;
+    // A kill between the two writes leaves the meal without its id in `importedMealIds`.
+    if (!meals.selectById(getState(), meal.id)) dispatch(saveMeal(meal));
+    dispatch(importedMealIds.save([meal.id, ...previousIds].slice(0, MAX_IMPORTED_ID_COUNT)));
   };
+}
+
+function saveMeal({ id, eatenAt, itemNames }: WatchMeal): AppThunk {
+  return meals.save({
+    id,
+    eatenAt,
+    method: 'voice',
+    // The watch showed no verdict.
+    items: itemNames.map((name) => ({ name, bucketShown: 'unknown', ingredientKeys: [] })),
+    notes: '',
+    symptomNote: null,
+  });
 }

@@ -1,2 +1,3 @@
+export { watchCollections } from './records.ts';
 export { useWatchLink } from './use-watch-link.ts';
 export { WatchStatusRow } from './watch-status-row.tsx';

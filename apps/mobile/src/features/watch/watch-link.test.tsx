@@ -10,6 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../test/render-app.tsx';
+import { signInServices, signOutFromProfile } from '../../../test/sign-in.ts';
 import { ServicesContext } from '../../services/index.ts';
 import { WatchStatusRow } from './index.ts';
 
@@ -130,6 +131,18 @@ describe('a meal from the watch', () => {
 
     expect(readStoredMeals()).toEqual([]);
     expect(getSentMessages()).toEqual([mealStored, mealStored]);
+  });
+
+  test('stays deleted when it is resent after signing out', async () => {
+    await signInServices(services);
+    await openImportedMeal();
+    await pressButton('Delete');
+    await restartApp(services, '/profile');
+    await signOutFromProfile();
+
+    await receiveMessage(MEAL_MESSAGE);
+
+    expect(readStoredMeals()).toEqual([]);
   });
 
   test('is not acknowledged when the storage is full', async () => {
