@@ -4,10 +4,10 @@ import { createFakeRestaurantSource } from '../../../dev/fakes/restaurant-source
 import { storeRecord } from '../../../dev/fakes/stored-records.ts';
 import { enterText } from './render-app.tsx';
 
-export function storeTolerance(services, ingredientKey) {
+export function storeTolerance(services, ingredientKey, status = 'tolerated') {
   storeRecord(services.storage, 'tolerances', {
     id: ingredientKey,
-    status: 'tolerated',
+    status,
     note: '',
     observedOn: '2027-01-01',
   });

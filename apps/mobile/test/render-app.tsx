@@ -1,22 +1,29 @@
+import { Agent } from 'node:http';
 import path from 'node:path';
 
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../../dev/fakes/create-fake-services.ts';
 import { storeHealthProfile } from '../../../dev/fakes/stored-records.ts';
 import { getHttpDefaults } from '../src/services/http.ts';
 import { ServicesContext } from '../src/services/index.ts';
 
-const FRAME_DURATION_MS = 20;
-
 // The default build of axios would call the preset's mocked fetch.
 const nodeAxios = jest.requireActual('axios/dist/node/axios.cjs');
+// The global agent shares its sockets between test files, and each file's copy of axios adds a listener to them.
+const httpAgent = new Agent({ keepAlive: false });
 
 /** The services of a fresh install, connected to the real test server. */
 export function createTestServices() {
   return createFakeServices(
-    nodeAxios.create({ ...getHttpDefaults(process.env.TEST_API_URL), adapter: 'http', proxy: false }),
+    nodeAxios.create({
+      ...getHttpDefaults(process.env.TEST_API_URL),
+      adapter: 'http',
+      httpAgent,
+      proxy: false,
+    }),
   );
 }
 
@@ -26,15 +33,13 @@ export function createOnboardedServices({ level = 2 } = {}) {
   return services;
 }
 
+/** Not `renderRouter`, which installs fake timers: a timer that a real response starts would be lost with them. */
 export async function renderApp(services, initialUrl = '/') {
-  await renderRouter(path.join(__dirname, '../src/app'), {
-    initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
-  // `renderRouter` installs fake timers, under which real requests would time out. The store notifies
-  // its subscribers on the next frame, and never again if that frame is dropped with the fake timers.
-  await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
-  jest.useRealTimers();
+  await render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext(path.join(__dirname, '../src/app'))} location={initialUrl} />
+    </ServicesContext>,
+  );
 }
 
 /** Ends the app without warning, and starts it again on the same storage. */

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { storeSetting } from '../../../dev/fakes/stored-records.ts';
-import { createTestAccount, readMailedCode } from '../../../dev/server/test-accounts.ts';
+import { createTestAccount, createTestEmail, readMailedCode } from '../../../dev/server/test-accounts.ts';
 import { SESSION_TOKEN_KEY } from '../src/features/account/records.ts';
 import { enterText, pressButton } from './render-app.tsx';
 
@@ -22,7 +22,22 @@ export async function submitEmailAndCode(services, email) {
   await enterText('Email', email);
   await pressButton('Send code');
   await screen.findByText('Check your email');
-  await enterText('Code', await readMailedCode(services.http, email));
+  await enterText('Code', await act(() => readMailedCode(services.http, email)));
+}
+
+/** Creates an account through the screens, and ends in Profile after the first sync. */
+export async function signUpFromHome(services) {
+  await pressButton('Profile');
+  await pressButton('Sign in');
+  await submitEmailAndCode(services, createTestEmail());
+  await pressButton('Not now');
+  await screen.findByText('Backed up');
+}
+
+export async function signInFromProfile(services, { user }) {
+  await pressButton('Sign in');
+  await submitEmailAndCode(services, user.email);
+  await screen.findByText('Backed up');
 }
 
 /** Waits for the backup, so that the confirmation does not warn of unsynced changes. */

@@ -1,20 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { storeRecord } from '../../../../dev/fakes/stored-records.ts';
-import { createTestEmail } from '../../../../dev/server/test-accounts.ts';
 import { createOnboardedServices, enterText, pressButton, renderApp, restartApp } from '../render-app.tsx';
-import { submitEmailAndCode } from '../sign-in.ts';
+import { signUpFromHome } from '../sign-in.ts';
 import { buildMeal } from '../sync-device.ts';
 
 let services;
 beforeEach(async () => {
   services = createOnboardedServices();
   await renderApp(services);
-  await pressButton('Profile');
-  await pressButton('Sign in');
-  await submitEmailAndCode(services, createTestEmail());
-  await pressButton('Not now');
-  await screen.findByText('Backed up');
+  await signUpFromHome(services);
   await pressButton('Back');
 });
 
@@ -26,7 +21,7 @@ async function logTextMeal(text) {
 }
 
 async function readServerMeals() {
-  return (await services.http.get('/meals')).data.records;
+  return (await act(() => services.http.get('/meals'))).data.records;
 }
 
 test('a meal logged in airplane mode is saved as local, and syncs on reconnecting', async () => {

@@ -1,11 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { storeRecord } from '../../../../dev/fakes/stored-records.ts';
-import { createTestEmail } from '../../../../dev/server/test-accounts.ts';
 import { SESSION_TOKEN_KEY } from '../../src/features/account/records.ts';
 import { createOnboardedServices, enterText, pressButton, renderApp } from '../render-app.tsx';
-import { submitEmailAndCode } from '../sign-in.ts';
+import { signUpFromHome } from '../sign-in.ts';
 import { buildMeal } from '../sync-device.ts';
 
 let services, user;
@@ -13,12 +12,8 @@ beforeEach(async () => {
   services = createOnboardedServices();
   storeRecord(services.storage, 'meals', buildMeal('meal-1'));
   await renderApp(services);
-  await pressButton('Profile');
-  await pressButton('Sign in');
-  await submitEmailAndCode(services, createTestEmail());
-  await pressButton('Not now');
-  await screen.findByText('Backed up');
-  ({ user } = (await services.http.get('/auth/session')).data);
+  await signUpFromHome(services);
+  ({ user } = (await act(() => services.http.get('/auth/session'))).data);
   await pressButton('Delete account');
 });
 
@@ -34,7 +29,7 @@ async function expectSignedOutHome() {
 }
 
 async function getProfileStatus() {
-  return (await services.http.get(`/users/${user.id}`, { validateStatus: null })).status;
+  return (await act(() => services.http.get(`/users/${user.id}`, { validateStatus: null }))).status;
 }
 
 test('deleting the account returns to the signed-out Home, and the profile is gone from the server', async () => {
@@ -83,7 +78,7 @@ test('a lost reply followed by a retry ends signed out', async () => {
 });
 
 test('a deletion made on another phone signs this one out at its next sync', async () => {
-  await services.http.delete('/account');
+  await act(() => services.http.delete('/account'));
 
   await pressButton('Back');
   await pressButton('Sync now', 'link');

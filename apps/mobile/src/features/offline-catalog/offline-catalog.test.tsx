@@ -41,7 +41,7 @@ function editManifest(services, changes) {
 /** Installs a snapshot that is older than the server's, and opens the screen that offers the update. */
 async function createOutdatedServices() {
   const services = await createInstalledServices();
-  const { data: manifest } = await services.http.get('/snapshots/current');
+  const { data: manifest } = await act(() => services.http.get('/snapshots/current'));
   const [fileName] = services.sqlite.listFiles();
   const builtAt = '2026-12-01T12:00:00.000Z';
   storeSetting(services.storage, 'offline-snapshot', {
@@ -167,7 +167,7 @@ describe('an update', () => {
     await expectOfflineSearch(services);
   });
 
-  test('that the app does not live to finish leaves the previous database working', async () => {
+  test('that a restart interrupts leaves the previous database working', async () => {
     const services = await createOutdatedServices();
     stallDownloads(services, 0);
 
@@ -241,7 +241,7 @@ describe('with the database', () => {
 
   test('a saved product’s newer ingredients win over it', async () => {
     const services = await createOutdatedServices();
-    const { record, ingredientList } = await services.medicationSource.getIngredients(CAPSULE_ID);
+    const { record, ingredientList } = await act(() => services.medicationSource.getIngredients(CAPSULE_ID));
     record.inactiveIngredientNames.push('Newcomer');
     ingredientList.unrecognizedNames.push({ name: 'Newcomer', role: 'inactive' });
     const saved = { id: CAPSULE_ID, record, ingredientList, acknowledgedNames: [], isDelisted: false };

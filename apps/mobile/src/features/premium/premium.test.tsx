@@ -50,7 +50,7 @@ test('an account’s purchase is verified by the server', async () => {
   await buyPremium(services);
 
   await screen.findByText('You have Premium');
-  expect((await services.http.get('/auth/session', { headers })).data.user.isPremium).toBe(true);
+  expect((await act(() => services.http.get('/auth/session', { headers }))).data.user.isPremium).toBe(true);
 });
 
 test.each([

@@ -12,8 +12,6 @@ import type { InstalledSnapshot } from '../database/offline-sources.ts';
 
 /** The indexes add about this share of the file's size. */
 const INDEX_SIZE_RATIO = 0.5;
-/** SQLite sorts an index in temporary files. */
-const SORT_SIZE_RATIO = 0.4;
 
 export type DownloadFailure = 'connection' | 'corrupt' | 'storage' | 'app-outdated' | 'server-outdated';
 
@@ -48,8 +46,7 @@ export async function downloadSnapshot(
   onProgress: (progress: DownloadProgress) => void,
 ): Promise<InstalledSnapshot> {
   const manifest = await fetchManifest(http, signal);
-  const requiredBytes = estimateInstalledBytes(manifest) + manifest.fileBytes * SORT_SIZE_RATIO;
-  if (sqlite.getFreeBytes() < requiredBytes) throw new DownloadError('storage');
+  if (sqlite.getFreeBytes() < estimateInstalledBytes(manifest)) throw new DownloadError('storage');
 
   const fileName = `catalog-${idGenerator.createId()}.sqlite`;
   await sqlite.downloadFile(http.getUri({ url: `/snapshots/${manifest.checksum}/file` }), fileName, {
