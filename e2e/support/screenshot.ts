@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures.ts';
-import { scaleText } from './text-scale.ts';
+import { overrideFontScale, scaleText } from './text-scale.ts';
 
 const ANIMATION_DURATION_MS = 500;
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
@@ -16,6 +16,7 @@ const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
 export function defineScreenshot(name, arrange, { height = 844 } = {}) {
   test(name, async ({ page }) => {
     await page.setViewportSize({ width: WIDTH, height });
+    if (TEXT_SCALE !== 1) await overrideFontScale(page, TEXT_SCALE);
     await arrange(page);
     if (TEXT_SCALE !== 1) await enlargeText(page, height);
     for (const colorScheme of ['light', 'dark']) {

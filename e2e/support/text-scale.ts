@@ -1,3 +1,14 @@
+/** Makes `useWindowDimensions` report `scale`, which react-native-web fixes at 1. Call it before the app loads. */
+export async function overrideFontScale(page, scale) {
+  await page.route(`${process.env.TEST_PREVIEW_URL}/**/*.js`, async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale: 1,', `fontScale: ${scale},`),
+    });
+  });
+}
+
 /**
  * Runs in the browser, and enlarges text as a phone's text size setting does. react-native-web has no such
  * setting and drops the props that limit it, so they are read from the React tree.

@@ -3,7 +3,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { bandColors } from './colors.ts';
 import { IconButton } from './icon-button.tsx';
@@ -11,8 +11,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { radii, spacing } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
-
-const NARROW_SCREEN_WIDTH = 360;
+import { useIsNarrow } from './use-text-width.ts';
 
 /** Goes to Home when there is no previous screen, as after a deep link. */
 export function navigateBack(): void {
@@ -53,7 +52,7 @@ type TabHeaderProps = { title: string; overline?: string; children?: ReactNode }
 
 /** The header of a tab, always with the Emergency button; `children` follow that button. */
 export function TabHeader({ title, overline, children }: TabHeaderProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Row isSpaced isWrapping>
       <Column>

@@ -1,3 +1,4 @@
+export * from './action-tiles.tsx';
 export * from './badge.tsx';
 export * from './band-screen.tsx';
 export * from './button.tsx';
@@ -32,6 +33,7 @@ export * from './toast.tsx';
 export * from './tokens.ts';
 export * from './touchable.tsx';
 export * from './use-app-fonts.ts';
+export * from './use-text-width.ts';
 export * from './verdict-chip.tsx';
 export * from './verdict-screen.tsx';
 export * from './verdicts.ts';

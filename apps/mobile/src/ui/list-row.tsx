@@ -6,13 +6,16 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { spacing } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsNarrow, useIsSingleColumn } from './use-text-width.ts';
 
 type ListRowProps = {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
+  /** An icon or a control that replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** A chip that replaces the chevron, and moves under the text where it would squeeze it. */
+  status?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
   /** Sets the title in regular weight, for long lists of plain values. */
@@ -25,28 +28,31 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  status,
   children,
   isPlain,
   onPress,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
+  const isSingleColumn = useIsSingleColumn();
+  const chevron = onPress && !status && <CaretRightIcon size={18} color={colors.secondaryText} />;
+  const accessory = trailing || (!isNarrow && status) || chevron;
   const content = (
     <>
-      {leading}
+      {!isSingleColumn && leading}
       <View style={styles.text}>
+        {isSingleColumn && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         <Text variant={isPlain ? 'body' : 'bodyStrong'}>{title}</Text>
         {subtitle ? (
           <Text variant="detail" color="secondaryText">
             {subtitle}
           </Text>
         ) : null}
-        {children ? <View style={styles.children}>{children}</View> : null}
+        {children ? <View style={styles.stacked}>{children}</View> : null}
+        {isNarrow && status ? <View style={styles.stacked}>{status}</View> : null}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <CaretRightIcon size={18} color={colors.secondaryText} />
-      )}
+      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </>
   );
   return onPress ? (
@@ -61,6 +67,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
-  children: { marginTop: spacing.xs, alignItems: 'flex-start' },
-  trailing: { maxWidth: '55%' },
+  stackedLeading: { marginBottom: spacing.xs, alignItems: 'flex-start' },
+  stacked: { marginTop: spacing.xs, alignItems: 'flex-start' },
+  accessory: { maxWidth: '55%' },
 });

@@ -1,3 +1,6 @@
+import saladEmoji from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
+import testTubeEmoji from '@lobehub/fluent-emoji-3d/assets/1f9ea.webp';
+import bandageEmoji from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
 import { format } from 'date-fns';
 import { router } from 'expo-router';
 import { ChefHatIcon } from 'phosphor-react-native/src/icons/ChefHat';
@@ -9,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useCurrentDate, useIsOnline } from '../../services/index.ts';
 import { UnreadableRecordsNotice } from '../../store/index.ts';
 import {
+  ActionTiles,
   Column,
   Disclaimer,
   IconButton,
@@ -27,7 +31,12 @@ import {
 import { TodaysMeals } from '../log/index.ts';
 import { MedicationSearchButton, MyMedicationsRow } from '../medications/index.ts';
 import { LatestVitals } from '../vitals/index.ts';
-import { ActionTiles } from './action-tiles.tsx';
+
+const ACTIONS = [
+  { label: 'Log a meal', emoji: saladEmoji, onPress: () => router.navigate('/log/meal') },
+  { label: 'Check a label', emoji: testTubeEmoji, onPress: () => router.navigate('/check/label') },
+  { label: 'Log a reaction', emoji: bandageEmoji, onPress: () => router.navigate('/log/reaction') },
+];
 
 const LINKS = [
   { title: 'Chef card', subtitle: 'Show it to the kitchen', icon: ChefHatIcon, path: '/chef-card' },
@@ -56,7 +65,7 @@ export function HomeScreen(): ReactElement {
         <UnreadableRecordsNotice />
         {!isOnline && <OfflineNotice message="You’re offline. Emergency help still works." />}
         <MedicationSearchButton />
-        <ActionTiles />
+        <ActionTiles actions={ACTIONS} />
       </Column>
       <Section title="Meals" accessory={<TextLink label="See log" onPress={() => router.navigate('/log')} />}>
         <TodaysMeals />

@@ -90,7 +90,7 @@ function ToleranceRow({ tolerance }: { tolerance: Tolerance }): ReactElement {
       subtitle={[formatDay(parseISO(tolerance.observedOn), currentDate), tolerance.note]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
+      status={
         <Badge
           label={tolerance.status === 'reacts' ? 'I react' : 'Tolerated'}
           icon={icon}

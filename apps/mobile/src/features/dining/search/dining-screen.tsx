@@ -1,10 +1,18 @@
 import { MAX_DINING_TERM_LENGTH } from '@alpha-gal/api';
 import type { City, Coordinates } from '@alpha-gal/domain';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { Column, EmergencyButton, Row, Screen, SearchField, useShowToast } from '../../../ui/index.ts';
+import {
+  Column,
+  EmergencyButton,
+  Row,
+  Screen,
+  SearchField,
+  useIsNarrow,
+  useShowToast,
+} from '../../../ui/index.ts';
 import { DiningMap } from '../map/dining-map.tsx';
 import { CitySuggestions } from './city-suggestions.tsx';
 import { DEFAULT_RADIUS_MILES, FilterBar } from './filter-bar.tsx';
@@ -14,11 +22,10 @@ import { type DiningFilters, type SearchArea, useDiningSearch } from './use-dini
 import { useUserPosition } from './use-user-position.ts';
 
 const TYPING_DELAY_MS = 200;
-const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 375;
 
 export function DiningScreen(): ReactElement {
   const showToast = useShowToast();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isMapShown, setIsMapShown] = useState(false);
   const [text, setText] = useState('');
   const [debouncedTerm] = useDebounce(text.trim(), TYPING_DELAY_MS);
@@ -63,7 +70,7 @@ export function DiningScreen(): ReactElement {
         <Column isFlexible>
           <SearchField
             label="Restaurant or city"
-            placeholder={width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'Search' : 'Restaurant or city'}
+            placeholder={isNarrow ? 'Search' : 'Restaurant or city'}
             maxLength={MAX_DINING_TERM_LENGTH}
             value={text}
             onChangeText={setText}

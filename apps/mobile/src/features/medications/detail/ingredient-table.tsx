@@ -60,7 +60,7 @@ export function IngredientTable({ ingredientList, rating }: IngredientTableProps
                   inactive: undefined,
                 }[role]
               }
-              trailing={
+              status={
                 finding ? (
                   <FindingStatus finding={finding} />
                 ) : (

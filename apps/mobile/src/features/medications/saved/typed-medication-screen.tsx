@@ -16,12 +16,13 @@ import {
 import { MAX_TYPED_NAME_LENGTH, MAX_TYPED_NOTE_LENGTH, typedMedications } from './records.ts';
 
 export function TypedMedicationScreen(): ReactElement {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '', suggestedName = '' } = useLocalSearchParams<{ id?: string; suggestedName?: string }>();
   const { idGenerator } = useServices();
   const write = useWrite();
   const showToast = useShowToast();
   const existing = useAppSelector((state) => typedMedications.selectById(state, id));
-  const [name, setName] = useState(existing?.name ?? '');
+  const initialName = existing?.name ?? suggestedName.slice(0, MAX_TYPED_NAME_LENGTH);
+  const [name, setName] = useState(initialName);
   const [note, setNote] = useState(existing?.note ?? '');
   const [error, setError] = useState<string>();
   const [isFinished, setIsFinished] = useState(false);
@@ -29,16 +30,8 @@ export function TypedMedicationScreen(): ReactElement {
   function saveMedication(): void {
     if (isFinished) return;
     if (name.trim() === '') return setError('Enter the medication’s name.');
-    if (
-      !write(
-        typedMedications.save({
-          id: existing?.id ?? idGenerator.createId(),
-          name: name.trim(),
-          note: note.trim(),
-        }),
-      )
-    )
-      return;
+    const medication = { id: existing?.id ?? idGenerator.createId(), name: name.trim(), note: note.trim() };
+    if (!write(typedMedications.save(medication))) return;
     showToast({ message: 'Saved to My medications' });
     setIsFinished(true);
   }
@@ -77,7 +70,7 @@ export function TypedMedicationScreen(): ReactElement {
       </Column>
       {existing && <Button variant="plain" label="Remove from My medications" onPress={removeMedication} />}
       <DiscardGuard
-        hasChanges={name !== (existing?.name ?? '') || note !== (existing?.note ?? '')}
+        hasChanges={name !== initialName || note !== (existing?.note ?? '')}
         isFinished={isFinished}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import { formatCount, type MedicationFilter, rateMedication } from '@alpha-gal/domain';
 import searchEmoji from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
+import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -54,7 +55,7 @@ export function SearchResults({ term }: { term: string }): ReactElement {
       </ScreenContent>
     );
   }
-  if (results.length === 0) return <NoResults page={firstPage} />;
+  if (results.length === 0) return <NoResults term={term} page={firstPage} />;
 
   const canFilter = !firstPage.isBundledOnly;
   return (
@@ -117,7 +118,7 @@ function ResultsHeader({ page }: { page: SearchPage }): ReactElement {
   );
 }
 
-function NoResults({ page }: { page: SearchPage }): ReactElement {
+function NoResults({ term, page }: { term: string; page: SearchPage }): ReactElement {
   return (
     <ScreenContent>
       <CacheNotice cachedAt={page.cachedAt} />
@@ -129,7 +130,9 @@ function NoResults({ page }: { page: SearchPage }): ReactElement {
         <Button
           variant="secondary"
           label="Type it into My medications"
-          onPress={() => router.push('/medications/typed')}
+          onPress={() =>
+            router.push({ pathname: '/medications/typed', params: { suggestedName: upperFirst(term) } })
+          }
         />
       </EmptyState>
     </ScreenContent>

@@ -51,7 +51,7 @@ export function FindingRows({ findings, onSelect }: FindingRowsProps): ReactElem
             leading={
               <EmojiTile source={isFlagged ? getIngredientEmoji(finding.ingredient) : testTubeEmoji} />
             }
-            trailing={isFlagged && <VerdictChip bucket={finding.bucket} subject="food" />}
+            status={isFlagged && <VerdictChip bucket={finding.bucket} subject="food" />}
             onPress={() => onSelect(finding)}
           />
         );

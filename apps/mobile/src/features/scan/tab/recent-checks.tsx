@@ -73,7 +73,7 @@ function RecentCheckRow({ check, currentDate }: RecentCheckRowProps): ReactEleme
     <ListRow
       title={getCheckTitle(check)}
       leading={<IconTile icon={METHOD_ICONS[method]} />}
-      trailing={<VerdictChip bucket={bucket} subject="food" />}
+      status={<VerdictChip bucket={bucket} subject="food" />}
       onPress={() =>
         method === 'barcode' ? openProductCheck({ value: id, symbology: 'typed' }) : openLabelCheck({ id })
       }
