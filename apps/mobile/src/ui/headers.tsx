@@ -73,7 +73,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
   );
 }
 
-export function EmergencyButton(): ReactElement {
+export function EmergencyButton({ isIconOnly }: { isIconOnly?: boolean }): ReactElement {
   return (
     <Touchable
       aria-label="Emergency"
@@ -81,9 +81,11 @@ export function EmergencyButton(): ReactElement {
       style={styles.emergencyButton}
     >
       <FirstAidIcon size={18} color={bandColors.emergency.text} weight="fill" />
-      <Text variant="detailStrong" maxFontSizeMultiplier={1.3} style={{ color: bandColors.emergency.text }}>
-        Emergency
-      </Text>
+      {!isIconOnly && (
+        <Text variant="detailStrong" maxFontSizeMultiplier={1.3} style={{ color: bandColors.emergency.text }}>
+          Emergency
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -35,5 +35,6 @@ export * from './touchable.tsx';
 export * from './use-app-fonts.ts';
 export * from './use-text-width.ts';
 export * from './verdict-chip.tsx';
+export * from './verdict-headline.tsx';
 export * from './verdict-screen.tsx';
 export * from './verdicts.ts';

@@ -36,7 +36,9 @@ export function ListRow({
   const colors = useColors();
   const isNarrow = useIsNarrow();
   const isSingleColumn = useIsSingleColumn();
-  const chevron = onPress && !status && <CaretRightIcon size={18} color={colors.secondaryText} />;
+  // On a narrow screen, the badges in `children` need the chevron's width.
+  const hasChevron = onPress && !status && !(isNarrow && children);
+  const chevron = hasChevron && <CaretRightIcon size={18} color={colors.secondaryText} />;
   const accessory = trailing || (!isNarrow && status) || chevron;
   const content = (
     <>

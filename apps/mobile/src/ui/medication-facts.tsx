@@ -10,10 +10,12 @@ import type { ReactElement } from 'react';
 
 import { ListCard } from './card.tsx';
 import { formatMonth } from './format-date.ts';
+import { Row } from './layout.tsx';
 import { ListRow } from './list-row.tsx';
 import { Section } from './section.tsx';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
+import { spacing } from './tokens.ts';
 
 const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
 
@@ -39,7 +41,6 @@ export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): Re
     { label: 'Labeler', value: record.labeler && formatName(record.labeler) },
     { label: 'Strength', value: record.strength && formatStrength(record.strength) },
     { label: 'Route', value: record.route && formatName(record.route) },
-    { label: 'NDC', value: record.packageNdcs.join('\n') },
     { label: 'Data from', value: formatMonth(record.sourceDate) },
   ];
   return (
@@ -57,6 +58,15 @@ export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): Re
             }
           />
         ))}
+        <ListRow isPlain title="Package NDCs">
+          <Row gap="xs" isWrapping style={{ columnGap: spacing.lg }}>
+            {(record.packageNdcs.length > 0 ? record.packageNdcs : ['Not stated']).map((ndc) => (
+              <Text key={ndc} selectable color="secondaryText">
+                {ndc}
+              </Text>
+            ))}
+          </Row>
+        </ListRow>
         {source && (
           <ListRow
             title={record.setId ? 'Read the full label' : 'Read the source'}

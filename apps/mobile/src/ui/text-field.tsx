@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -57,12 +57,20 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error && (
-        <Text role="alert" variant="detailStrong" color="avoidText">
-          {error}
-        </Text>
-      )}
+      {error && <FieldError message={error} />}
     </Column>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  // Unlike a browser, neither phone platform announces an alert by itself.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <Text role="alert" variant="detailStrong" color="avoidText">
+      {message}
+    </Text>
   );
 }
 

@@ -5,11 +5,10 @@ import { BandScreen } from './band-screen.tsx';
 import { bandColors } from './colors.ts';
 import { Disclaimer } from './disclaimer.tsx';
 import { StackHeader } from './headers.tsx';
-import { Column, Row } from './layout.tsx';
+import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
-import { VERDICTS, type VerdictSubject } from './verdicts.ts';
-
-const MAX_LARGE_LABEL_LENGTH = 10;
+import { VerdictHeadline } from './verdict-headline.tsx';
+import type { VerdictSubject } from './verdicts.ts';
 
 type VerdictScreenProps = {
   rating: Rating;
@@ -34,23 +33,19 @@ export function VerdictScreen({
   children,
 }: VerdictScreenProps): ReactElement {
   const colors = bandColors[rating.bucket];
-  const { labels, icon: VerdictIcon } = VERDICTS[rating.bucket];
-  const isLabelLarge = labels[subject].length <= MAX_LARGE_LABEL_LENGTH;
-  const summary = describeRating(rating).join(' ');
   const textStyle = { color: colors.text };
+  const summary = describeRating(rating).join(' ');
+  const summaryText = summary !== '' && (
+    <Text variant="bodyStrong" style={textStyle}>
+      {summary}
+    </Text>
+  );
+  // Right under "Avoid", "The ingredient list is incomplete" would read as its reason.
+  const isFlagged = rating.bucket === 'avoid' || rating.bucket === 'caution';
   const band = (
     <>
-      <Row gap="md">
-        <VerdictIcon size={isLabelLarge ? 44 : 40} color={colors.text} weight="fill" />
-        <Text role="heading" variant={isLabelLarge ? 'verdict' : 'title'} style={textStyle}>
-          {labels[subject]}
-        </Text>
-      </Row>
-      {summary !== '' && (
-        <Text variant="bodyStrong" style={textStyle}>
-          {summary}
-        </Text>
-      )}
+      <VerdictHeadline bucket={rating.bucket} subject={subject} />
+      {!isFlagged && summaryText}
       <Column gap="xs">
         <Text variant="section" style={textStyle}>
           {title}
@@ -61,6 +56,7 @@ export function VerdictScreen({
           </Text>
         ))}
       </Column>
+      {isFlagged && summaryText}
     </>
   );
   return (

@@ -25,7 +25,7 @@ export function describeRestaurant(restaurant: Restaurant, distanceMiles: number
   return joinFacts([
     cuisine,
     distanceMiles !== null && formatDistance(distanceMiles),
-    rating === null ? 'No reviews yet' : `★ ${rating.toFixed(1)} (${formatCount(reviewCount, 'review')})`,
+    rating !== null && `★ ${rating.toFixed(1)} (${formatCount(reviewCount, 'review')})`,
   ]);
 }
 

@@ -1,17 +1,17 @@
-import phoneEmoji from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
 import { router } from 'expo-router';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
-import { EmojiTile, ListRow } from '../../ui/index.ts';
+import { IconTile, ListRow } from '../../ui/index.ts';
 import { useEmergencyNumber } from './records.ts';
 
 export function EmergencyNumberRow(): ReactElement {
   const emergencyNumber = useEmergencyNumber();
   return (
     <ListRow
-      leading={<EmojiTile source={phoneEmoji} />}
-      title={`Emergency number: ${emergencyNumber}`}
-      subtitle="Change it when you travel"
+      leading={<IconTile icon={PhoneIcon} />}
+      title="Emergency number"
+      subtitle={`${emergencyNumber} · Change it when you travel`}
       onPress={() => router.push('/emergency/number')}
     />
   );

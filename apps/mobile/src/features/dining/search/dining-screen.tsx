@@ -79,7 +79,7 @@ export function DiningScreen(): ReactElement {
             }
           />
         </Column>
-        <EmergencyButton />
+        <EmergencyButton isIconOnly={isNarrow && text !== ''} />
       </Row>
       <FilterBar
         filters={filters}
@@ -93,7 +93,10 @@ export function DiningScreen(): ReactElement {
   );
   const areaChoices =
     term === '' ? (
-      !area && <LocationPrompt status={status} onRequestPosition={selectUserPosition} />
+      !area &&
+      !search.pendingRequest?.error && (
+        <LocationPrompt status={status} onRequestPosition={selectUserPosition} />
+      )
     ) : (
       <CitySuggestions cities={search.cities} onSelect={selectCity} />
     );

@@ -9,10 +9,7 @@ import { openChain, openRestaurant } from '../navigation.ts';
 import type { Place, RatedChain } from './use-dining-search.ts';
 
 export function PlaceRow({ place: { chain, restaurant, distanceMiles } }: { place: Place }): ReactElement {
-  const chainFacts = [
-    chain.cuisine,
-    chain.locationCount > 0 && formatCount(chain.locationCount, 'listed location'),
-  ];
+  const chainFacts = [chain.cuisine, chain.locationCount > 0 && formatCount(chain.locationCount, 'location')];
   return (
     <ListRow
       leading={<EmojiTile source={getCuisineEmoji(chain.cuisine)} />}

@@ -13,12 +13,12 @@ export const MISSING_FACT_MESSAGES: Record<MissingFact, string> = {
 export const NO_ALTERNATIVE_ADVICE =
   'Your pharmacist can ask the manufacturer where an ingredient comes from, or refer you to a compounding pharmacy, which can sometimes leave out a filler or a capsule’s shell.';
 
-/** "Perrigo, NDC 0113-0604" for each listed labeler, then the number of others. */
+/** "NDC 0113-0604 · Perrigo" for each listed labeler, then the number of others. First on its line, an NDC never wraps. */
 export function describeLabels({ labels, labelerCount }: Alternative): string[] {
   const lines = labels.map(({ labeler, productNdc }) =>
-    [labeler ? formatLabeler(labeler) : 'Labeler not stated', productNdc && `NDC\u00a0${productNdc}`]
+    [productNdc && `NDC ${productNdc}`, labeler ? formatLabeler(labeler) : 'Labeler not stated']
       .filter(Boolean)
-      .join(', '),
+      .join(' · '),
   );
   return labelerCount > labels.length ? [...lines, `and ${labelerCount - labels.length} more`] : lines;
 }

@@ -16,6 +16,7 @@ import {
   Row,
   ScreenContent,
   Text,
+  useIsSingleColumn,
 } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { MedicationList } from '../medication-list.tsx';
@@ -44,9 +45,14 @@ export function SearchResults({ term }: { term: string }): ReactElement {
         {error && !isFetching ? (
           <ErrorState
             isOffline={isErrorKind(error, 'offline')}
-            offlineMessage="We can’t search the catalog right now. Epinephrine products and high-risk warnings still work offline."
+            offlineMessage="We can’t search the catalog right now. Your saved medications, epinephrine products and high-risk warnings still work offline."
             onRetry={refetch}
           >
+            <Button
+              variant="plain"
+              label="My medications"
+              onPress={() => router.push('/medications/saved')}
+            />
             <Button variant="plain" label="Emergency lookup" onPress={() => router.push('/emergency')} />
           </ErrorState>
         ) : (
@@ -89,6 +95,7 @@ export function SearchResults({ term }: { term: string }): ReactElement {
 }
 
 function ResultsHeader({ page }: { page: SearchPage }): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const { correctedTerm, isStrengthIgnored } = page.value;
   return (
     <Column gap="md">
@@ -108,7 +115,7 @@ function ResultsHeader({ page }: { page: SearchPage }): ReactElement {
           message="We don’t have that strength. These are other strengths, and their ingredients may differ."
         />
       )}
-      <Row isSpaced isWrapping>
+      <Row isSpaced isWrapping={isSingleColumn}>
         <Text variant="detail" color="secondaryText">
           Ingredients differ by manufacturer
         </Text>

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, darkColors, radii, Text } from '../../../ui/index.ts';
+import { Column, darkColors, FieldError, radii } from '../../../ui/index.ts';
 import { CameraUnavailableCard } from './camera-unavailable-card.tsx';
 import { TypedCodeField } from './typed-code-field.tsx';
 import { useCameraPermission } from './use-camera-permission.ts';
@@ -45,11 +45,7 @@ export function BarcodeScanner({
         </View>
       )}
       <TypedCodeField label={typedEntryLabel} onSubmit={(value) => onScan({ value, symbology: 'typed' })} />
-      {error && (
-        <Text role="alert" variant="detailStrong" color="avoidText">
-          {error}
-        </Text>
-      )}
+      {error && <FieldError message={error} />}
     </Column>
   );
 }

@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 
 import { useOpenUrl } from '../../../services/index.ts';
 import {
+  bandColors,
+  Card,
   Column,
   FindingCard,
   ListCard,
   ListRow,
-  Row,
   Section,
   Text,
-  VerdictChip,
+  VerdictHeadline,
 } from '../../../ui/index.ts';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -23,16 +24,17 @@ export function IngredientVerdict({ term, rating, onSelectName }: IngredientVerd
   const findings = uniqBy(rating.findings, ({ key }) => key);
   const suggestions = findings.length === 0 ? suggestNames(term) : [];
   const summary = describeVerdict(rating);
+  const band = bandColors[rating.bucket];
   return (
     <>
       <Column gap="md">
-        <Row isSpaced>
-          <Text role="heading" variant="subtitle">
+        <Card style={{ backgroundColor: band.background, borderWidth: 0 }}>
+          <VerdictHeadline bucket={rating.bucket} subject="food" />
+          <Text variant="section" style={{ color: band.text }}>
             {upperFirst(term)}
           </Text>
-          <VerdictChip bucket={rating.bucket} subject="food" />
-        </Row>
-        {summary !== '' && <Text color="secondaryText">{summary}</Text>}
+          {summary !== '' && <Text style={{ color: band.text }}>{summary}</Text>}
+        </Card>
         {findings.map((finding) => (
           <FindingCard
             key={finding.key}

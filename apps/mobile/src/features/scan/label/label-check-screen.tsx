@@ -42,7 +42,7 @@ export function LabelCheckScreen(): ReactElement {
   return (
     <CheckResult
       check={check}
-      details={[`${origin} · ${formatDay(new Date(check.readAt), currentDate)}`]}
+      details={[origin, `Checked ${formatDay(new Date(check.readAt), currentDate)}`]}
       labelAccessory={<TextLink label="Edit text" onPress={() => setIsEditing(true)} />}
     />
   );

@@ -69,5 +69,5 @@ function formatNames(findings: Finding[]): string {
 
 function describeFinding(finding: Finding): string {
   if (finding.role === 'implied') return 'Not listed, but implied by the kind of product';
-  return finding.cause === 'possible' ? `From level ${finding.minLevelFlag}` : getCauseLabel(finding);
+  return finding.cause === 'possible' ? `Flagged from level ${finding.minLevelFlag}` : getCauseLabel(finding);
 }
