@@ -7,6 +7,7 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsSingleColumn } from './use-text-width.ts';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'emergency' | 'onEmergencyBand';
 
@@ -31,6 +32,7 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactElement {
   const { background, text } = getButtonColors(useColors())[variant];
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Touchable
       aria-label={label}
@@ -47,7 +49,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={text} />
       ) : (
-        ButtonIcon && <ButtonIcon size={22} color={text} weight="bold" />
+        ButtonIcon && !isSingleColumn && <ButtonIcon size={22} color={text} weight="bold" />
       )}
       <Text variant={variant === 'plain' ? 'bodyStrong' : 'button'} isCentered style={{ color: text }}>
         {label}

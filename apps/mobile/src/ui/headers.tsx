@@ -38,7 +38,7 @@ export function StackHeader({ title, isClose, children }: StackHeaderProps): Rea
       <BackButton isClose={isClose} />
       <Column isFlexible>
         {title && (
-          <Text role="heading" variant="section">
+          <Text role="heading" variant="section" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}

@@ -14,7 +14,7 @@ type ListRowProps = {
   leading?: ReactNode;
   /** An icon or a control that replaces the chevron of a pressable row. */
   trailing?: ReactNode;
-  /** A chip that replaces the chevron, and moves under the text where it would squeeze it. */
+  /** A chip or a value that replaces the chevron, and moves under the text where it would squeeze it. */
   status?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;

@@ -16,6 +16,7 @@ import { Section } from './section.tsx';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { spacing } from './tokens.ts';
+import { useIsNarrow } from './use-text-width.ts';
 
 const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
 
@@ -31,6 +32,7 @@ type MedicationFactsProps = { record: MedicationRecord; onOpenUrl: (url: string)
 
 export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const source = record.setId
     ? {
         title: 'DailyMed, US National Library of Medicine',
@@ -51,8 +53,8 @@ export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): Re
             key={label}
             isPlain
             title={label}
-            trailing={
-              <Text selectable color="secondaryText" style={{ textAlign: 'right' }}>
+            status={
+              <Text selectable color="secondaryText" style={!isNarrow && { textAlign: 'right' }}>
                 {value || 'Not stated'}
               </Text>
             }

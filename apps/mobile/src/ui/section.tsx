@@ -2,13 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
+import { useIsSingleColumn } from './use-text-width.ts';
 
 type SectionProps = { title: string; accessory?: ReactNode; children?: ReactNode };
 
 export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Column gap="md">
-      <Row isSpaced>
+      <Row isSpaced isWrapping={isSingleColumn}>
         <Text role="heading" variant="section">
           {title}
         </Text>

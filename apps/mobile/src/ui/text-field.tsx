@@ -5,6 +5,7 @@ import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createThemedStyles, useColors } from './theme.ts';
 import { BUTTON_HEIGHT, radii, spacing, typography } from './tokens.ts';
+import { useIsSingleColumn } from './use-text-width.ts';
 
 type InputBoxProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
@@ -16,10 +17,11 @@ type InputBoxProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
 export function InputBox({ label, leading, trailing, ...props }: InputBoxProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isSingleColumn = useIsSingleColumn();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focused, trailing !== undefined && styles.withTrailing]}>
-      {leading}
+      {!isSingleColumn && leading}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondaryText}

@@ -4,7 +4,7 @@ const MAX_NARROW_WIDTH = 370;
 const MAX_SINGLE_COLUMN_WIDTH = 260;
 
 /** The screen's width in points of text at its default size: larger text leaves less. */
-function useTextWidth(): number {
+export function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }

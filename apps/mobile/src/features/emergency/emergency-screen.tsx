@@ -34,7 +34,7 @@ export function EmergencyScreen(): ReactElement {
       colors={bandColors.emergency}
       header={
         <StackHeader isClose>
-          <Text variant="detailStrong" style={bandTextStyle}>
+          <Text variant="detailStrong" maxFontSizeMultiplier={1.3} style={bandTextStyle}>
             Always free · Works offline
           </Text>
         </StackHeader>

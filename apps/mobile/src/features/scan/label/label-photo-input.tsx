@@ -5,10 +5,21 @@ import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, darkColors, Footnote, Notice, radii, Row, TextField } from '../../../ui/index.ts';
+import {
+  Button,
+  Column,
+  darkColors,
+  Footnote,
+  Notice,
+  radii,
+  Row,
+  TextField,
+  useTextWidth,
+} from '../../../ui/index.ts';
 import { type PhotoError, type PhotoSource, useLabelPhoto } from './use-label-photo.ts';
 
-const CHARACTERS_PER_LINE = 28;
+/** Points of screen width for each character of a line, margins included. */
+const WIDTH_PER_CHARACTER = 14;
 const MIN_LINE_COUNT = 6;
 const MAX_LINE_COUNT = 80;
 
@@ -51,6 +62,7 @@ export function LabelPhotoInput({
     onChangeText(`${value.trim()}\n${text}`.trim());
     onRecognize?.();
   });
+  const textWidth = useTextWidth();
   const openSource = useEffectEvent(readPhoto);
   useEffect(() => {
     if (initialSource) openSource(initialSource);
@@ -99,7 +111,7 @@ export function LabelPhotoInput({
         error={error}
         editable={pendingSource === null}
         multiline
-        numberOfLines={estimateLineCount(value)}
+        numberOfLines={estimateLineCount(value, textWidth)}
         autoCorrect={false}
         autoCapitalize="none"
       />
@@ -115,8 +127,9 @@ export function LabelPhotoInput({
 }
 
 /** Errs high, so that no line of a text that the user must review is scrolled out of sight. */
-function estimateLineCount(text: string): number {
-  const lineCount = sumBy(text.split('\n'), (line) => Math.ceil((line.length + 1) / CHARACTERS_PER_LINE));
+function estimateLineCount(text: string, textWidth: number): number {
+  const charactersPerLine = textWidth / WIDTH_PER_CHARACTER;
+  const lineCount = sumBy(text.split('\n'), (line) => Math.ceil((line.length + 1) / charactersPerLine));
   return clamp(lineCount, MIN_LINE_COUNT, MAX_LINE_COUNT);
 }
 
