@@ -3,8 +3,8 @@ import { range } from 'es-toolkit';
 
 import { storeMeal } from '../../dev/fakes/stored-log.ts';
 import { pressButton, test, waitForText } from '../support/fixtures.ts';
-import { SAMPLE_DATE } from '../support/sample-log.ts';
-import { answerCalibration, openAppWithYear, shareReport, storePremium } from '../support/sample-year.ts';
+import { SAMPLE_DATE, storePremium } from '../support/sample-log.ts';
+import { answerCalibration, openAppWithYear, shareReport } from '../support/sample-year.ts';
 import { defineScreenshot } from '../support/screenshot.ts';
 
 const NO_SYMPTOMS_ANSWERS = [...Array(4).fill(/No symptoms/), /^No$/];
@@ -93,6 +93,14 @@ defineScreenshot('insights-export', async (page) => {
 defineScreenshot('insights-export-empty', async (page) => {
   await openAppWithYear(page, '/export', withEmptyLog);
   await pressButton(page, 'Custom', 'tab');
+});
+
+defineScreenshot('insights-export-invalid-range', async (page) => {
+  await openAppWithYear(page, '/export');
+  await pressButton(page, 'Custom', 'tab');
+  await page.getByLabel('Last day').fill('Jan 8, 2026');
+  await page.getByLabel('Last day').blur();
+  await waitForText(page, 'can’t be before the first');
 });
 
 for (const [name, rangeLabel, options] of [

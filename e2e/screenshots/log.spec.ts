@@ -1,9 +1,15 @@
-import { subDays } from 'date-fns';
+import { subDays, subHours } from 'date-fns';
 
-import { storeMeal } from '../../dev/fakes/stored-log.ts';
+import { storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';
 import { pressButton, waitForText } from '../support/fixtures.ts';
 import { openAppWithLog, SAMPLE_DATE, scrubChart } from '../support/sample-log.ts';
 import { defineScreenshot } from '../support/screenshot.ts';
+
+const LONG_ITEM = {
+  name: 'Double-Smoked Bacon, Cheddar & Egg Sandwich on a Toasted Everything Croissant',
+  restaurantName: 'Sample Brothers’ Steakhouse and Oyster Bar',
+  bucketShown: 'avoid',
+};
 
 const withoutLog = { prepareStorage: undefined, configureServices: undefined };
 
@@ -44,6 +50,37 @@ defineScreenshot('log-no-vitals', async (page) => {
       Object.assign(services.health, { access: 'requested', getValue: () => null }),
   });
   await waitForText(page, 'No readings yet');
+});
+
+defineScreenshot('log-vitals-loading', async (page) => {
+  await openAppWithLog(page, '/log', {
+    configureServices: (services) => (services.health.getAccess = () => new Promise(() => {})),
+  });
+  await waitForText(page, 'Chicken tacos');
+});
+
+defineScreenshot('log-vitals-denied', async (page) => {
+  await openAppWithLog(page, '/log', {
+    prepareStorage: (storage) => storeMeal(storage, subHours(SAMPLE_DATE, 2), {}),
+    configureServices: (services) =>
+      Object.assign(services.health, { access: 'denied', storeName: 'Health Connect' }),
+  });
+  await waitForText(page, 'Access to vitals is off');
+});
+
+defineScreenshot('log-long-names', async (page) => {
+  await openAppWithLog(page, '/log', {
+    ...withoutLog,
+    prepareStorage(storage) {
+      storeMeal(storage, subHours(SAMPLE_DATE, 6), LONG_ITEM, { method: 'menu' });
+      storeReaction(storage, SAMPLE_DATE, {
+        symptoms: ['widespread-hives', 'repeated-vomiting', 'trouble-breathing'],
+        severity: 'severe',
+        cofactors: ['nsaid', 'tick-bite'],
+      });
+    },
+  });
+  await waitForText(page, 'Hives all over');
 });
 
 defineScreenshot('log-add', async (page) => {
@@ -130,6 +167,20 @@ defineScreenshot(
   },
   { height: 1100 },
 );
+
+defineScreenshot('log-reaction-saved', async (page) => {
+  await openAppWithLog(page, '/log/reaction', withoutLog);
+  await pressButton(page, /^Hives$/, 'checkbox');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Reaction saved');
+});
+
+defineScreenshot('log-meal-earlier', async (page) => {
+  await openAppWithLog(page, '/log');
+  await pressButton(page, /^Hives, stomach pain/);
+  await pressButton(page, 'Add an earlier meal');
+  await waitForText(page, 'Tap to log again');
+});
 
 defineScreenshot('log-exposure', async (page) => {
   await openAppWithLog(page, '/log/exposure');

@@ -12,6 +12,10 @@ const getTime = (daysAgo, hours, minutes) => add(SAMPLE_DAY, { hours: hours - 24
 
 export const SAMPLE_DATE = getTime(0, 21, 14);
 
+export function storePremium(storage) {
+  storeSetting(storage, 'premium-until', '2099-01-01T00:00:00.000Z');
+}
+
 function storeSampleLog(storage) {
   const tacos = {
     name: 'Chicken tacos',
@@ -46,7 +50,7 @@ export async function openAppWithLog(page, path, { isPremium, ...options } = {})
   await openApp(page, path, {
     prepareStorage(storage) {
       storeSampleLog(storage);
-      if (isPremium) storeSetting(storage, 'premium-until', '2099-01-01T00:00:00.000Z');
+      if (isPremium) storePremium(storage);
     },
     configureServices: (services) => (services.health.access = 'requested'),
     ...options,
@@ -61,6 +65,6 @@ export async function scrubChart(page, fraction) {
   const x = start.x + (end.x + end.width / 2 - start.x) * fraction;
   await page.mouse.move(x - 10, start.y - 80);
   await page.mouse.down();
-  await page.waitForTimeout(SCRUB_HOLD_MS);
+  await page.clock.runFor(SCRUB_HOLD_MS);
   await page.mouse.move(x, start.y - 80, { steps: 3 });
 }

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { storeExposure, storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';
 import { storeRecord, storeSetting } from '../../dev/fakes/stored-records.ts';
 import { pressButton } from './fixtures.ts';
-import { openAppWithLog, SAMPLE_DATE } from './sample-log.ts';
+import { openAppWithLog, SAMPLE_DATE, storePremium } from './sample-log.ts';
 
 const DINNERS = [
   { name: 'Salmon with rice' },
@@ -37,10 +37,6 @@ const REACTIONS = [
 ];
 
 const getTime = (daysAgo, hoursBefore) => add(SAMPLE_DATE, { hours: -24 * daysAgo - hoursBefore });
-
-export function storePremium(storage) {
-  storeSetting(storage, 'premium-until', '2099-01-01T00:00:00.000Z');
-}
 
 /** A year of entries, with three weeks left out. */
 function storeSampleYear(storage) {

@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 
 import { storeMeal, storeReaction } from '../../../../../dev/fakes/stored-log.ts';
 import { storeRecord, storeSetting } from '../../../../../dev/fakes/stored-records.ts';
+import { expectText } from '../../../test/log.ts';
 import { createOnboardedServices, enterText, pressButton, renderApp } from '../../../test/render-app.tsx';
 import { DISCLAIMER } from '../../ui/index.ts';
 
@@ -34,10 +35,6 @@ function readStorage() {
 
 function readRecord(key) {
   return JSON.parse(services.storage.getString(key) ?? '{}').value;
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 test.each(['/trends', '/trends/entries?id=all-meals', '/calibration', '/export'])(
@@ -85,6 +82,15 @@ describe('trends', () => {
 
     await expectText('Pizza 5');
     expect(screen.queryByText('Pizza 0')).toBeNull();
+  });
+
+  test('a screen reader gets a summary of the weekly chart', async () => {
+    storeDairyMeals(6, 4);
+
+    await renderApp(services, '/trends');
+
+    const name = /1 of 14 weeks had a reaction. The most was 4, in the week of January 3/;
+    expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
   });
 
   test('the year includes a reaction that 90 days leave out', async () => {
@@ -214,6 +220,7 @@ describe('export', () => {
 
     await pressButton(/^Meals/);
 
+    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     expect(services.sharing.sharedFiles[0].text.match(/Pizza \d/g)).toEqual(['Pizza 1']);
   });
 

@@ -1,18 +1,21 @@
 import { exposureSchema, mealSchema, reactionSchema } from '@alpha-gal/api';
 import type { LogRecords } from '@alpha-gal/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { z } from 'zod';
 
 // The store's index also exports components, which the benchmark cannot load outside the app.
-import { defineCollection, defineSetting } from '../../store/collection.ts';
+import { defineCollection } from '../../store/collection.ts';
 import { storedRecordSchema } from '../../store/record-storage.ts';
+import { checkInsEnabled } from './check-ins/check-in-setting.ts';
+import { addCheckInScheduling } from './check-ins/schedule-check-ins.ts';
 
-export const meals = defineCollection({
-  name: 'meals',
-  label: 'your meals',
-  schema: storedRecordSchema.extend(mealSchema.shape),
-  isSynced: true,
-});
+export const meals = addCheckInScheduling(
+  defineCollection({
+    name: 'meals',
+    label: 'your meals',
+    schema: storedRecordSchema.extend(mealSchema.shape),
+    isSynced: true,
+  }),
+);
 
 export const reactions = defineCollection({
   name: 'reactions',
@@ -26,13 +29,6 @@ export const exposures = defineCollection({
   label: 'your exposures',
   schema: storedRecordSchema.extend(exposureSchema.shape),
   isSynced: true,
-});
-
-/** Not synced, because the notification permission belongs to one phone. */
-export const checkInsEnabled = defineSetting({
-  name: 'check-ins-enabled',
-  label: 'your check-in setting',
-  schema: z.boolean(),
 });
 
 export const logCollections = [meals, reactions, exposures, checkInsEnabled.collection];

@@ -1,21 +1,17 @@
 import { getDayInterval, getLogEntries } from '@alpha-gal/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { useCurrentDate } from '../../services/index.ts';
-import { useAppSelector } from '../../store/index.ts';
 import { EmojiTile, formatRelativeTime, ListCard, ListRow } from '../../ui/index.ts';
 import { MEAL_EMOJI } from './entries/entry-emoji.ts';
 import { EntryRow } from './entries/entry-row.tsx';
-import { selectLogRecords } from './records.ts';
+import { useLogRecords } from './use-log-records.ts';
 
 export function TodaysMeals(): ReactElement {
   const currentDate = useCurrentDate();
-  const records = useAppSelector(selectLogRecords);
-  const entries = useMemo(
-    () => getLogEntries(records, getDayInterval(currentDate, 1)).filter(({ kind }) => kind === 'meal'),
-    [records, currentDate],
-  );
+  const interval = getDayInterval(currentDate, 1);
+  const entries = getLogEntries(useLogRecords(interval), interval).filter(({ kind }) => kind === 'meal');
   return (
     <ListCard>
       {entries.map((entry) => (

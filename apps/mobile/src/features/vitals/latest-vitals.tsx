@@ -25,6 +25,7 @@ import {
   Touchable,
   useColors,
 } from '../../ui/index.ts';
+import { describeRange } from './describe-vitals.ts';
 import { MissingVitals } from './missing-vitals.tsx';
 import { useVitals, type VitalSeries } from './use-vitals.ts';
 import { getVitalLabel, VITAL_TYPES, VITAL_UNITS } from './vital-labels.ts';
@@ -68,7 +69,11 @@ function VitalCard({ type, series: { latestSample, aggregates }, interval }: Vit
   const [sparklineWidth, setSparklineWidth] = useState(0);
   const VitalIcon = ICONS[type];
   return (
-    <Touchable onPress={() => router.navigate('/log')} style={styles.fill}>
+    <Touchable
+      accessibilityHint={`Last ${SPARKLINE_HOURS} hours: ${describeRange(aggregates, VITAL_UNITS[type])}. Opens the log.`}
+      onPress={() => router.navigate('/log')}
+      style={styles.fill}
+    >
       <Card style={[styles.fill, styles.card]}>
         <Row gap="xs">
           <VitalIcon size={16} color={colors[type]} weight="fill" />

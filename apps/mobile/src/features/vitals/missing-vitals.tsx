@@ -2,29 +2,19 @@ import watchEmoji from '@lobehub/fluent-emoji-3d/assets/231a.webp';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Health } from '../../services/health.ts';
 import { useServices } from '../../services/index.ts';
-import { EmojiTile, ListCard, ListRow } from '../../ui/index.ts';
+import { EmojiTile, ListCard, ListRow, spacing, Text } from '../../ui/index.ts';
 import type { MissingVitalsCause } from './use-vitals.ts';
-
-export const ACCESS_INSTRUCTIONS: Record<Health['storeName'], string> = {
-  'Apple Health':
-    'In the Health app, tap your picture, then Apps, then Alpha-Gal Safety, and turn on both categories.',
-  'Health Connect': 'In Health Connect, tap App permissions, then Alpha-Gal Safety, and allow both.',
-};
+import { ACCESS_INSTRUCTIONS } from './vital-labels.ts';
 
 type MissingVitalsProps = { cause: MissingVitalsCause; onRetry: () => void };
 
 export function MissingVitals({ cause, onRetry }: MissingVitalsProps): ReactElement {
   const { storeName } = useServices().health;
-  const instructions = ACCESS_INSTRUCTIONS[storeName];
   const { title, subtitle } = {
     'not-requested': { title: `Connect ${storeName}`, subtitle: 'See heart rate and HRV trends' },
-    'no-data': {
-      title: 'No readings yet',
-      subtitle: `Wearing your watch? Access may be off. ${instructions}`,
-    },
-    denied: { title: 'Access to vitals is off', subtitle: instructions },
+    'no-data': { title: 'No readings yet', subtitle: 'Wearing your watch?' },
+    denied: { title: 'Access to vitals is off', subtitle: undefined },
     unavailable: {
       title: `Vitals need ${storeName}`,
       subtitle: 'It’s missing or out of date on this phone.',
@@ -39,6 +29,12 @@ export function MissingVitals({ cause, onRetry }: MissingVitalsProps): ReactElem
         subtitle={subtitle}
         onPress={cause === 'failed' ? onRetry : () => router.push('/vitals')}
       />
+      {(cause === 'no-data' || cause === 'denied') && (
+        <Text variant="detail" color="secondaryText" style={{ paddingVertical: spacing.md }}>
+          {cause === 'no-data' && 'Access may be off. '}
+          {ACCESS_INSTRUCTIONS[storeName]}
+        </Text>
+      )}
     </ListCard>
   );
 }

@@ -1,15 +1,10 @@
-import {
-  getValueAxis,
-  isTimeInInterval,
-  type TimeInterval,
-  type VitalAggregate,
-  type VitalType,
-} from '@alpha-gal/domain';
+import { getValueAxis, type TimeInterval, type VitalAggregate, type VitalType } from '@alpha-gal/domain';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../services/index.ts';
 import { Column, createThemedStyles, Row, Text, typography, useColors } from '../../ui/index.ts';
+import { describeLine, describeRange, describeValueAt } from './describe-vitals.ts';
 import { getVitalLabel, VITAL_UNITS } from './vital-labels.ts';
 import { VitalLine } from './vital-line.tsx';
 
@@ -36,14 +31,23 @@ export function VitalPanel({
   const colors = useColors();
   const { health } = useServices();
   const axis = useMemo(() => (aggregates.length > 0 ? getValueAxis(aggregates) : null), [aggregates]);
+  const label = getVitalLabel(type, health);
+  const unit = VITAL_UNITS[type];
   return (
-    <Column gap="md">
-      <Row accessible isSpaced>
+    <Column
+      accessible
+      role="img"
+      aria-label={`${label} chart. ${describeLine(aggregates, unit, interval)}`}
+      gap="md"
+    >
+      <Row isSpaced isWrapping>
         <Text variant="detailStrong" color={type}>
-          {getVitalLabel(type, health)}
+          {label}
         </Text>
         <Text variant="detail" color={cursorTime === null ? 'secondaryText' : 'text'}>
-          {describeValues(aggregates, VITAL_UNITS[type], cursorTime)}
+          {cursorTime === null
+            ? describeRange(aggregates, unit)
+            : describeValueAt(aggregates, unit, cursorTime)}
         </Text>
       </Row>
       <View aria-hidden style={styles.plot}>
@@ -69,18 +73,6 @@ export function VitalPanel({
       </View>
     </Column>
   );
-}
-
-/** The lowest and highest reading of the range, or the average under the cursor. */
-function describeValues(aggregates: VitalAggregate[], unit: string, cursorTime: number | null): string {
-  if (cursorTime !== null) {
-    const aggregate = aggregates.find((candidate) => isTimeInInterval(cursorTime, candidate));
-    return aggregate ? `${Math.round(aggregate.average)} ${unit} average` : 'No reading';
-  }
-  if (aggregates.length === 0) return 'No readings';
-  const lowest = Math.round(Math.min(...aggregates.map(({ min }) => min)));
-  const highest = Math.round(Math.max(...aggregates.map(({ max }) => max)));
-  return lowest === highest ? `${lowest} ${unit}` : `Range ${lowest}–${highest} ${unit}`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

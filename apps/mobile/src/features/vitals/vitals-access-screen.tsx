@@ -4,7 +4,7 @@ import type { HealthAccess } from '../../services/health.ts';
 import { useServices } from '../../services/index.ts';
 import { Button, navigateBack, Notice, Screen, StackHeader, useShowToast } from '../../ui/index.ts';
 import { ConnectHealthButton } from './connect-health-button.tsx';
-import { ACCESS_INSTRUCTIONS } from './missing-vitals.tsx';
+import { ACCESS_INSTRUCTIONS } from './vital-labels.ts';
 import { VitalsRationale } from './vitals-rationale.tsx';
 
 export function VitalsAccessScreen(): ReactElement {

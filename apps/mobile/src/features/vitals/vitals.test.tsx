@@ -3,6 +3,7 @@ import { inspect } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { storeSetting } from '../../../../../dev/fakes/stored-records.ts';
+import { expectText } from '../../../test/log.ts';
 import {
   createOnboardedServices,
   createTestServices,
@@ -11,10 +12,6 @@ import {
   renderApp,
 } from '../../../test/render-app.tsx';
 import { signInServices } from '../../../test/sign-in.ts';
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
 
 async function openOnboardingVitalsStep(services) {
   await renderApp(services);
@@ -55,6 +52,8 @@ test('vitals on screen appear in no request, stored value, notification or log l
   await pressButton('Log a reaction');
   await pressButton('Itching', 'checkbox');
   await pressButton('Save');
+  await screen.findByRole('heading', { name: 'Itching' });
+  await pressButton('Back');
   await pressButton('See log', 'link');
   for (const range of ['7 days', '30 days', 'Year']) {
     await pressButton(range, 'tab');
@@ -117,6 +116,23 @@ test.each(['SDNN', 'RMSSD'])('the chart labels HRV as %s', async (hrvMethod) => 
   await renderApp(services, '/log');
 
   await expectText(`HRV (${hrvMethod})`);
+});
+
+test('a screen reader gets the range of a chart, and when it was lowest and highest', async () => {
+  const services = createOnboardedServices();
+  const currentDate = new Date('2027-01-10T14:00');
+  services.clock.setCurrentDate(currentDate);
+  Object.assign(services.health, {
+    access: 'requested',
+    getCurrentTime: () => currentDate.getTime(),
+    getValue: (_type, time) => 60 + new Date(time).getHours(),
+  });
+
+  await renderApp(services, '/log');
+
+  const name =
+    'Heart rate chart. Range 60–73 bpm. Lowest average 60 around 12:00 AM, highest 73 around 1:00 PM.';
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
 });
 
 test('a failed read can be tried again', async () => {

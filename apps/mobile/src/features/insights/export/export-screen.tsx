@@ -1,6 +1,5 @@
 import {
   AGGREGATION_STEPS,
-  formatCount,
   formatDayInterval,
   getHistoryInterval,
   getLogEntries,
@@ -10,7 +9,6 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { type ReactElement, useState } from 'react';
 
 import { useCurrentDate, useServices } from '../../../services/index.ts';
-import { useAppSelector } from '../../../store/index.ts';
 import {
   Button,
   Card,
@@ -23,7 +21,7 @@ import {
   StackHeader,
   Text,
 } from '../../../ui/index.ts';
-import { selectLogRecords } from '../../log/index.ts';
+import { formatEntryCount, useLogRecords } from '../../log/index.ts';
 import { MissingVitals, useVitals } from '../../vitals/index.ts';
 import { EXPORT } from '../insight-tools.ts';
 import { PremiumGate } from '../premium-gate.tsx';
@@ -43,7 +41,7 @@ export function ExportScreen(): ReactElement {
 function ExportForm(): ReactElement {
   const { hrvMethod, storeName } = useServices().health;
   const range = useExportRange();
-  const entries = getLogEntries(useAppSelector(selectLogRecords), range.interval);
+  const entries = getLogEntries(useLogRecords(range.interval), range.interval);
   // Only the status is used here: whether the phone has any vitals to offer.
   const { vitals, reloadVitals } = useVitals(
     getHistoryInterval(useCurrentDate(), true),
@@ -124,8 +122,4 @@ function ReportCard({ period, entries }: { period: string; entries: LogEntry[] }
       </Text>
     </Card>
   );
-}
-
-function formatEntryCount(entries: LogEntry[], kind: LogEntry['kind']): string {
-  return formatCount(entries.filter((entry) => entry.kind === kind).length, kind);
 }

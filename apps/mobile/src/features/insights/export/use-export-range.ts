@@ -1,8 +1,9 @@
 import { createExportRange, type ExportRange, getDayInterval } from '@alpha-gal/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { useCurrentDate } from '../../../services/index.ts';
-import { DEFAULT_DAY_COUNT } from '../day-ranges.ts';
+import { parseDayCount } from '../day-ranges.ts';
 
 export type RangeChoice = number | 'custom';
 type CustomDates = { firstDate: Date; lastDate: Date };
@@ -18,7 +19,8 @@ export type ExportRangeState = ExportRange & {
 
 export function useExportRange(): ExportRangeState {
   const currentDate = useCurrentDate();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const params = useLocalSearchParams<{ dayCount?: string }>();
+  const [dayCount, setDayCount] = useState(parseDayCount(params.dayCount));
   const [customDates, setCustomDates] = useState<CustomDates | null>(null);
   const range: ExportRange = customDates
     ? createExportRange(customDates.firstDate, customDates.lastDate, currentDate)

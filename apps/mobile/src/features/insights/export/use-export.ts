@@ -7,13 +7,13 @@ import {
   formatReportHtml,
   type TimeInterval,
 } from '@alpha-gal/domain';
+import { delay } from 'es-toolkit';
 import { useState } from 'react';
 
 import type { Health } from '../../../services/health.ts';
 import { useServices } from '../../../services/index.ts';
-import { useAppSelector } from '../../../store/index.ts';
 import { lightColors, useShowToast } from '../../../ui/index.ts';
-import { selectLogRecords } from '../../log/index.ts';
+import { useLogRecords } from '../../log/index.ts';
 import { useHistoryLines, useMedicalDetails, useMedicationLines } from '../../medical-card/index.ts';
 import { EXPORT_LABELS } from './export-labels.ts';
 
@@ -25,7 +25,7 @@ type Export = { pendingFile: ExportFile | null; exportFile: (file: ExportFile) =
 export function useExport(interval: TimeInterval, hasVitalsInReport: boolean): Export {
   const { sharing, health, clock } = useServices();
   const showToast = useShowToast();
-  const records = useAppSelector(selectLogRecords);
+  const records = useLogRecords(interval);
   const { fullName, otherAllergies } = useMedicalDetails();
   const historyLines = useHistoryLines();
   const medicationLines = useMedicationLines();
@@ -46,6 +46,8 @@ export function useExport(interval: TimeInterval, hasVitalsInReport: boolean): E
   }
 
   async function readAndShareFile(file: ExportFile): Promise<void> {
+    // Lets the busy indicator render before formatting blocks the JavaScript thread.
+    await delay(0);
     const needsVitals = file === 'vitals' || (file === 'report' && hasVitalsInReport);
     const vitals = needsVitals ? await readDailyVitals(health, interval).catch(() => null) : null;
     if (needsVitals && !vitals)

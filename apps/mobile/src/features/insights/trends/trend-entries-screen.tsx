@@ -15,7 +15,7 @@ import {
   StackHeader,
 } from '../../../ui/index.ts';
 import { TimelineList } from '../../log/index.ts';
-import { DAY_RANGES, DEFAULT_DAY_COUNT } from '../day-ranges.ts';
+import { parseDayCount } from '../day-ranges.ts';
 import { TRENDS } from '../insight-tools.ts';
 import { PremiumGate } from '../premium-gate.tsx';
 import { useTrends } from './use-trends.ts';
@@ -31,8 +31,7 @@ export function TrendEntriesScreen(): ReactElement {
 function TrendEntries(): ReactElement {
   const params = useLocalSearchParams<{ id: string; dayCount: string }>();
   const insets = useSafeAreaInsets();
-  const dayCount =
-    DAY_RANGES.find(({ value }) => value === Number(params.dayCount))?.value ?? DEFAULT_DAY_COUNT;
+  const dayCount = parseDayCount(params.dayCount);
   const { counts } = useTrends(dayCount);
   const count = Object.values(counts)
     .flat()

@@ -7,15 +7,14 @@ import {
   Button,
   Disclaimer,
   EmptyState,
-  ListCard,
+  FilterChip,
   Notice,
   Screen,
   SegmentedControl,
   StackHeader,
 } from '../../../ui/index.ts';
 import { DAY_RANGES, DEFAULT_DAY_COUNT } from '../day-ranges.ts';
-import { ExportRow } from '../insight-rows.tsx';
-import { TRENDS } from '../insight-tools.ts';
+import { EXPORT, TRENDS } from '../insight-tools.ts';
 import { PremiumGate } from '../premium-gate.tsx';
 import { CountSection } from './count-section.tsx';
 import type { TrendCount } from './trend-counts.ts';
@@ -45,7 +44,13 @@ function TrendsOverview(): ReactElement {
     <Screen
       header={
         <>
-          <StackHeader title={TRENDS.title} />
+          <StackHeader title={TRENDS.title}>
+            <FilterChip
+              label={EXPORT.title}
+              icon={EXPORT.icon}
+              onPress={() => router.push({ pathname: '/export', params: { dayCount } })}
+            />
+          </StackHeader>
           <SegmentedControl label="Range" options={DAY_RANGES} value={dayCount} onChange={setDayCount} />
         </>
       }
@@ -90,9 +95,6 @@ function TrendsOverview(): ReactElement {
             }
             onOpen={openCount}
           />
-          <ListCard>
-            <ExportRow />
-          </ListCard>
           <Disclaimer />
         </>
       )}

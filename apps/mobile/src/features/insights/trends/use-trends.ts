@@ -1,17 +1,18 @@
 import { createTrends, getDayInterval, type TimeInterval, type Trends } from '@alpha-gal/domain';
 import { useMemo } from 'react';
 
-import { useCurrentDate } from '../../../services/index.ts';
-import { useAppSelector } from '../../../store/index.ts';
-import { selectLogRecords } from '../../log/index.ts';
+import { useCurrentDate, useServices } from '../../../services/index.ts';
+import { useLogRecords } from '../../log/index.ts';
 import { createTrendCounts, type TrendCounts } from './trend-counts.ts';
 
 export function useTrends(dayCount: number): { interval: TimeInterval; trends: Trends; counts: TrendCounts } {
-  const records = useAppSelector(selectLogRecords);
-  const currentDate = useCurrentDate();
+  const { clock } = useServices();
+  const { startTime, endTime } = getDayInterval(useCurrentDate(), dayCount);
+  const records = useLogRecords({ startTime, endTime });
+  // Counted again when the log or the day changes, and not on each minute's tick.
   return useMemo(() => {
-    const interval = getDayInterval(currentDate, dayCount);
-    const trends = createTrends(records, interval, currentDate);
+    const interval = { startTime, endTime };
+    const trends = createTrends(records, interval, clock.getCurrentDate());
     return { interval, trends, counts: createTrendCounts(trends) };
-  }, [records, currentDate, dayCount]);
+  }, [records, startTime, endTime, clock]);
 }

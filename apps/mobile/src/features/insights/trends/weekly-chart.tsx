@@ -1,5 +1,6 @@
 import { formatCount, type WeekCount } from '@alpha-gal/domain';
 import { format } from 'date-fns';
+import { compact, maxBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,13 +19,7 @@ export function WeeklyChart({ weeks }: { weeks: WeekCount[] }): ReactElement {
   const axisValues = [axisMax, axisMax / 2, 0];
   const tickWeeks = [weeks[0], weeks[Math.floor(weeks.length / 2)]].filter((week) => week !== undefined);
   return (
-    <Column
-      accessible
-      role="img"
-      aria-label={`Reactions in each of ${weeks.length} weeks. The highest week has ${formatCount(highestCount, 'reaction')}.`}
-      gap="sm"
-      style={styles.chart}
-    >
+    <Column accessible role="img" aria-label={describeWeeks(weeks)} gap="sm" style={styles.chart}>
       <Row gap="xs">
         <View style={styles.plot}>
           <View style={styles.grid}>
@@ -61,6 +56,18 @@ export function WeeklyChart({ weeks }: { weeks: WeekCount[] }): ReactElement {
       </Row>
     </Column>
   );
+}
+
+function describeWeeks(weeks: WeekCount[]): string {
+  const reactionWeeks = weeks.filter(({ reactions }) => reactions.length > 0);
+  const highestWeek = maxBy(reactionWeeks, ({ reactions }) => reactions.length);
+  const gapCount = weeks.filter(({ hasEntries }) => !hasEntries).length;
+  return compact([
+    `Chart of reactions per week. ${reactionWeeks.length} of ${weeks.length} weeks had a reaction.`,
+    highestWeek &&
+      `The most was ${highestWeek.reactions.length}, in the week of ${format(highestWeek.interval.startTime, 'MMMM d')}.`,
+    gapCount > 0 && `Nothing was logged in ${formatCount(gapCount, 'week')}.`,
+  ]).join(' ');
 }
 
 function AxisLabel({ text }: { text: string }): ReactElement {

@@ -1,4 +1,4 @@
-import type { LogEntry, Meal, Reaction } from '@alpha-gal/domain';
+import { formatCount, type LogEntry, type Meal, type Reaction } from '@alpha-gal/domain';
 import { millisecondsToMinutes } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 import { compact, lowerFirst } from 'es-toolkit';
@@ -51,18 +51,23 @@ export function getReactionTitle({ symptoms, treatments }: Reaction): string {
   return joinLabels(symptoms.map((symptom) => SYMPTOM_LABELS[symptom]));
 }
 
+/** "3 meals". */
+export function formatEntryCount(entries: LogEntry[], kind: LogEntry['kind']): string {
+  return formatCount(entries.filter((entry) => entry.kind === kind).length, kind);
+}
+
 /** "Hives" and "Nausea" give "Hives, nausea". */
 export function joinLabels(labels: string[]): string {
   return labels.map((label, index) => (index === 0 ? label : lowerFirst(label))).join(', ');
 }
 
-/** "45 min earlier", "6 h earlier" or "5 h 55 min earlier". */
+/** "45 min earlier", "6 h earlier" or "5 h 55 min earlier". No line breaks before a unit. */
 export function formatDelay(delayMs: number): string {
   const totalMinutes = millisecondsToMinutes(delayMs);
   if (totalMinutes === 0) return 'just before';
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  return compact([hours && `${hours} h`, minutes && `${minutes} min`, 'earlier']).join(' ');
+  return compact([hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`, 'earlier']).join(' ');
 }
 
 /** To the nearest hour, once the delay is that long. */

@@ -1,10 +1,11 @@
 import { getMealBucket, type LogEntry } from '@alpha-gal/domain';
 import { format } from 'date-fns';
 import { router } from 'expo-router';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, EmojiTile, ListRow, VerdictChip } from '../../../ui/index.ts';
+import { Column, EmojiTile, ListRow, useColors, VerdictChip } from '../../../ui/index.ts';
 import { describeEntry } from './describe-entry.ts';
 import { getEntryEmoji } from './entry-emoji.ts';
 
@@ -16,16 +17,17 @@ type EntryRowProps = {
   /** Replaces the time of day. */
   timeLabel?: string;
   /** Replaces opening the entry. */
-  onPress?: () => void;
+  onRepeat?: () => void;
   children?: ReactNode;
 };
 
 export function EntryRow({
   entry,
   timeLabel = format(entry.time, 'p'),
-  onPress,
+  onRepeat,
   children,
 }: EntryRowProps): ReactElement {
+  const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const { title, details, href } = describeEntry(entry);
   const verdictChip = entry.kind === 'meal' && (
@@ -37,8 +39,8 @@ export function EntryRow({
       leading={<EmojiTile source={getEntryEmoji(entry)} />}
       title={title}
       subtitle={[timeLabel, ...details].join(' · ')}
-      trailing={!isStacked && verdictChip}
-      onPress={onPress ?? (() => router.push(href))}
+      trailing={isStacked ? onRepeat && <PlusCircleIcon size={24} color={colors.brand} /> : verdictChip}
+      onPress={onRepeat ?? (() => router.push(href))}
     >
       {isStacked ? (
         <Column gap="xs" style={{ alignItems: 'flex-start', maxWidth: '100%' }}>

@@ -55,7 +55,7 @@ export function ChipField<Value extends string>({
 }: ChipFieldProps<Value>): ReactElement {
   return (
     <Field label={label}>
-      <Row isWrapping>
+      <Row role="group" aria-label={label} isWrapping>
         {options.map((option) => (
           <FilterChip
             key={option}

@@ -7,9 +7,9 @@ import {
   parseGtin,
   resolveProduct,
 } from '@alpha-gal/domain';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { Column, formatMonth, ListSkeleton, Notice } from '../../../ui/index.ts';
+import { Column, formatMonth, ListSkeleton, Notice, Row, VerdictChip } from '../../../ui/index.ts';
 import { BarcodeScanner, GTIN_ERROR_MESSAGES, useProductLookup } from '../../scan/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 
@@ -24,14 +24,17 @@ export function BarcodeInput({ onAddItem, onUnavailable }: BarcodeInputProps): R
   const [scan, setScan] = useState<GtinResult | null>(null);
   const lookup = useProductLookup(scan?.gtin);
 
+  const product = lookup.status === 'found' ? lookup.product : null;
+  const item = useMemo((): MealItem | null => {
+    if (!product) return null;
+    const name = describeProduct(product).title.slice(0, MAX_ITEM_NAME_LENGTH);
+    return { ...createMealItem(name, resolveProduct(product), profile), barcode: product.gtin };
+  }, [product, profile]);
+
   const reportLookup = useEffectEvent(() => {
-    if (lookup.status === 'found') {
-      const { product } = lookup;
-      const name = describeProduct(product).title.slice(0, MAX_ITEM_NAME_LENGTH);
-      onAddItem({ ...createMealItem(name, resolveProduct(product), profile), barcode: product.gtin });
-    } else if (lookup.status !== 'idle' && lookup.status !== 'loading') {
-      onUnavailable(lookup.status);
-    }
+    const { status } = lookup;
+    if (item) onAddItem(item);
+    else if (status === 'not-found' || status === 'offline' || status === 'failed') onUnavailable(status);
   });
   useEffect(() => reportLookup(), [scan, lookup.status]);
 
@@ -42,11 +45,15 @@ export function BarcodeInput({ onAddItem, onUnavailable }: BarcodeInputProps): R
         error={scan?.error && GTIN_ERROR_MESSAGES[scan.error]}
       />
       {lookup.status === 'loading' && <ListSkeleton label="Looking up the barcode" rowCount={1} />}
-      {lookup.status === 'found' && (
+      {product && item && (
         <Notice
           tone="brand"
-          message={`Added from a label dated ${formatMonth(lookup.product.sourceDate)}. Recipes change, so check the package too.`}
-        />
+          message={`Added from a label dated ${formatMonth(product.sourceDate)}. Recipes change, so check the package too.`}
+        >
+          <Row>
+            <VerdictChip bucket={item.bucketShown} subject="food" />
+          </Row>
+        </Notice>
       )}
     </Column>
   );

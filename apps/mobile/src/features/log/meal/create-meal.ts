@@ -23,11 +23,13 @@ const itemParamsSchema = z.object({
     .catch([]),
 });
 
-/** A new meal, which starts with the item that `routeParams` describe, if any. */
+const timeParamsSchema = z.object({ eatenBefore: mealSchema.shape.eatenAt });
+
+/** A new meal, which starts with the item and the time that `routeParams` describe, if any. */
 export function createMeal(id: string, currentDate: Date, routeParams: unknown): Meal {
   const meal: Meal = {
     id,
-    eatenAt: currentDate.toISOString(),
+    eatenAt: timeParamsSchema.safeParse(routeParams).data?.eatenBefore ?? currentDate.toISOString(),
     method: 'text',
     items: [],
     notes: '',

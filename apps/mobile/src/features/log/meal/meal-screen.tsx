@@ -4,8 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button, Disclaimer, DiscardGuard, ListCard, Screen, Section, Text } from '../../../ui/index.ts';
-import { removeMeal, saveMeal } from '../actions.ts';
-import { CheckInRow } from '../check-in-row.tsx';
+import { CheckInRow } from '../check-ins/check-in-row.tsx';
 import { EntryFormHeader, NoteField, TimeField } from '../entries/form-parts.tsx';
 import { useEntryDraft } from '../entries/use-entry-draft.ts';
 import { useEntrySubmit } from '../entries/use-entry-submit.ts';
@@ -22,12 +21,11 @@ export function MealScreen(): ReactElement {
     meals.selectById,
     (id, date) => createMeal(id, date, routeParams),
   );
-  const { isFinished, saveEntry, deleteEntry } = useEntrySubmit<Meal>('Meal', {
-    save: saveMeal,
-    remove: removeMeal,
-  });
+  const { isFinished, saveEntry, deleteEntry } = useEntrySubmit<Meal>('Meal', meals);
   const inputState = useMealInput();
   const [isPrefilled] = useState(draft.items.length > 0);
+  // A meal that is added from a reaction asks for its time first.
+  const isEarlierMeal = routeParams.eatenBefore !== undefined;
 
   const pendingItems = compact([inputState.labelItem, ...inputState.textItems]);
   // A save stores the pending items, and the closing screen must not list them twice.
@@ -62,6 +60,13 @@ export function MealScreen(): ReactElement {
     </Section>
   );
   const inputTabs = <MealInputTabs state={inputState} onAddItem={addItem} />;
+  const timeField = (
+    <TimeField
+      label="When did you eat?"
+      value={draft.eatenAt}
+      onChange={(eatenAt) => updateDraft({ eatenAt })}
+    />
+  );
 
   return (
     <Screen
@@ -87,6 +92,7 @@ export function MealScreen(): ReactElement {
         </>
       }
     >
+      {isEarlierMeal && timeField}
       {!isPrefilled && inputTabs}
       {itemsSection}
       {!isPrefilled && items.length === 0 && (
@@ -94,11 +100,7 @@ export function MealScreen(): ReactElement {
           onRepeat={({ items, method }) => saveEntry({ ...draft, items, method }, { isUndoable: true })}
         />
       )}
-      <TimeField
-        label="When did you eat?"
-        value={draft.eatenAt}
-        onChange={(eatenAt) => updateDraft({ eatenAt })}
-      />
+      {!isEarlierMeal && timeField}
       {isPrefilled && <Section title="Add more">{inputTabs}</Section>}
       <NoteField
         label="Notes (optional)"

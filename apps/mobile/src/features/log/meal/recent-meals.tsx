@@ -8,11 +8,10 @@ import {
 import { type ReactElement, useMemo } from 'react';
 
 import { useCurrentDate } from '../../../services/index.ts';
-import { useAppSelector } from '../../../store/index.ts';
 import { formatRelativeTime, ListCard, Section } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
-import { selectLogRecords } from '../records.ts';
+import { useLogRecords } from '../use-log-records.ts';
 
 const RECENT_MEAL_COUNT = 4;
 
@@ -20,7 +19,7 @@ const RECENT_MEAL_COUNT = 4;
 export function RecentMeals({ onRepeat }: { onRepeat: (meal: Meal) => void }): ReactElement | null {
   const currentDate = useCurrentDate();
   const profile = useSensitivityProfile();
-  const records = useAppSelector(selectLogRecords);
+  const records = useLogRecords(getHistoryInterval(currentDate, false));
   const recentMeals = useMemo(() => {
     const entries = getLogEntries(records, getHistoryInterval(currentDate, false));
     const meals = entries.flatMap(({ kind, record }) => (kind === 'meal' ? record : []));
@@ -39,7 +38,7 @@ export function RecentMeals({ onRepeat }: { onRepeat: (meal: Meal) => void }): R
             key={meal.id}
             entry={{ kind: 'meal', time: Date.parse(meal.eatenAt), record: meal }}
             timeLabel={formatRelativeTime(new Date(meal.eatenAt), currentDate)}
-            onPress={() => onRepeat(meal)}
+            onRepeat={() => onRepeat(meal)}
           />
         ))}
       </ListCard>

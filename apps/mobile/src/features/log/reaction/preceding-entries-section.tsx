@@ -1,37 +1,22 @@
-import { findPrecedingEntries, LOOKBACK_HOURS, TYPICAL_DELAY_HOURS } from '@alpha-gal/domain';
+import { LOOKBACK_HOURS, TYPICAL_DELAY_HOURS } from '@alpha-gal/domain';
 import { format, isSameDay } from 'date-fns';
 import { upperFirst } from 'es-toolkit';
+import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { type ReactElement, useMemo } from 'react';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement } from 'react';
 
-import { useAppSelector } from '../../../store/index.ts';
-import { Badge, Card, Footnote, ListCard, Section, Text } from '../../../ui/index.ts';
+import { Badge, Footnote, IconTile, ListCard, ListRow, Section, Text } from '../../../ui/index.ts';
 import { formatDelay } from '../entries/describe-entry.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
-import { selectLogRecords } from '../records.ts';
+import { usePrecedingEntries } from '../use-log-records.ts';
 
 const TYPICAL_DELAY_LABEL = `${TYPICAL_DELAY_HOURS.min}–${TYPICAL_DELAY_HOURS.max} hours`;
 
 export function PrecedingEntriesSection({ onsetAt }: { onsetAt: string }): ReactElement {
-  const records = useAppSelector(selectLogRecords);
-  const precedingEntries = useMemo(
-    () => findPrecedingEntries(records, Date.parse(onsetAt)),
-    [records, onsetAt],
-  );
-  const title = `The ${LOOKBACK_HOURS} hours before`;
-  if (precedingEntries.length === 0) {
-    return (
-      <Section title={title}>
-        <Card>
-          <Text color="secondaryText">
-            Nothing is logged in that time. If you log a meal later with the time you ate it, it shows here.
-          </Text>
-        </Card>
-      </Section>
-    );
-  }
+  const precedingEntries = usePrecedingEntries(Date.parse(onsetAt));
   return (
-    <Section title={title}>
+    <Section title={`The ${LOOKBACK_HOURS} hours before`}>
       <ListCard>
         {precedingEntries.map(({ entry, delayMs, isTypicalDelay }) => (
           <EntryRow
@@ -48,10 +33,18 @@ export function PrecedingEntriesSection({ onsetAt }: { onsetAt: string }): React
             )}
           </EntryRow>
         ))}
+        <ListRow
+          leading={<IconTile icon={PlusIcon} />}
+          title="Add an earlier meal"
+          subtitle={precedingEntries.length === 0 ? 'Nothing is logged in that time' : undefined}
+          onPress={() => router.push({ pathname: '/log/meal', params: { eatenBefore: onsetAt } })}
+        />
       </ListCard>
-      <Footnote
-        message={`Highlighted: ${TYPICAL_DELAY_LABEL} before, the usual delay after food. An injection can act at once. Timing alone doesn’t show the cause.`}
-      />
+      {precedingEntries.length > 0 && (
+        <Footnote
+          message={`Highlighted: ${TYPICAL_DELAY_LABEL} before, the usual delay after food. An injection can act at once. Timing alone doesn’t show the cause.`}
+        />
+      )}
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import type { Reaction } from '@alpha-gal/domain';
 import { format } from 'date-fns';
 import { router, useLocalSearchParams } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../../store/index.ts';
@@ -11,14 +12,16 @@ import {
   Column,
   DiscardGuard,
   Disclaimer,
+  EmergencyButton,
   EmptyState,
+  IconButton,
   PageTitle,
   Screen,
+  StackHeader,
   Text,
 } from '../../../ui/index.ts';
 import { getReactionTitle, joinLabels } from '../entries/describe-entry.ts';
 import { REACTION_EMOJI } from '../entries/entry-emoji.ts';
-import { EntryFormHeader } from '../entries/form-parts.tsx';
 import { COFACTOR_LABELS, SEVERITY_LABELS, TREATMENT_LABELS } from '../entries/labels.ts';
 import { useEntrySubmit } from '../entries/use-entry-submit.ts';
 import { reactions } from '../records.ts';
@@ -30,11 +33,17 @@ export function ReactionDetailScreen(): ReactElement {
   const { isFinished, deleteEntry } = useEntrySubmit<Reaction>('Reaction', reactions);
   return (
     <Screen
-      header={<EntryFormHeader title="Reaction" onDelete={reaction && (() => deleteEntry(reaction))} />}
+      header={
+        <StackHeader>
+          <EmergencyButton />
+          {reaction && <IconButton icon={TrashIcon} label="Delete" onPress={() => deleteEntry(reaction)} />}
+        </StackHeader>
+      }
       footer={
         reaction && (
           <Button
             label={reaction.symptoms.length === 0 ? 'Add symptoms' : 'Edit'}
+            variant={reaction.symptoms.length === 0 ? 'primary' : 'secondary'}
             icon={PencilSimpleIcon}
             onPress={() => router.push({ pathname: '/log/reaction', params: { id } })}
           />

@@ -9,7 +9,7 @@ import {
   SYMPTOMS,
   TREATMENTS,
 } from '@alpha-gal/domain';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useWrite } from '../../../store/index.ts';
@@ -40,6 +40,7 @@ import { PrecedingEntriesSection } from './preceding-entries-section.tsx';
 const BODY_SYSTEMS: BodySystem[] = ['skin', 'digestive', 'respiratory', 'circulatory'];
 const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: SEVERITY_LABELS[value] }));
 
+/** Saving a new reaction opens it, to show what came before. */
 export function ReactionFormScreen(): ReactElement {
   const write = useWrite();
   const { draft, originalEntry, hasChanges, updateDraft, clearChanges } = useEntryDraft<Reaction>(
@@ -119,7 +120,11 @@ export function ReactionFormScreen(): ReactElement {
       />
       <PrecedingEntriesSection onsetAt={draft.onsetAt} />
       <Disclaimer />
-      <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+      {isFinished && !originalEntry ? (
+        <Redirect href={{ pathname: '/log/reactions/[id]', params: { id: draft.id } }} />
+      ) : (
+        <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+      )}
     </Screen>
   );
 }

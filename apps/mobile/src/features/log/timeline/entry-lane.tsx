@@ -9,6 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, Emoji, radii, Row, spacing, Text } from '../../../ui/index.ts';
+import { formatEntryCount } from '../entries/describe-entry.ts';
 import { getEntryEmoji } from '../entries/entry-emoji.ts';
 
 const LANE_HEIGHT = 28;
@@ -19,7 +20,7 @@ const LEGEND: { kind: LogEntry['kind']; label: string }[] = [
   { kind: 'exposure', label: 'Exposure' },
 ];
 
-/** The entries on the time axis that the vitals share. The list below gives the same to screen readers. */
+/** The entries on the time axis that the vitals share. A screen reader gets their counts. */
 export const EntryLane = memo(function EntryLane({
   timeline,
   width,
@@ -33,8 +34,9 @@ export const EntryLane = memo(function EntryLane({
   const isSingleDay = dayCount === 1;
   const reactionMarkers = markers.filter(({ kind }) => kind === 'reaction');
   const otherMarkers = markers.filter(({ kind }) => kind !== 'reaction');
+  const counts = LEGEND.map(({ kind }) => formatEntryCount(timeline.entries, kind));
   return (
-    <View aria-hidden>
+    <View accessible role="img" aria-label={`Timeline of ${counts.join(', ')}, listed below.`}>
       <View style={[styles.lane, { width }]}>
         <View style={styles.track} />
         {isSingleDay &&

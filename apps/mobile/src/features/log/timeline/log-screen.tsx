@@ -37,7 +37,7 @@ import { TimelineChart } from './timeline-chart.tsx';
 import { TimelineList } from './timeline-list.tsx';
 import { useTimeline } from './use-timeline.ts';
 
-const EMPTY_LOG_TITLE = 'No meals yet — log your first one';
+const EMPTY_LOG_TITLE = 'No meals yet — log\u00a0your first one';
 
 export function LogScreen(): ReactElement {
   const isOnline = useIsOnline();
@@ -55,6 +55,16 @@ export function LogScreen(): ReactElement {
     if (dayCount > FREE_HISTORY_DAYS && !isPremium) setOpenSheet('paywall');
     else state.setDayCount(dayCount);
   }
+
+  // It precedes the entries of a longer range, which can number thousands.
+  const trendsButton = !isLogEmpty && (
+    <Button
+      variant="secondary"
+      icon={ChartBarIcon}
+      label="See trends"
+      onPress={() => router.push('/trends')}
+    />
+  );
 
   return (
     <Screen
@@ -89,7 +99,11 @@ export function LogScreen(): ReactElement {
           header={
             <>
               {hasChart && <TimelineChart timeline={timeline} vitals={vitals} />}
-              {isSingleDay && <DayStepper state={state} />}
+              {isSingleDay ? (
+                <DayStepper state={state} />
+              ) : (
+                <Column style={{ paddingTop: spacing.md }}>{trendsButton}</Column>
+              )}
             </>
           }
           emptyState={
@@ -106,14 +120,7 @@ export function LogScreen(): ReactElement {
           }
           footer={
             <Column gap="lg">
-              {!isLogEmpty && (
-                <Button
-                  variant="secondary"
-                  icon={ChartBarIcon}
-                  label="See trends"
-                  onPress={() => router.push('/trends')}
-                />
-              )}
+              {isSingleDay && trendsButton}
               {hiddenCount > 0 && (
                 <HiddenEntriesNotice hiddenCount={hiddenCount} onUpgrade={() => setOpenSheet('paywall')} />
               )}

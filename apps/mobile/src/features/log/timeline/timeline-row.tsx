@@ -1,14 +1,15 @@
-import { findPrecedingEntries, type LogEntry } from '@alpha-gal/domain';
+import { getMealBucket, getWorstBucket, type LogEntry, type PrecedingEntry } from '@alpha-gal/domain';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Collection, useAppSelector } from '../../../store/index.ts';
+import type { Collection } from '../../../store/index.ts';
 import { Badge, spacing } from '../../../ui/index.ts';
 import { SyncStatus } from '../../account/index.ts';
 import { describeEntry, formatRoundedDelay } from '../entries/describe-entry.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
-import { exposures, meals, reactions, selectLogRecords } from '../records.ts';
+import { exposures, meals, reactions } from '../records.ts';
+import { usePrecedingEntries } from '../use-log-records.ts';
 
 const COLLECTIONS: Record<LogEntry['kind'], Collection> = {
   meal: meals,
@@ -17,26 +18,36 @@ const COLLECTIONS: Record<LogEntry['kind'], Collection> = {
 };
 
 export function TimelineRow({ entry }: { entry: LogEntry }): ReactElement {
-  const records = useAppSelector(selectLogRecords);
-  const summary = useMemo(() => {
-    if (entry.kind !== 'reaction') return null;
-    const precedingEntries = findPrecedingEntries(records, entry.time);
-    const first = precedingEntries.find(({ isTypicalDelay }) => isTypicalDelay) ?? precedingEntries[0];
-    if (!first) return null;
-    const remainder = precedingEntries.length > 1 ? `, and ${precedingEntries.length - 1} more` : '';
-    return `${describeEntry(first.entry).title}, ${formatRoundedDelay(first.delayMs)}${remainder}`;
-  }, [records, entry]);
   // The status is outside the row, because a screen reader cannot reach a link inside a button.
   return (
     <>
       <EntryRow entry={entry}>
-        {summary && <Badge icon={ClockCounterClockwiseIcon} label={summary} />}
+        {entry.kind === 'reaction' && <PrecedingEntryBadge onsetTime={entry.time} />}
       </EntryRow>
       <View style={styles.syncStatus}>
         <SyncStatus collection={COLLECTIONS[entry.kind]} id={entry.record.id} />
       </View>
     </>
   );
+}
+
+function PrecedingEntryBadge({ onsetTime }: { onsetTime: number }): ReactElement | null {
+  const precedingEntries = usePrecedingEntries(onsetTime);
+  const featured = findFeaturedEntry(precedingEntries);
+  if (!featured) return null;
+  const remainder = precedingEntries.length > 1 ? `, and ${precedingEntries.length - 1}\u00a0more` : '';
+  const label = `${describeEntry(featured.entry).title}, ${formatRoundedDelay(featured.delayMs)}${remainder}`;
+  return <Badge icon={ClockCounterClockwiseIcon} label={label} />;
+}
+
+/** The entry with the worst bucket, so that a later salad does not hide a steak. Typical delays take precedence. */
+function findFeaturedEntry(precedingEntries: PrecedingEntry[]): PrecedingEntry | undefined {
+  const typicalEntries = precedingEntries.filter(({ isTypicalDelay }) => isTypicalDelay);
+  const candidates = typicalEntries.length > 0 ? typicalEntries : precedingEntries;
+  const buckets = candidates.map(({ entry }) =>
+    entry.kind === 'meal' ? getMealBucket(entry.record) : 'unknown',
+  );
+  return candidates[buckets.indexOf(getWorstBucket(buckets))];
 }
 
 const styles = StyleSheet.create({

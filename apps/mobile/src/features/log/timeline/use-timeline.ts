@@ -2,6 +2,7 @@ import {
   countEntriesBefore,
   createTimeline,
   FREE_HISTORY_DAYS,
+  getDayInterval,
   getHistoryInterval,
   PREMIUM_HISTORY_DAYS,
   type Timeline,
@@ -13,6 +14,7 @@ import { useMemo, useState } from 'react';
 import { useCurrentDate } from '../../../services/index.ts';
 import { useAppSelector } from '../../../store/index.ts';
 import { useIsPremium } from '../../premium/index.ts';
+import { narrowLogRecords } from '../narrow-log-records.ts';
 import { selectLogRecords } from '../records.ts';
 
 export type TimelineState = {
@@ -42,10 +44,10 @@ export function useTimeline(): TimelineState {
 
   const lastDayTime = startOfDay(subDays(currentDate, daysAgo)).getTime();
   const historyStartTime = getHistoryInterval(currentDate, isPremium).startTime;
-  const timeline = useMemo(
-    () => createTimeline(records, new Date(lastDayTime), dayCount),
-    [records, lastDayTime, dayCount],
-  );
+  const timeline = useMemo(() => {
+    const lastDate = new Date(lastDayTime);
+    return createTimeline(narrowLogRecords(records, getDayInterval(lastDate, dayCount)), lastDate, dayCount);
+  }, [records, lastDayTime, dayCount]);
   const hiddenCount = useMemo(
     () => countEntriesBefore(records, historyStartTime),
     [records, historyStartTime],

@@ -3,11 +3,12 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
-import { useServices } from '../../services/index.ts';
-import { useAppSelector, useWrite } from '../../store/index.ts';
-import { IconTile, ListRow, useColors, useShowToast } from '../../ui/index.ts';
-import { setCheckInsEnabled } from './actions.ts';
-import { checkInsEnabled } from './records.ts';
+import { useServices } from '../../../services/index.ts';
+import { useAppSelector, useWrite } from '../../../store/index.ts';
+import { IconTile, ListRow, useColors, useShowToast } from '../../../ui/index.ts';
+import { meals } from '../records.ts';
+import { checkInsEnabled } from './check-in-setting.ts';
+import { setCheckInsEnabled } from './schedule-check-ins.ts';
 
 const TITLE = 'Check in after meals';
 
@@ -20,7 +21,7 @@ export function CheckInRow(): ReactElement {
 
   async function enableCheckIns(): Promise<void> {
     if (await notifications.requestPermission().catch(() => false)) {
-      write(setCheckInsEnabled(true));
+      write(setCheckInsEnabled(meals, true));
       return;
     }
     showToast({
@@ -39,7 +40,7 @@ export function CheckInRow(): ReactElement {
           aria-label={TITLE}
           value={isEnabled}
           trackColor={{ true: colors.brand, false: colors.secondaryText }}
-          onValueChange={(isOn) => (isOn ? enableCheckIns() : void write(setCheckInsEnabled(false)))}
+          onValueChange={(isOn) => (isOn ? enableCheckIns() : void write(setCheckInsEnabled(meals, false)))}
         />
       }
     />
