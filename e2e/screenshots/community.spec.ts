@@ -52,6 +52,20 @@ defineScreenshot('community-offline', async (page) => {
   await waitForText(page, 'Needs connection');
 });
 
+defineScreenshot('community-error', async (page) => {
+  await page.route(/posts\?/, (route) => route.fulfill({ status: 500 }));
+  await openApp(page, '/community');
+  await waitForText(page, 'Something went wrong');
+});
+
+defineScreenshot('community-long-names', async (page) => {
+  const author = await createAuthor('Sample member with the longest name here');
+  const title = 'Slow-cooked buttermilk chicken and dumplings with roasted root vegetables';
+  await author.post({ kind: 'recipe', recipe: { ...RECIPE, title } });
+  await openApp(page, `/members/${author.id}`);
+  await waitForText(page, title);
+});
+
 defineScreenshot('community-empty', async (page) => {
   await openSignedInApp(page, '/community');
   await pressButton(page, 'Following', 'checkbox');
@@ -74,6 +88,17 @@ defineScreenshot('community-report', async (page) => {
 defineScreenshot('community-recipe', async (page) => {
   await openApp(page, `/posts/${(await createPosts()).recipePost.id}`);
   await waitForText(page, 'Steps');
+});
+
+defineScreenshot('community-draft', async (page) => {
+  await openVideoDraft(page);
+  await page.reload();
+  await waitForText(page, 'Discard draft');
+});
+
+defineScreenshot('community-compose-review', async (page) => {
+  await openSignedInApp(page, '/posts/new');
+  await pressButton(page, 'Review', 'tab');
 });
 
 defineScreenshot('community-uploading', async (page) => {

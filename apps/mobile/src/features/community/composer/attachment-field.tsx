@@ -8,7 +8,7 @@ import { useServices } from '../../../services/index.ts';
 import { Button, Column, FilterChip, Footnote, Notice, Row } from '../../../ui/index.ts';
 import { MEDIA_TOO_LARGE_MESSAGE } from '../describe-error.ts';
 import { MediaView } from '../post/media-view.tsx';
-import type { Attachment } from './use-publisher.ts';
+import type { Attachment } from './drafts.ts';
 
 type AttachmentFieldProps = {
   value: Attachment | null;

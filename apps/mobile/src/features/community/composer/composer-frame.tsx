@@ -1,3 +1,4 @@
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,10 +6,8 @@ import { View } from 'react-native';
 import {
   Button,
   Column,
-  createThemedStyles,
   DiscardGuard,
   Notice,
-  radii,
   Screen,
   StackHeader,
   Text,
@@ -17,12 +16,14 @@ import {
 import { useRunSignedIn } from '../actions/use-run-signed-in.ts';
 import { openCommunityRules } from '../navigation.ts';
 import type { FieldErrors } from './field-errors.ts';
+import { UploadProgress } from './upload-progress.tsx';
+import type { DraftStatus } from './use-draft.ts';
 import type { Publisher } from './use-publisher.ts';
 
 type ComposerFrameProps = {
   title: string;
   submitLabel: string;
-  hasChanges: boolean;
+  draftStatus: DraftStatus;
   errors: FieldErrors;
   publisher: Publisher;
   /** Absent when there is nothing to submit. */
@@ -33,7 +34,7 @@ type ComposerFrameProps = {
 export function ComposerFrame({
   title,
   submitLabel,
-  hasChanges,
+  draftStatus: { isRestored, hasUnstoredChanges, discardDraft },
   errors,
   publisher,
   onSubmit,
@@ -72,45 +73,20 @@ export function ComposerFrame({
     <Screen header={<StackHeader title={title} isClose />} footer={footer}>
       {/* What is typed during an upload would not be posted. */}
       <Column gap="xl" style={{ flexGrow: 1, pointerEvents: isBusy ? 'none' : 'auto' }}>
+        {isRestored && (
+          <Notice tone="brand" icon={NotePencilIcon} message="Your draft was kept on this phone.">
+            <TextLink size="detail" label="Discard draft" onPress={discardDraft} />
+          </Notice>
+        )}
         {children}
-        <TextLink
-          size="detail"
-          label="Posts are public. By posting, you accept the community rules."
-          onPress={openCommunityRules}
-        />
+        <Column gap="sm">
+          <Text variant="detail" color="secondaryText">
+            Posts are public. By posting, you accept the rules.
+          </Text>
+          <TextLink size="detail" label="Read the community rules" onPress={openCommunityRules} />
+        </Column>
       </Column>
-      <DiscardGuard hasChanges={hasChanges} isFinished={state.status === 'published'} />
+      <DiscardGuard hasChanges={hasUnstoredChanges} isFinished={state.status === 'published'} />
     </Screen>
   );
 }
-
-function UploadProgress({ progress, onCancel }: { progress: number; onCancel: () => void }): ReactElement {
-  const styles = useStyles();
-  const percentage = Math.round(progress * 100);
-  return (
-    <>
-      <Column
-        accessible
-        role="progressbar"
-        aria-label="Uploading"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-        gap="sm"
-      >
-        <Text variant="detailStrong">
-          {percentage < 100 ? `Uploading, ${percentage}%` : 'Removing location data…'}
-        </Text>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percentage}%` }]} />
-        </View>
-      </Column>
-      <Button label="Cancel upload" variant="plain" onPress={onCancel} />
-    </>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  track: { borderRadius: radii.pill, backgroundColor: colors.border },
-  bar: { height: 8, borderRadius: radii.pill, backgroundColor: colors.brand },
-}));

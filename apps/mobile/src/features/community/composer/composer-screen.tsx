@@ -8,9 +8,11 @@ import { useServices } from '../../../services/index.ts';
 import { Button, EmptyState, SegmentedControl, TextField } from '../../../ui/index.ts';
 import { AttachmentField } from './attachment-field.tsx';
 import { ComposerFrame } from './composer-frame.tsx';
+import { type PostDraft, postDrafts } from './drafts.ts';
 import { type FieldErrors, getFieldErrors } from './field-errors.ts';
-import { type RecipeDraft, RecipeFields, toRecipe } from './recipe-fields.tsx';
-import { type Attachment, usePublisher } from './use-publisher.ts';
+import { RecipeFields, toRecipe } from './recipe-fields.tsx';
+import { useDraft } from './use-draft.ts';
+import { usePublisher } from './use-publisher.ts';
 
 const MODES = [
   { value: 'post', label: 'Post' },
@@ -18,15 +20,7 @@ const MODES = [
   { value: 'review', label: 'Review' },
 ] as const;
 
-type Draft = {
-  mode: (typeof MODES)[number]['value'];
-  body: string;
-  attachment: Attachment | null;
-  recipe: RecipeDraft;
-  recipePhoto: Attachment | null;
-};
-
-const EMPTY_DRAFT: Draft = {
+const EMPTY_DRAFT: PostDraft = {
   mode: 'post',
   body: '',
   attachment: null,
@@ -36,19 +30,24 @@ const EMPTY_DRAFT: Draft = {
 
 export function ComposerScreen(): ReactElement {
   const { idGenerator } = useServices();
-  const publisher = usePublisher();
-  const [draft, setDraft] = useState(() => ({ ...EMPTY_DRAFT, id: idGenerator.createId() }));
+  const { draft, updateDraft, removeStoredDraft, ...draftStatus } = useDraft({
+    collection: postDrafts,
+    subjectId: 'new',
+    initialDraft: EMPTY_DRAFT,
+    hasChanges: hasContent,
+  });
+  const publisher = usePublisher(removeStoredDraft);
   const [errors, setErrors] = useState<FieldErrors>({});
-  const { id, mode, body, attachment, recipe, recipePhoto } = draft;
+  const { mode, body, attachment, recipe, recipePhoto } = draft;
 
-  // The id makes a retry idempotent. A changed draft needs a new one, or the server would keep the earlier text.
-  function updateDraft(changes: Partial<Draft>): void {
-    const newId = idGenerator.createId();
-    setDraft((current) => ({ ...current, ...changes, id: newId }));
+  // A changed draft needs a new `postId`, or the server would keep the text of an earlier attempt.
+  function updateFields(changes: Partial<PostDraft>): void {
+    updateDraft({ ...changes, postId: idGenerator.createId() });
     setErrors({});
   }
 
   function submitPost(): void {
+    const id = draft.postId;
     const request =
       mode === 'recipe'
         ? { id, kind: 'recipe', recipe: toRecipe(recipe) }
@@ -64,7 +63,7 @@ export function ComposerScreen(): ReactElement {
     <ComposerFrame
       title="New post"
       submitLabel="Post"
-      hasChanges={[body, attachment, recipePhoto, ...Object.values(recipe)].some(Boolean)}
+      draftStatus={draftStatus}
       errors={errors}
       publisher={publisher}
       onSubmit={mode === 'review' ? undefined : submitPost}
@@ -73,7 +72,7 @@ export function ComposerScreen(): ReactElement {
         label="Kind of post"
         options={MODES}
         value={mode}
-        onChange={(value) => updateDraft({ mode: value })}
+        onChange={(value) => updateFields({ mode: value })}
       />
       {mode === 'post' && (
         <>
@@ -83,22 +82,26 @@ export function ComposerScreen(): ReactElement {
             multiline
             value={body}
             error={errors.body}
-            onChangeText={(value) => updateDraft({ body: value })}
+            onChangeText={(value) => updateFields({ body: value })}
           />
           <AttachmentField
             value={attachment}
             allowsVideo
-            onChange={(value) => updateDraft({ attachment: value })}
+            onChange={(value) => updateFields({ attachment: value })}
           />
         </>
       )}
       {mode === 'recipe' && (
         <>
-          <RecipeFields value={recipe} errors={errors} onChange={(value) => updateDraft({ recipe: value })} />
+          <RecipeFields
+            value={recipe}
+            errors={errors}
+            onChange={(value) => updateFields({ recipe: value })}
+          />
           <AttachmentField
             value={recipePhoto}
             allowsVideo={false}
-            onChange={(value) => updateDraft({ recipePhoto: value })}
+            onChange={(value) => updateFields({ recipePhoto: value })}
           />
         </>
       )}
@@ -113,4 +116,8 @@ export function ComposerScreen(): ReactElement {
       )}
     </ComposerFrame>
   );
+}
+
+function hasContent({ body, attachment, recipe, recipePhoto }: PostDraft): boolean {
+  return [body, attachment, recipePhoto, ...Object.values(recipe)].some(Boolean);
 }

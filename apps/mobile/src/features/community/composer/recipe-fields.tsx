@@ -5,6 +5,7 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Disclaimer, Section, Text, TextField, VerdictChip } from '../../../ui/index.ts';
 import { RecipeFindings } from '../recipes/recipe-findings.tsx';
 import { useRecipeRating } from '../recipes/use-recipe-rating.ts';
+import type { PostDraft } from './drafts.ts';
 import type { FieldErrors } from './field-errors.ts';
 
 /** A bullet or "1." before a pasted line. */
@@ -16,7 +17,7 @@ const previewSchema = recipeSchema.extend({
   steps: recipeSchema.shape.steps.catch([]),
 });
 
-export type RecipeDraft = Record<keyof Recipe, string>;
+type RecipeDraft = PostDraft['recipe'];
 
 export function toRecipe({ title, ingredients, steps }: RecipeDraft): Recipe {
   return { title, ingredients: splitLines(ingredients), steps: splitLines(steps) };

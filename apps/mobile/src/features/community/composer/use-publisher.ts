@@ -1,13 +1,11 @@
-import { type Media, mediaSchema } from '@alpha-gal/api';
+import { mediaSchema } from '@alpha-gal/api';
 import { useEffect, useRef, useState } from 'react';
 
 import { toRequestError, useServices } from '../../../services/index.ts';
-import type { PickedMedia } from '../../../services/media-picker.ts';
 import { useShowToast } from '../../../ui/index.ts';
 import { describeError } from '../describe-error.ts';
 import { useSendChangeMutation } from '../queries.ts';
-
-export type Attachment = PickedMedia & { kind: Media['kind'] };
+import type { Attachment } from './drafts.ts';
 
 type PublishState =
   | { status: 'idle' | 'saving' | 'published' }
@@ -21,7 +19,8 @@ export type Publisher = {
   cancelUpload(): void;
 };
 
-export function usePublisher(): Publisher {
+/** `onPublished` also runs when the response arrives after the screen has closed. */
+export function usePublisher(onPublished: () => void): Publisher {
   const { fileTransfer, haptics, http } = useServices();
   const [sendChange] = useSendChangeMutation();
   const showToast = useShowToast();
@@ -55,6 +54,7 @@ export function usePublisher(): Publisher {
       if (error.code === 'media_not_found') uploadRef.current = null;
       return setState({ status: 'failed', message: describeError(error) });
     }
+    onPublished();
     haptics.playSuccess();
     showToast({ message: 'Shared with the community' });
     setState({ status: 'published' });

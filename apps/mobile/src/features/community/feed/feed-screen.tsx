@@ -11,15 +11,17 @@ import {
   EmptyState,
   FilterChip,
   FilterChipBar,
+  Notice,
   radii,
   Screen,
   SCREEN_MARGIN,
   spacing,
   TabHeader,
+  TextLink,
   Touchable,
   useColors,
 } from '../../../ui/index.ts';
-import { useSignedInUser } from '../../account/index.ts';
+import { openSignIn, useSignedInUser } from '../../account/index.ts';
 import { useRunSignedIn } from '../actions/use-run-signed-in.ts';
 import { openCommunityRules, openComposer } from '../navigation.ts';
 import { PostList } from './post-list.tsx';
@@ -91,12 +93,19 @@ export function FeedScreen(): ReactElement {
 
   return (
     <Screen isTab isFixed header={header} footer={<Disclaimer />}>
+      {/* Before the list, so that a screen reader reaches it without passing every post. */}
+      <ComposeButton onPress={writePost} />
       <PostList
         key={`${feed}/${kind}`}
         query={{ url: '/posts', params: { feed, kind } }}
         emptyState={emptyState}
-      />
-      <ComposeButton onPress={writePost} />
+      >
+        {!isSignedIn && (
+          <Notice tone="brand" message="You’re reading as a guest.">
+            <TextLink size="detail" label="Sign in to post and follow" onPress={() => openSignIn()} />
+          </Notice>
+        )}
+      </PostList>
     </Screen>
   );
 }
@@ -114,6 +123,7 @@ function ComposeButton({ onPress }: { onPress: () => void }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   composeButton: {
     position: 'absolute',
+    zIndex: 1,
     right: SCREEN_MARGIN,
     bottom: spacing.lg,
     padding: spacing.lg,

@@ -1,11 +1,11 @@
-import type { Member, MemberProfile } from '@alpha-gal/api';
+import type { Member, MemberProfile, Post } from '@alpha-gal/api';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { Button, Column, ListCard, ListRow, ListSkeleton, Row, Sheet, Text } from '../../../ui/index.ts';
 import { useSignedInUser } from '../../account/index.ts';
 import { usePosts } from '../feed/use-posts.ts';
-import { openMemberPosts } from '../navigation.ts';
+import { openMemberPosts, openRecipe } from '../navigation.ts';
 import { describePost, POST_KIND_LABELS } from '../post/describe-post.ts';
 import { useGetMemberQuery } from '../queries.ts';
 import { RequestFailure } from '../request-failure.tsx';
@@ -28,6 +28,12 @@ export function MemberSheet({ member, onSetFollowed, onBlock, onClose }: MemberS
   function showPosts(): void {
     onClose();
     openMemberPosts(member);
+  }
+
+  function showPost({ id, recipe }: Post): void {
+    if (!recipe) return showPosts();
+    onClose();
+    openRecipe(id);
   }
 
   return (
@@ -68,6 +74,7 @@ export function MemberSheet({ member, onSetFollowed, onBlock, onClose }: MemberS
                 title={describePost(post)}
                 subtitle={POST_KIND_LABELS[post.kind]}
                 isPlain
+                onPress={() => showPost(post)}
               />
             ))}
             <ListRow title="See all posts" onPress={showPosts} />

@@ -41,15 +41,15 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
   const rating = useRecipeRating(recipe);
   const coverage = `${formatCount(recipe.ingredients.length, 'ingredient')}, checked for your level.`;
   return (
-    <Row gap="md">
-      <Column isFlexible>
+    <Column gap="xs">
+      <Row isSpaced isWrapping>
         <Text variant="section">{recipe.title}</Text>
-        <Text variant="detail" color="secondaryText">
-          {describeRating(rating).join(' ') || coverage}
-        </Text>
-      </Column>
-      <VerdictChip bucket={rating.bucket} subject="food" />
-    </Row>
+        <VerdictChip bucket={rating.bucket} subject="food" />
+      </Row>
+      <Text variant="detail" color="secondaryText">
+        {describeRating(rating).join(' ') || coverage}
+      </Text>
+    </Column>
   );
 }
 

@@ -18,7 +18,9 @@ import {
 import { useSignedInUser } from '../../account/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { ComposerFrame } from '../composer/composer-frame.tsx';
+import { type ReviewDraft, reviewDrafts } from '../composer/drafts.ts';
 import { type FieldErrors, getFieldErrors } from '../composer/field-errors.ts';
+import { useDraft } from '../composer/use-draft.ts';
 import { usePublisher } from '../composer/use-publisher.ts';
 import { RequestFailure } from '../request-failure.tsx';
 import { StarPicker } from './stars.tsx';
@@ -57,19 +59,24 @@ export function ReviewFormScreen(): ReactElement {
 
 function ReviewForm({ restaurantId, restaurantName, post }: ReviewTarget & { post?: Post }): ReactElement {
   const { sensitivityLevel } = useSensitivityProfile();
-  const publisher = usePublisher();
-  const initialDraft = {
+  const initialDraft: ReviewDraft = {
     stars: post?.review?.stars ?? null,
     body: post?.body ?? '',
     dish: post?.review?.dish ?? '',
     hadReaction: post?.review?.hadReaction ?? null,
     sensitivityLevel: post?.review?.sensitivityLevel ?? null,
   };
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, updateDraft, removeStoredDraft, ...draftStatus } = useDraft({
+    collection: reviewDrafts,
+    subjectId: restaurantId,
+    initialDraft,
+    hasChanges: (newDraft) => !isEqual(newDraft, initialDraft),
+  });
+  const publisher = usePublisher(removeStoredDraft);
   const [errors, setErrors] = useState<FieldErrors>({});
 
-  function updateDraft(changes: Partial<typeof draft>): void {
-    setDraft({ ...draft, ...changes });
+  function updateFields(changes: Partial<ReviewDraft>): void {
+    updateDraft(changes);
     setErrors({});
   }
 
@@ -87,14 +94,14 @@ function ReviewForm({ restaurantId, restaurantName, post }: ReviewTarget & { pos
     <ComposerFrame
       title={post ? 'Edit your review' : 'Write a review'}
       submitLabel={post ? 'Save review' : 'Post review'}
-      hasChanges={!isEqual(draft, initialDraft)}
+      draftStatus={draftStatus}
       errors={errors}
       publisher={publisher}
       onSubmit={submitReview}
     >
       <PageTitle title={restaurantName} />
       <Field label="Your rating" error={errors.stars}>
-        <StarPicker value={draft.stars} onChange={(stars) => updateDraft({ stars })} />
+        <StarPicker value={draft.stars} onChange={(stars) => updateFields({ stars })} />
       </Field>
       <TextField
         label="How did it go?"
@@ -102,20 +109,20 @@ function ReviewForm({ restaurantId, restaurantName, post }: ReviewTarget & { pos
         multiline
         value={draft.body}
         error={errors.body}
-        onChangeText={(body) => updateDraft({ body })}
+        onChangeText={(body) => updateFields({ body })}
       />
       <TextField
         label="What did you eat? (optional)"
         value={draft.dish}
         error={errors.dish}
-        onChangeText={(dish) => updateDraft({ dish })}
+        onChangeText={(dish) => updateFields({ dish })}
       />
       <Field label="Did a reaction follow?">
         <SegmentedControl
           label="Did a reaction follow?"
           options={REACTION_OPTIONS}
           value={draft.hadReaction}
-          onChange={(hadReaction) => updateDraft({ hadReaction })}
+          onChange={(hadReaction) => updateFields({ hadReaction })}
         />
         <Footnote message="Reactions can take hours. You can edit this later." />
       </Field>
@@ -125,7 +132,7 @@ function ReviewForm({ restaurantId, restaurantName, post }: ReviewTarget & { pos
             label={`Share that I’m at level ${draft.sensitivityLevel ?? sensitivityLevel}`}
             isSelected={draft.sensitivityLevel !== null}
             onPress={() =>
-              updateDraft({ sensitivityLevel: draft.sensitivityLevel ? null : sensitivityLevel })
+              updateFields({ sensitivityLevel: draft.sensitivityLevel ? null : sensitivityLevel })
             }
           />
         </Row>
