@@ -102,6 +102,7 @@ describe('triggers', () => {
 
   test.each([
     ['ADALIMUMAB-AATY', 'mammal-cell-biologic'],
+    ['GARETOSMAB', 'mammal-cell-biologic'],
     ['examplizumab', 'mammal-cell-biologic'],
     ['HYALURONIDASE (HUMAN RECOMBINANT)', 'mammal-cell-biologic'],
     ['HYALURONIDASE', 'animal-hyaluronidase'],
@@ -128,6 +129,10 @@ describe('unrecognized names', () => {
       expect(classifyName(name)).toEqual({ keys: [], isRecognized: false });
     },
   );
+
+  test('a word of a gene therapy’s name gives no harmless origin', () => {
+    expect(classifyName('ABEPARVOVEC').isRecognized).toBe(false);
+  });
 
   test('a trigger beside an unknown word is reported, and the name stays unrecognized', () => {
     expect(classifyName('zzyzxium stearate')).toEqual({ keys: ['stearate'], isRecognized: false });

@@ -163,6 +163,20 @@ describe('completeness', () => {
     expect(resolve({ inactiveIngredientNames: [] }).completeness).toBe('partial');
   });
 
+  test.each([
+    ['LOZENGE', 'partial'],
+    ['SOLUTION', 'complete'],
+  ])('a %s that lists only water is %s', (form, completeness) => {
+    expect(resolve({ form, inactiveIngredientNames: ['WATER'] }).completeness).toBe(completeness);
+  });
+
+  test.each([
+    [['SUCROSE'], 'partial'],
+    [['SUCROSE', 'PECTIN'], 'complete'],
+  ])('a gummy that lists %j is %s', (inactiveIngredientNames, completeness) => {
+    expect(resolve({ form: 'CHEWABLE GEL', inactiveIngredientNames }).completeness).toBe(completeness);
+  });
+
   test('a kit whose name implies a trigger is partial', () => {
     expect(resolve({ ...EMPTY_KIT, name: 'Humira' }).completeness).toBe('partial');
   });

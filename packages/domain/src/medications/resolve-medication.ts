@@ -2,15 +2,15 @@ import { uniqBy } from 'es-toolkit';
 
 import type {
   Exposure,
-  IngredientCompleteness,
   IngredientList,
   IngredientRole,
   ResolvedIngredient,
   UnrecognizedName,
 } from '../ingredients/types.ts';
 import { classifyName } from './classify-name.ts';
+import { getCompleteness } from './completeness.ts';
 import { getProductExposure } from './exposure.ts';
-import { findImpliedIngredients, hasNonGelatinShell } from './implied-ingredients.ts';
+import { findImpliedIngredients } from './implied-ingredients.ts';
 import type { MedicationRecord } from './types.ts';
 
 /** Keys that replace the swallowed key, so that a food tolerance or a low level cannot clear them. */
@@ -44,26 +44,4 @@ function listEntries(record: MedicationRecord): { name: string; role: Ingredient
     ...record.inactiveIngredientNames.map((name) => ({ name, role: 'inactive' as const })),
   ];
   return uniqBy(entries, ({ name }) => name.trim().toLowerCase());
-}
-
-function getCompleteness(
-  record: MedicationRecord,
-  ingredients: ResolvedIngredient[],
-): IngredientCompleteness {
-  // A list of completeness `none` is never rated, which would hide a trigger in a kit's name.
-  if (record.ingredientCompleteness === 'none') {
-    return ingredients.some(({ role }) => role === 'implied') ? 'partial' : 'none';
-  }
-  const isKnownIncomplete =
-    record.activeIngredientNames.length === 0 ||
-    record.inactiveIngredientNames.length === 0 ||
-    hasUnknownShell(record, ingredients);
-  return isKnownIncomplete ? 'partial' : record.ingredientCompleteness;
-}
-
-function hasUnknownShell(record: MedicationRecord, ingredients: ResolvedIngredient[]): boolean {
-  const isCapsule = /capsule/i.test(record.form ?? '') || /\bcapsules?\b/i.test(record.name);
-  return (
-    isCapsule && !ingredients.some(({ key }) => key.startsWith('gelatin')) && !hasNonGelatinShell(record)
-  );
 }

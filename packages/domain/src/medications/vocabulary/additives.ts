@@ -44,7 +44,7 @@ export const TRIGGER_STEMS: [stem: RegExp, key: string][] = [
   [/gelat(?!ini[sz])|gellat|geletin|collagen(?!ase)/, 'gelatin'],
   [/parin$/, 'heparin'],
   [/casein/, 'dairy'],
-  [/[aeiou]mab$|(ber|ner|ter|ta|na|ci)cept$|(acog|ocog)$/, 'mammal-cell-biologic'],
+  [/[aeious]mab$|(ber|ner|ter|ta|na|ci)cept$|(acog|ocog)$/, 'mammal-cell-biologic'],
   [/^lactobion|^lactos/, 'lactose'],
   [/(^|[^i])lanol|^laneth/, 'lanolin'],
   [/cholester|cholamid/, 'purified-compound'],
