@@ -4,8 +4,10 @@ import type { Qualifier } from './vocabulary/types.ts';
 /** Bounds the search, which keeps the time linear. */
 const MAX_QUALIFIER_DISTANCE = 4;
 const ORIGIN_PREPOSITIONS = new Set(['from', 'of']);
-/** "Chicken flavored broth" and "fish shaped gelatin" state no origin. */
-const BLOCKING_WORDS = new Set(['flavored', 'flavoured', 'style', 'type', 'shaped', 'fed', 'for']);
+/** "Chicken flavored broth", "fish shaped gelatin" and "fish oil capsule gelatin" state no origin. */
+const BLOCKING_WORDS = new Set(
+  'capsule fed flavor flavored flavour flavoured for shaped style type'.split(' '),
+);
 const CLAIM_QUALIFIERS = new Set<Qualifier>(['meat-free', 'dairy-free']);
 
 export type QualifierMatch = { qualifier: Qualifier; terms: Term[] };
@@ -25,7 +27,13 @@ export function findQualifier(item: Item, index: number): QualifierMatch | undef
   const hasPreposition = terms.slice(index + 1, index + 3).some(({ text }) => ORIGIN_PREPOSITIONS.has(text));
   if (hasPreposition)
     return findAdjacentQualifier(terms, index, { direction: 1, accepted, canSkip: isTransparent });
-  return index === terms.length - 1 ? findBracketedQualifier(item, accepted) : undefined;
+  const endsName = index === terms.length - 1 || isNameOfFlavor(item, index);
+  return endsName ? findBracketedQualifier(item, accepted) : undefined;
+}
+
+/** "Caramel flavor" is a flavor and no caramel. */
+export function isNameOfFlavor({ terms }: Item, index: number): boolean {
+  return index === terms.length - 2 && terms[index + 1]?.definition.key === 'natural-flavor';
 }
 
 function findAdjacentQualifier(

@@ -6,11 +6,17 @@ const OPEN_ENDING_PATTERN = /(?:[,;:&…-]|\.\.\.)$/;
 export function isCutOff(text: string, terms: Term[]): boolean {
   const listTerms = terms.filter(({ section }) => section !== 'package');
   const countMarks = (mark: string): number => listTerms.filter((term) => term.text === mark).length;
-  if (countMarks('(') !== countMarks(')')) return true;
+  if (countMarks('(') !== countMarks(')') || startsWithMinorIngredients(listTerms)) return true;
 
   const lastTerm = terms.at(-1);
   if (!lastTerm || lastTerm.section === 'package') return false;
   const { role } = lastTerm.definition;
   const isIntroduction = ['conjunction', 'quantifier', 'declaration', 'precaution', 'heading'].includes(role);
   return isIntroduction || OPEN_ENDING_PATTERN.test(text.trimEnd().slice(-3));
+}
+
+/** A milk label may give only "contains less than 1% of: vitamin D3", and leave the milk to its title. */
+function startsWithMinorIngredients(terms: Term[]): boolean {
+  const firstTerm = terms.find(({ definition }) => definition.key !== undefined || definition.isUpperBound);
+  return firstTerm?.definition.isUpperBound === true;
 }

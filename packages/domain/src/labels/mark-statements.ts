@@ -7,6 +7,7 @@ export function markStatements(terms: Term[]): void {
   terms.forEach(({ definition: { role } }, startIndex) => {
     if (role !== 'declaration' && role !== 'precaution') return;
     const endIndex = findStatementEnd(terms, startIndex);
+    if (role === 'declaration' && terms[startIndex - 1]?.text === '.') flagAllergenPair(terms[endIndex]);
     // In "dates may contain pits, milk, sugar", the list goes on after the first comma.
     const isInsideList = isOtherFood(terms[endIndex]) && isMidSentence(terms, startIndex);
     for (const term of terms.slice(startIndex, endIndex)) {
@@ -19,13 +20,21 @@ export function markStatements(terms: Term[]): void {
 /** Marks the terms that "no", "free from" and "-free" negate. */
 export function markNegations(terms: Term[]): void {
   terms.forEach(({ definition: { role } }, index) => {
-    if (role === 'negation-suffix') negateTerm(terms[index - 1]);
+    if (role === 'negation-suffix') {
+      negateTerm(terms[index - 1]);
+      negatePrecedingAllergens(terms, index);
+    }
     if (role === 'negation-prefix' || role === 'negation-list') {
       let targetIndex = index + 1;
       while (negateTerm(terms[targetIndex]) && terms[targetIndex + 1]?.text === 'or') targetIndex += 2;
     }
     if (role === 'negation-list') negateAllergenList(terms, index);
   });
+}
+
+/** "Contains: soy milk" after a list is usually "soy, milk", so it is treated like a misread trigger. */
+function flagAllergenPair(term: Term | undefined): void {
+  if (term?.definition.isAllergenPair) term.definition = { role: 'unrecognized', key: 'dairy' };
 }
 
 /** A statement also ends at the first food that is no allergen, so a missing period cannot hide a list. */
@@ -52,6 +61,17 @@ function negateAllergenList(terms: Term[], markerIndex: number): void {
   let term = terms[markerIndex + 1];
   for (; term && isMember(term); term = terms[markerIndex + 1 + members.length]) members.push(term);
   if (!term || term.text === '.') members.forEach(negateTerm);
+}
+
+/** "Dairy, gluten and soy free" is a claim only as a whole sentence after the list. */
+function negatePrecedingAllergens(terms: Term[], markerIndex: number): void {
+  const endsSentence = (terms[markerIndex + 1]?.text ?? '.') === '.';
+  if (!endsSentence || terms[markerIndex - 2]?.text !== 'and') return;
+  const isMember = (term: Term | undefined): boolean =>
+    term?.definition.isAllergen ?? (term?.text === ',' || term?.text === 'and');
+  let startIndex = markerIndex;
+  while (isMember(terms[startIndex - 1])) startIndex -= 1;
+  if (terms[startIndex - 1]?.text === '.') terms.slice(startIndex, markerIndex).forEach(negateTerm);
 }
 
 function negateTerm(term: Term | undefined): boolean {

@@ -21,7 +21,7 @@ export function parseLabel(text: string): ParsedLabel {
   const { terms, items } = readItems(text);
   const resolvedTerms = resolveTerms(items);
   const ingredients = listIngredients(text, resolvedTerms);
-  const cure = findCure(terms);
+  const cure = findCure(terms, items);
   if (cure) ingredients.push({ key: 'unstated-meat', role: 'implied', ...quoteRange(text, cure) });
   const unrecognizedNames = findUnrecognizedRanges(text, items).map((range) => quoteRange(text, range));
 

@@ -1,5 +1,5 @@
 import { classifySubList, type SubListKind } from './classify-sub-list.ts';
-import { findQualifier, type QualifierMatch } from './find-qualifier.ts';
+import { findQualifier, isNameOfFlavor, type QualifierMatch } from './find-qualifier.ts';
 import { getParentTerms } from './group-items.ts';
 import type { Item, Term } from './types.ts';
 import type { Qualifier } from './vocabulary/types.ts';
@@ -66,11 +66,6 @@ function getAbsorbedTerms(term: Term, previousTerm: Term | undefined, match: Qua
   if (key !== 'gelatin' && key !== 'dairy') return [term];
   // In "beef extract gelatin", the species belongs to the word between.
   return match.terms.filter((species) => species === previousTerm || species.start > term.start);
-}
-
-/** "Caramel flavor" is a flavor and no caramel. */
-function isNameOfFlavor({ terms }: Item, index: number): boolean {
-  return index === terms.length - 2 && terms[index + 1]?.definition.key === 'natural-flavor';
 }
 
 /** In "bread with sauce (…)", the sub-list belongs to the sauce alone. */

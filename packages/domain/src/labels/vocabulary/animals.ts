@@ -42,12 +42,12 @@ export const ANIMAL_CLASSES: WordClass[] = [
     key: 'seafood',
     phrases: `
       alalunga, albacares, americanus, aspera, callinectes, caviar, chalcogramma, clupea, dashi,
-      dosidicus gigas, edulis, engraulis, fish sauce, gadus, gorbuscha, harengus, hippoglossus, homarus,
-      hypophthalmus, ictalurus punctatus, isinglass, katsuwonus, kisutch, limanda, litopenaeus,
-      macrocephalus, magellanicus, monodon, mytilus, nerka, niloticus, oncorhynchus, oreochromis,
-      oyster sauce, pelagicus, pelamis, penaeus, placopecten, portunus, roe, salmo salar, sapidus,
-      sardina pilchardus, sardinella, scomber, theragra, thunnus, vannamei, worcestershire,
-      worcestershire sauce, xiphias gladius`,
+      dosidicus gigas, edulis, engraulis, fish oil, fish sauce, gadus, gorbuscha, harengus, hippoglossus,
+      homarus, hypophthalmus, ictalurus punctatus, isinglass, katsuwonus, kisutch, krill oil, limanda,
+      litopenaeus, macrocephalus, magellanicus, monodon, mytilus, nerka, niloticus, oncorhynchus,
+      oreochromis, oyster sauce, pelagicus, pelamis, penaeus, placopecten, portunus, roe, salmo salar,
+      salmon oil, sapidus, sardina pilchardus, sardinella, scomber, theragra, thunnus, vannamei,
+      worcestershire, worcestershire sauce, xiphias gladius`,
   },
   {
     role: 'ingredient',

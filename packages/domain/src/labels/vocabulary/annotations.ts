@@ -1,3 +1,4 @@
+import { combineWords } from './combine-words.ts';
 import type { Annotation } from './types.ts';
 
 export const ANNOTATIONS: Annotation[] = [
@@ -9,6 +10,7 @@ export const ANNOTATIONS: Annotation[] = [
       peanut, rapeseed, rice, safflower, seaweed, shea, sodium alginate, soy, soya, soybean, sunflower,
       wheat`,
   },
+  { isUpperBound: true, phrases: 'less of, less than, no more than, not more than, or less' },
   { isDenial: true, phrases: 'non, not' },
   { qualifiers: ['meat-substitute'], phrases: 'seitan, soy, soya, tempeh, tofu, veggie' },
   { qualifiers: ['dairy-animal'], phrases: 'cow, ewe, goat, sheep' },
@@ -17,7 +19,7 @@ export const ANNOTATIONS: Annotation[] = [
     isProtein: true,
     phrases: `
       bean, chickpea, gluten, lentil, mushroom, mycoprotein, pea, seitan, soy, soya, soybean, tempeh, tofu,
-      wheat`,
+      vegetable protein, wheat`,
   },
   {
     isAllergen: true,
@@ -30,6 +32,10 @@ export const ANNOTATIONS: Annotation[] = [
       shrimp, soy, soya, soyabean, soybean, spelt, squid, sulfite, sulfur dioxide, sulphite,
       sulphur dioxide, sunflower, tree nut, treenut, triticale, walnut, wheat`,
   },
+  {
+    isAllergenPair: true,
+    phrases: combineWords('almond, cashew, coconut, hazelnut, nut, oat, soy, soya, soybean, walnut', 'milk'),
+  },
   // In the sub-list of a color, of chocolate and of beans, these words have a narrower meaning.
   { plantParents: ['color', 'colour', 'coloring', 'colouring'], phrases: 'caramel' },
   { plantParents: ['chocolate'], phrases: 'chocolate' },
@@ -39,8 +45,9 @@ export const ANNOTATIONS: Annotation[] = [
     phrases: `
       basted, brine ingredients, brined, coated with, cure, cured, enhanced, glaze ingredients, glazed with,
       injected, marinade ingredients, marinated, prepared with, rub ingredients, rubbed, seasoned with,
-      seasoning ingredients, solution, uncured`,
+      seasoning ingredients, smoked over, smoked with, solution, tenderized with, uncured`,
   },
+  { curing: 'preparation', phrases: 'brine, glaze, marinade, rub, seasoning' },
   {
     curing: 'agent',
     phrases: `

@@ -11,10 +11,10 @@ export const COMPOUND_CLASSES: WordClass[] = [
     phrases: `
       adobo, aioli, baked beans, barbecue, barbeque, base, batter, battered, bbq, bisque, breaded, breader,
       breading, caesar, chimichurri, chowder, chutney, coated, coating, compound, condiment, covered,
-      crusted, curry, dip, dressing, filled, filling, fried, frosted, garnish, glaze, glazed, guacamole,
-      gum base, gumbo, hummus, kimchi, margarine, marinade, marinara, marinara sauce, masala, mole, pate,
-      predust, prefried, refried beans, roux, rub, sauce, seasoning, soup, spread, stew, stuffed, stuffing,
-      tapenade, teriyaki, topped, topping, vinaigrette`,
+      crusted, curry, dairy alternative, dip, dressing, filled, filling, fried, frosted, garnish, glaze,
+      glazed, guacamole, gum base, gumbo, hummus, kimchi, margarine, marinade, marinara, marinara sauce,
+      masala, meat tenderizer, mole, pate, predust, prefried, refried beans, roux, rub, sauce, seasoning,
+      soup, spread, stew, stuffed, stuffing, tapenade, teriyaki, topped, topping, vinaigrette`,
   },
   // Bakery
   {

@@ -40,6 +40,7 @@ export const DAIRY_CLASSES: WordClass[] = [
   },
   // Cultures that are grown on milk, and then also used in plant yogurts.
   { role: 'ingredient', key: 'dairy-trace', phrases: combineWords('yogurt, yoghurt, kefir', 'culture') },
+  { role: 'ingredient', key: 'dairy-trace', phrases: 'milk traces' },
   // Foods whose usual recipe is dairy; a sub-list can show otherwise.
   {
     role: 'compound',
@@ -53,6 +54,8 @@ export const DAIRY_CLASSES: WordClass[] = [
       peanut butter chip, peanut butter cup, pesto, quesadilla, ranch, scalloped, sherbet, shortbread,
       sundae, tiramisu, toffee, white chip,
       ${combineWords('coconut, almond, hemp', 'yogurt, yoghurt')},
+      ${combineWords('almond, hazelnut, macadamia, rice, tofu', 'cream, cheese, cream cheese, ice cream')},
+      ${combineWords('cashew, coconut, oat, soy, soya', 'cream cheese, ice cream')},
       ${combineWords('cheese, cheese and onion, cheese onion, sour cream, sour cream and onion, butter', 'flavor seasoning, flavour seasoning, flavored seasoning, flavoured seasoning')}`,
   },
 ];

@@ -60,7 +60,7 @@ export const PLANT_CLASSES: WordClass[] = [
       aduki, adzuki, azuki, bean, bengal gram, black gram, borlotti, cannellini, ceci, chana, chick pea,
       chickpea, dal, edamame, faba, fava, flageolet, garbanzo, gram flour, haricot, legume, lentil, lupin,
       lupine, lupini, masoor, matpe, moong, mung, okara, pea, soy, soya, soyabean, soybean, soynut, tempeh,
-      tofu, toor, urad`,
+      tofu, toor, urad, vegetable protein`,
   },
   // Grains
   {

@@ -27,8 +27,26 @@ export const PROSE_CLASSES: WordClass[] = [
       six, slightly, small amounts, some, someone, source, sourced, species, sufferer, suitable, supplies,
       taken, than, that, that contain, thats all, thats it, the, their, then, thereof, these, they, thinly,
       this, those, three, through, to, total, trivial, two, underlined, up, use, used, using, variable,
-      vary, varying, very, volume, warning, was, we, weight, were, when, where, which, will, year, you, your,
+      vary, varying, very, volume, warning, was, we, weight, were, when, where, which, which contains, will,
+      year, you, your,
       ${combineWords('amount of, source of', 'fat, cholesterol, saturated fat, trans fat, calories')}`,
+  },
+  // Advice and claims that hold the name of a trigger
+  {
+    role: 'note',
+    phrases: `
+      breast milk substitute, complete milk food, complete milk replacement, main milk source,
+      not tested on animals`,
+  },
+  // Plant foods in French and Spanish that hold the name of a trigger
+  {
+    role: 'unrecognized',
+    phrases: `
+      jus concentre, pur jus,
+      ${combineWords('jus', 'd, dananas, de, dorange')},
+      ${combineWords('beurre', 'damande, darachide, de cacahuete, de cacao, de karite')},
+      ${combineWords('lait', 'damande, davoine, de coco, de riz, de soja')},
+      ${combineWords('leche de', 'almendra, coco, soya')}`,
   },
   // Units of recipes and declared quantities
   {

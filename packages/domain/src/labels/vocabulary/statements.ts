@@ -10,7 +10,8 @@ export const STATEMENT_CLASSES: WordClass[] = [
       and, battered and breaded with, battered with, breaded with, breading is set in, breading set in, but,
       coated in, coated with, containing, covered in, covered with, encased in, filled with, fried in,
       glazed with, in, including, nor, on, or, over, par fried in, plus, prebrowned in, predusted with,
-      prefried in, prepared with, seasoned with, stuffed in, stuffed with, topped with, with`,
+      prefried in, prepared with, seasoned with, smoked over, smoked with, stuffed in, stuffed with,
+      tenderized with, topped with, with`,
   },
   { role: 'heading', phrases: 'ingredient list, ingredient statement, ingredients' },
   {
@@ -27,13 +28,17 @@ export const STATEMENT_CLASSES: WordClass[] = [
     role: 'precaution',
     phrases: `
       a factory, alongside, can contain, come in contact with, come into contact with, could contain,
-      cross contact, cross contamination, equipment, facility, in a bakery, in a kitchen, in a plant where,
-      in a plant with, in a site, in an area, in an environment, may also contain, may be present,
-      may contain, may include, might contain, not suitable for, on a line, on a site, peut contenir,
-      premises, production line, puede contener, same factory, same line, shared line, trace, unsuitable for,
+      cross contact, cross contamination, equipment, facility, in a bakery, in a kitchen,
+      in a plant handling, in a plant processing, in a plant where, in a plant with, in a site, in an area,
+      in an environment, machinery, may also contain, may be present, may contain, may include,
+      might contain, not suitable for, on a line, on a site, peut contenir, premises, production line,
+      puede contener, same factory, same line, shared line, trace, unsuitable for,
       ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
   },
-  { role: 'negation-prefix', phrases: 'hold the, no, no added, without, without added' },
+  {
+    role: 'negation-prefix',
+    phrases: 'hold the, no, no added, not a source of, not derived from, not from, without, without added',
+  },
   {
     role: 'negation-list',
     phrases: `

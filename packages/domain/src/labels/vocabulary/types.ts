@@ -55,16 +55,23 @@ export type Definition = {
   excludedGroups?: string[];
   /** Whether "Contains" and "May contain" statements name it. */
   isAllergen?: boolean;
+  /** Whether it reads as two allergens that lost their comma: "soy milk". */
+  isAllergenPair?: boolean;
   /** Cancels the qualifier that follows, as in "non-soy glycerin". */
   isDenial?: boolean;
+  /** For a quantifier, whether it introduces only the minor ingredients: "2% or less". */
+  isUpperBound?: boolean;
   /** Whether it can be the main ingredient of a sausage or burger. */
   isProtein?: boolean;
   /** The sub-list that replaces it. That of a meat must start with a protein, since it may be only a cure. */
   replacedBy?: 'recipe' | 'protein';
   /** In the sub-list of one of these words, it is a plant product. */
   plantParents?: string[];
-  /** Its part in the cure of a ham: an `agent` shows a cure by itself, an `additive` only in a brine. */
-  curing?: 'introduction' | 'agent' | 'additive' | 'seasoning';
+  /**
+   * Its role in the cure of a ham. An `agent` shows a cure by itself, an `additive` only in a brine, and a
+   * `preparation` ("rub") only as the single item of the list.
+   */
+  curing?: 'introduction' | 'preparation' | 'agent' | 'additive' | 'seasoning';
 };
 
 /** Phrases separated by commas. Case, accents, hyphens and plurals do not matter. */
