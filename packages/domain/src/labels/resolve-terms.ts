@@ -30,7 +30,9 @@ export function resolveTerms(items: Item[]): ResolvedTerm[] {
           absorbedTerms.add(absorbedTerm);
         match = undefined;
       }
-      const key = getKey(term, item, match?.qualifier, index >= subListOwnerIndex ? subListKind : 'none');
+      const ownSubListKind = index >= subListOwnerIndex ? subListKind : 'none';
+      if (ownSubListKind !== 'none' && isNameOfStyle(item, index)) return;
+      const key = getKey(term, item, match?.qualifier, ownSubListKind);
       if (key === undefined || (key === UNLISTED_KEY && isNameOfFlavor(item, index))) return;
       resolvedTerms.push({ key, term, item });
     });
@@ -66,6 +68,11 @@ function getAbsorbedTerms(term: Term, previousTerm: Term | undefined, match: Qua
   if (key !== 'gelatin' && key !== 'dairy') return [term];
   // In "beef extract gelatin", the species belongs to the word between.
   return match.terms.filter((species) => species === previousTerm || species.start > term.start);
+}
+
+/** "Mozzarella style shreds (water, starch)" are what their sub-list says. */
+function isNameOfStyle({ terms }: Item, index: number): boolean {
+  return terms[index]?.definition.key === 'dairy' && terms[index + 1]?.text === 'style';
 }
 
 /** In "bread with sauce (…)", the sub-list belongs to the sauce alone. */
