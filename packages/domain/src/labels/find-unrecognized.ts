@@ -1,6 +1,6 @@
 import type { TextRange } from '../ingredients/types.ts';
 import { getParentTerms } from './group-items.ts';
-import type { Item, Term } from './types.ts';
+import type { Item } from './types.ts';
 import type { Role } from './vocabulary/types.ts';
 
 const EMPTY_ROLES = new Set<Role>(['modifier', 'number', 'conjunction']);
@@ -8,14 +8,14 @@ const FOOTNOTE_MARK_PATTERN = /[*†‡^+¹²³°]/;
 
 /** Returns the words outside the vocabulary, and the items that name no substance ("dried extract"). */
 export function findUnrecognizedRanges(text: string, items: Item[]): TextRange[] {
-  const namedItems = findNamedItems(items);
-  const listSentenceIndexes = new Set([...namedItems].map(({ sentenceIndex }) => sentenceIndex));
+  const listSentenceIndexes = new Set<number>();
+  for (const item of items) if (item.namesFood) listSentenceIndexes.add(item.sentenceIndex);
   const ranges: TextRange[] = [];
   for (const item of items) {
     for (const { start, end, section, definition } of item.terms) {
       if (definition.role === 'unrecognized' && section !== 'package') ranges.push({ start, end });
     }
-    if (namedItems.has(item) || isDescription(item)) continue;
+    if (item.namesFood || isDescription(item)) continue;
 
     const terms = item.terms.filter(({ section }) => section === 'list');
     const roles = terms.map(({ definition }) => definition.role);
@@ -25,17 +25,6 @@ export function findUnrecognizedRanges(text: string, items: Item[]): TextRange[]
     if (roles.includes('generic') || (isModifiersOnly && !isProse)) ranges.push(range);
   }
   return ranges;
-}
-
-/** Returns the items that name a food, themselves or in their sub-lists. */
-function findNamedItems(items: Item[]): Set<Item> {
-  const namedItems = new Set<Item>();
-  for (const item of [...items].reverse()) {
-    if (!namedItems.has(item) && !item.terms.some(isFood)) continue;
-    namedItems.add(item);
-    if (item.parent) namedItems.add(item.parent);
-  }
-  return namedItems;
 }
 
 /** "Lecithin (emulsifier)" describes its parent, and so does "sauce (dried)"; "sauce (salt, extract)" does not. */
@@ -50,9 +39,4 @@ function isDescription(item: Item): boolean {
 function isFootnoteOrIntroduction(text: string, { start, end }: TextRange): boolean {
   const hasMark = FOOTNOTE_MARK_PATTERN.test(text.slice(0, start).trimEnd().slice(-1));
   return hasMark || text.slice(end).trimStart().startsWith(':');
-}
-
-function isFood({ definition, section }: Term): boolean {
-  const isNamed = definition.key !== undefined || definition.role === 'unrecognized';
-  return isNamed && section !== 'negation' && section !== 'package';
 }

@@ -21,11 +21,19 @@ export function groupItems(terms: Term[]): Item[] {
     if (role !== 'punctuation') {
       if (!current || isAfterBracket || role === 'quantifier') {
         const parent = scopes.at(-1)?.parent;
-        current = { terms: [], parent, children: [], isContinuation: isAfterBracket, sentenceIndex };
+        current = {
+          terms: [],
+          parent,
+          children: [],
+          isContinuation: isAfterBracket,
+          namesFood: false,
+          sentenceIndex,
+        };
         parent?.children.push(current);
         items.push(current);
       }
       current.terms.push(term);
+      if (isFood(term)) markAsNamingFood(current);
       isAfterBracket = false;
     } else if (term.text === ')') {
       closeColonScope();
@@ -47,6 +55,16 @@ export function groupItems(terms: Term[]): Item[] {
     }
   }
   return items;
+}
+
+function isFood({ definition, section }: Term): boolean {
+  const isNamed = definition.key !== undefined || definition.role === 'unrecognized';
+  return isNamed && section !== 'negation' && section !== 'package';
+}
+
+/** Stops at the first marked ancestor, which keeps the time linear. */
+function markAsNamingFood(item: Item): void {
+  for (let next: Item | undefined = item; next && !next.namesFood; next = next.parent) next.namesFood = true;
 }
 
 /** False for an introduction such as "contains 2% or less of". */

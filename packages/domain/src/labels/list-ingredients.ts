@@ -1,4 +1,3 @@
-import { isHarmlessKey } from './is-harmless-key.ts';
 import { type Quote, quoteRange } from './quote-range.ts';
 import type { ResolvedTerm } from './resolve-terms.ts';
 import type { Item, LabelIngredient } from './types.ts';
@@ -10,20 +9,18 @@ const PANEL_KEYS = new Set(['unlisted-compound', 'natural-flavor', 'vitamin-d3']
 /** Gives an entry to each term that may come from a mammal, and one entry to each other item. */
 export function listIngredients(text: string, resolvedTerms: ResolvedTerm[]): LabelIngredient[] {
   const ingredients: LabelIngredient[] = [];
-  const flaggedItems = new Set(
-    resolvedTerms.filter(({ key }) => !isHarmlessKey(key)).map(({ item }) => item),
-  );
+  const flaggedItems = new Set(resolvedTerms.filter(({ isHarmless }) => !isHarmless).map(({ item }) => item));
   let previousItem: Item | undefined;
-  for (const { key, term, item } of resolvedTerms) {
-    if (!isHarmlessKey(key)) {
+  for (const { key, isHarmless, term, item } of resolvedTerms) {
+    if (!isHarmless) {
       if (term.section === 'package' && PANEL_KEYS.has(key)) continue;
-      ingredients.push({
-        key,
-        ...quoteRange(text, term),
-        ...(item.parent && { parentNames: getParentNames(text, item) }),
-      });
+      const { name, range } = quoteRange(text, term);
+      ingredients.push(
+        item.parent ? { key, name, range, parentNames: getParentNames(text, item) } : { key, name, range },
+      );
     } else if (term.section === 'list' && item !== previousItem && !flaggedItems.has(item)) {
-      ingredients.push({ key, ...quoteItem(text, item) });
+      const { name, range } = quoteItem(text, item);
+      ingredients.push({ key, name, range });
       previousItem = item;
     }
   }

@@ -1,4 +1,5 @@
 import type { Term } from './types.ts';
+import { createDefinition } from './vocabulary/create-definition.ts';
 
 const LIST_JOINERS = new Set([':', 'and', 'or', 'nor']);
 
@@ -34,7 +35,8 @@ export function markNegations(terms: Term[]): void {
 
 /** "Contains: soy milk" after a list is usually "soy, milk", so it is treated like a misread trigger. */
 function flagAllergenPair(term: Term | undefined): void {
-  if (term?.definition.isAllergenPair) term.definition = { role: 'unrecognized', key: 'dairy' };
+  if (term?.definition.isAllergenPair)
+    term.definition = createDefinition({ role: 'unrecognized', key: 'dairy' });
 }
 
 /** A statement also ends at the first food that is no allergen, so a missing period cannot hide a list. */

@@ -1,14 +1,15 @@
 import { findLongestPhrase, type PhraseIndex, type PhraseMatch } from '../text/phrase-index.ts';
 import { tokenizeLabel } from './tokenize-label.ts';
 import type { Term } from './types.ts';
+import { createDefinition } from './vocabulary/create-definition.ts';
 import { getVocabulary } from './vocabulary/index.ts';
 import { MISREAD_PATTERNS } from './vocabulary/misread-triggers.ts';
 import type { Definition } from './vocabulary/types.ts';
 
-const MODIFIER: Definition = { role: 'modifier' };
-const NUMBER: Definition = { role: 'number' };
-const PUNCTUATION: Definition = { role: 'punctuation' };
-const UNRECOGNIZED: Definition = { role: 'unrecognized' };
+const MODIFIER = createDefinition({ role: 'modifier' });
+const NUMBER = createDefinition({ role: 'number' });
+const PUNCTUATION_MATCH = { value: createDefinition({ role: 'punctuation' }), wordCount: 1 };
+const UNRECOGNIZED = createDefinition({ role: 'unrecognized' });
 const ADDITIVE_NUMBER_PATTERN = /^\d{3,4}$/;
 
 /** Splits `text` into terms, taking the longest vocabulary phrase at each word. */
@@ -37,6 +38,7 @@ function matchTerm(
   words: string[],
   index: number,
 ): PhraseMatch<Definition> {
+  if (isPunctuation(words[index] ?? '')) return PUNCTUATION_MATCH;
   const match = findLongestPhrase(phraseIndex, words, index);
   if (!match) return { value: getFallbackDefinition(phraseIndex, words, index), wordCount: 1 };
 
@@ -56,10 +58,14 @@ function getFallbackDefinition(
   index: number,
 ): Definition {
   const word = words[index] ?? '';
-  if (',.:()'.includes(word)) return PUNCTUATION;
   if (isBareAdditiveNumber(words, index)) return matchTerm(phraseIndex, ['e', word], 0).value;
   if (/^[\d¼½¾⅓⅔⅛]/.test(word)) return NUMBER;
-  return { ...UNRECOGNIZED, key: MISREAD_PATTERNS.find(({ pattern }) => pattern.test(word))?.key };
+  const key = MISREAD_PATTERNS.find(({ pattern }) => pattern.test(word))?.key;
+  return createDefinition({ role: 'unrecognized', key });
+}
+
+function isPunctuation(word: string): boolean {
+  return word.length <= 1 && ',.:()'.includes(word);
 }
 
 /** Australian labels omit the letter, as in "emulsifiers (322, 471)". */

@@ -1,6 +1,7 @@
 import { classifySubList, type SubListKind } from './classify-sub-list.ts';
 import { findQualifier, isNameOfFlavor, type QualifierMatch } from './find-qualifier.ts';
 import { getParentTerms } from './group-items.ts';
+import { isHarmlessKey } from './is-harmless-key.ts';
 import type { Item, Term } from './types.ts';
 import type { Qualifier } from './vocabulary/types.ts';
 
@@ -13,7 +14,7 @@ const KEY_BY_ORIGIN: Partial<Record<Qualifier, string>> = {
 };
 
 /** A term with the reference key that it has in its context. */
-export type ResolvedTerm = { key: string; term: Term; item: Item };
+export type ResolvedTerm = { key: string; isHarmless: boolean; term: Term; item: Item };
 
 /** Gives each term its key, after qualifiers, sub-lists and statements. */
 export function resolveTerms(items: Item[]): ResolvedTerm[] {
@@ -21,7 +22,7 @@ export function resolveTerms(items: Item[]): ResolvedTerm[] {
   const absorbedTerms = new Set<Term>();
   for (const item of items) {
     const subListOwnerIndex = findSubListOwnerIndex(item);
-    const subListKind = classifySubList(item);
+    const subListKind = item.terms.some(dependsOnSubList) ? classifySubList(item) : 'none';
     item.terms.forEach((term, index) => {
       if (term.definition.key === undefined || term.section === 'negation') return;
       let match = findQualifier(item, index);
@@ -34,12 +35,16 @@ export function resolveTerms(items: Item[]): ResolvedTerm[] {
       if (ownSubListKind !== 'none' && isNameOfStyle(item, index)) return;
       const key = getKey(term, item, match?.qualifier, ownSubListKind);
       if (key === undefined || (key === UNLISTED_KEY && isNameOfFlavor(item, index))) return;
-      resolvedTerms.push({ key, term, item });
+      resolvedTerms.push({ key, isHarmless: isHarmlessKey(key), term, item });
     });
   }
   return absorbedTerms.size > 0
     ? resolvedTerms.filter(({ term }) => !absorbedTerms.has(term))
     : resolvedTerms;
+}
+
+function dependsOnSubList({ definition: { replacedBy, acceptedQualifiers, key } }: Term): boolean {
+  return replacedBy !== undefined || acceptedQualifiers !== undefined || key === 'dairy';
 }
 
 /** Returns undefined for a term that its sub-list replaces. */

@@ -1,21 +1,26 @@
+import { once } from 'es-toolkit';
+
 import { normalizeWord } from './normalize-word.ts';
 import type { Token } from './types.ts';
 
 /** Pictographs and replacement characters count as letters, so that they are reported as unrecognized. */
 const LETTER = String.raw`[\p{L}\p{M}\ufffd\u{1f300}-\u{1faff}]`;
-const TOKEN_PATTERN = new RegExp(
-  [
-    // Group 1, a number, with the prefix of "No. 40" and the suffix of "E150d".
-    String.raw`((?:[Nn][Oo]\.?\s{0,3})?\d+(?:\.\d+)?(?:[A-Fa-f]\b)?%?|[¼½¾⅓⅔⅛])`,
-    // Group 2, a word. A digit inside keeps it whole, so that the halves of "ge1atin" are never matched.
-    String.raw`((?![Ee]\d)${LETTER}+(?:['’\x60´\u00ad\u200b\d]${LETTER}+)*|[Ee])`,
-    String.raw`[,;.!?:()[\]{}&+/•·●▪■◦∙|—…，；、]`,
-    // A dash between spaces separates items, unless it hangs as in "mono - and diglycerides".
-    String.raw`(?<=\s)[-–](?=\s)(?!\s+(?:[Aa][Nn][Dd]\b|&))`,
-    // A line break, unless a hyphen continues the word.
-    String.raw`(?<![-\r])(?:\r\n?|\n)`,
-  ].join('|'),
-  'gu',
+const getTokenPattern = once(
+  () =>
+    new RegExp(
+      [
+        // Group 1, a number, with the prefix of "No. 40" and the suffix of "E150d".
+        String.raw`((?:[Nn][Oo]\.?\s{0,3})?\d+(?:\.\d+)?(?:[A-Fa-f]\b)?%?|[¼½¾⅓⅔⅛])`,
+        // Group 2, a word. A digit inside keeps it whole, so that the halves of "ge1atin" are never matched.
+        String.raw`((?![Ee]\d)${LETTER}+(?:['’\x60´\u00ad\u200b\d]${LETTER}+)*|[Ee])`,
+        String.raw`[,;.!?:()[\]{}&+/•·●▪■◦∙|—…，；、]`,
+        // A dash between spaces separates items, unless it hangs as in "mono - and diglycerides".
+        String.raw`(?<=\s)[-–](?=\s)(?!\s+(?:[Aa][Nn][Dd]\b|&))`,
+        // A line break, unless a hyphen continues the word.
+        String.raw`(?<![-\r])(?:\r\n?|\n)`,
+      ].join('|'),
+      'gu',
+    ),
 );
 
 /** Every other symbol is a comma. */
@@ -43,7 +48,10 @@ const RECIPE_LINE_PATTERN = /^[ \t]*[\d¼½¾⅓⅔⅛•*-]/;
 export function tokenizeLabel(text: string, knownWords?: ReadonlySet<string>): Token[] {
   const isLineBreakSeparator = hasOneItemPerLine(text);
   const tokens: Token[] = [];
-  for (const { 0: source, 1: number, 2: word, index: start } of text.matchAll(TOKEN_PATTERN)) {
+  const pattern = getTokenPattern();
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const { 0: source, 1: number, 2: word, index: start } = match;
     const end = start + source.length;
     const previous = tokens.at(-1);
     if (word !== undefined) {
@@ -63,6 +71,7 @@ export function tokenizeLabel(text: string, knownWords?: ReadonlySet<string>): T
 
 /** True for a recipe or a list without commas. In other text, a line break is only a wrap. */
 function hasOneItemPerLine(text: string): boolean {
+  if (!LINE_BREAK_PATTERN.test(text)) return false;
   const lines = text.trim().split(LINE_BREAK_PATTERN);
   if (lines.length === 1) return false;
   const recipeLineCount = lines.filter((line) => RECIPE_LINE_PATTERN.test(line)).length;

@@ -40,5 +40,7 @@ export type Item = {
   children: Item[];
   /** True for the words after a closing bracket, as "oil" in "vegetable (palm) oil". */
   isContinuation: boolean;
+  /** True when the item or its sub-list has a food or an unrecognized word. */
+  namesFood: boolean;
   sentenceIndex: number;
 };

@@ -1,7 +1,10 @@
 import { splitWords } from './split-words.ts';
 
 /** A tree of phrases, with one level for each word. */
-export type PhraseIndex<Value> = { value?: Value; children: Map<string, PhraseIndex<Value>> };
+export type PhraseIndex<Value> = {
+  value: Value | undefined;
+  children: Map<string, PhraseIndex<Value>> | undefined;
+};
 
 export type PhraseMatch<Value> = { value: Value; wordCount: number };
 
@@ -10,11 +13,12 @@ export function createPhraseIndex<Value>(
   entries: Iterable<readonly [phrase: string, value: Value]>,
   splitPhrase: (phrase: string) => string[] = splitWords,
 ): PhraseIndex<Value> {
-  const root: PhraseIndex<Value> = { children: new Map() };
+  const root: PhraseIndex<Value> = { value: undefined, children: undefined };
   for (const [phrase, value] of entries) {
     let node = root;
     for (const word of splitPhrase(phrase)) {
-      const child = node.children.get(word) ?? { children: new Map() };
+      node.children ??= new Map();
+      const child = node.children.get(word) ?? { value: undefined, children: undefined };
       node.children.set(word, child);
       node = child;
     }
@@ -30,10 +34,10 @@ export function findLongestPhrase<Value>(
   startIndex: number,
 ): PhraseMatch<Value> | undefined {
   let match: PhraseMatch<Value> | undefined;
-  let node = index.children.get(words[startIndex] ?? '');
+  let node = index.children?.get(words[startIndex] ?? '');
   for (let wordCount = 1; node; wordCount += 1) {
     if (node.value !== undefined) match = { value: node.value, wordCount };
-    node = node.children.get(words[startIndex + wordCount] ?? '');
+    node = node.children?.get(words[startIndex + wordCount] ?? '');
   }
   return match;
 }

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 const MINERAL = { role: 'ingredient', key: 'mineral' } as const;
@@ -48,7 +47,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
       pyridoxine, retinol, retinyl, retinyl palmitate, riboflavin, riboflavine, taurine, thiamin, thiamine,
       tocopherol, tocopheryl, vit, vit a palmitate, vit d2, vitamin, vitamin a palmitate, vitamin d2,
       vitamin e,
-      ${combineWords('b', '1, 2, 3, 5, 6, 7, 9, 12')}`,
+      b {1|2|3|5|6|7|9|12}`,
   },
   // Organic acids and their salts
   {
@@ -78,7 +77,7 @@ export const ADDITIVE_CLASSES: WordClass[] = [
     phrases: `
       acesulfame, advantame, aspartame, cyclamate, ethylvanillin, glutamate, glutamic, guanylate, inosinate,
       maltol, msg, neotame, phenylalanine, ribonucleotide, saccharin, splenda, sucralose, vanillin,
-      ${combineWords('artificial', 'flavor, flavour, flavoring, flavouring')}`,
+      artificial {flavor|flavour|flavoring|flavouring}`,
   },
   // Colors
   {

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 /** Animals that are not mammals, and their products. */
@@ -11,7 +10,7 @@ export const ANIMAL_CLASSES: WordClass[] = [
     phrases: `
       capon, chicken, duck, emu, fowl, geese, goose, hen, ostrich, partridge, pheasant, poultry, quail,
       squab, turkey,
-      ${combineWords('white meat, dark meat', 'chicken, turkey')}`,
+      {white meat|dark meat} {chicken|turkey}`,
   },
   {
     role: 'ingredient',
@@ -35,7 +34,7 @@ export const ANIMAL_CLASSES: WordClass[] = [
       snail, snapper, sockeye, sole, sprat, squid, steelhead, sturgeon, surimi, swai, swordfish, threadfin,
       tilapia, tongol, trout, tuna, turbot, urchin, wahoo, walleye, whelk, white meat albacore,
       white meat tuna, whitefish, whiting, yellowfin, yellowtail,
-      ${combineWords('tuna, salmon, swordfish, fish, halibut', 'steak')}`,
+      {tuna|salmon|swordfish|fish|halibut} steak`,
   },
   {
     role: 'ingredient',

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { Annotation } from './types.ts';
 
 export const ANNOTATIONS: Annotation[] = [
@@ -34,7 +33,7 @@ export const ANNOTATIONS: Annotation[] = [
   },
   {
     isAllergenPair: true,
-    phrases: combineWords('almond, cashew, coconut, hazelnut, nut, oat, soy, soya, soybean, walnut', 'milk'),
+    phrases: '{almond|cashew|coconut|hazelnut|nut|oat|soy|soya|soybean|walnut} milk',
   },
   // In the sub-list of a color, of chocolate and of beans, these words have a narrower meaning.
   { plantParents: ['color', 'colour', 'coloring', 'colouring'], phrases: 'caramel' },

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 const COMPOUND = { role: 'compound', replacedBy: 'recipe', key: 'unlisted-compound' } as const;
@@ -51,11 +50,11 @@ export const COMPOUND_CLASSES: WordClass[] = [
       sandwich, scrambled egg, slaw, slider, spaetzle, spring roll, steak fries, steak sauce,
       steak seasoning, taco, tamale, tater tot, tortellini, trail mix, turkey stick, vegetable ghee,
       vegetable lard, vegetable suet, veloute, wonton,
-      ${combineWords('burger, hamburger, sausage, hot dog', 'sauce, seasoning, relish')},
-      ${combineWords('soy, soya, oat, cashew', 'cream, yogurt, yoghurt, cheese')},
-      ${combineWords('buffalo', 'sauce, hot sauce, wing, seasoning, style, flavor, flavored, chicken')},
-      ${combineWords('turkey', 'bacon, ham, pepperoni, salami, pastrami')},
-      ${combineWords('salmon, tuna, fish, bean, impossible, beyond, garden', 'burger')},
-      ${combineWords('impossible, beyond', 'sausage, meat, beef, meatball')}`,
+      {burger|hamburger|sausage|hot dog} {sauce|seasoning|relish},
+      {soy|soya|oat|cashew} {cream|yogurt|yoghurt|cheese},
+      buffalo {sauce|hot sauce|wing|seasoning|style|flavor|flavored|chicken},
+      turkey {bacon|ham|pepperoni|salami|pastrami},
+      {salmon|tuna|fish|bean|impossible|beyond|garden} burger,
+      {impossible|beyond} {sausage|meat|beef|meatball}`,
   },
 ];

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 export const DAIRY_CLASSES: WordClass[] = [
@@ -34,12 +33,12 @@ export const DAIRY_CLASSES: WordClass[] = [
       molke, molkenpulver, nata, natural and artificial butter, panna, permeate, queijo, recaldent, sahne,
       siero, smetana, sourcream, suero, sweetcream, treated cows, vollmilch, vollmilchpulver, weipoeder,
       whey, yaourt, yogur,
-      ${combineWords('cow and, sheep and, goat and', 'cow milk, sheep milk, goat milk, ewe milk')},
-      ${combineWords('cows, goats, sheeps, ewes, buffalo', 'milk, cheese, butter, yogurt, mozzarella')},
-      ${combineWords('water buffalo, camel, yak', 'milk, cheese, butter, yogurt, mozzarella')}`,
+      {cow and|sheep and|goat and} {cow milk|sheep milk|goat milk|ewe milk},
+      {cows|goats|sheeps|ewes|buffalo} {milk|cheese|butter|yogurt|mozzarella},
+      {water buffalo|camel|yak} {milk|cheese|butter|yogurt|mozzarella}`,
   },
   // Cultures that are grown on milk, and then also used in plant yogurts.
-  { role: 'ingredient', key: 'dairy-trace', phrases: combineWords('yogurt, yoghurt, kefir', 'culture') },
+  { role: 'ingredient', key: 'dairy-trace', phrases: '{yogurt|yoghurt|kefir} culture' },
   { role: 'ingredient', key: 'dairy-trace', phrases: 'milk traces' },
   // Foods whose usual recipe is dairy; a sub-list can show otherwise.
   {
@@ -53,9 +52,10 @@ export const DAIRY_CLASSES: WordClass[] = [
       ganache, gratin, hollandaise, hot cocoa, korma, kreme, latte, mac and cheese, macchiato, nutella,
       peanut butter chip, peanut butter cup, pesto, quesadilla, ranch, scalloped, sherbet, shortbread,
       sundae, tiramisu, toffee, white chip,
-      ${combineWords('coconut, almond, hemp', 'yogurt, yoghurt')},
-      ${combineWords('almond, hazelnut, macadamia, rice, tofu', 'cream, cheese, cream cheese, ice cream')},
-      ${combineWords('cashew, coconut, oat, soy, soya', 'cream cheese, ice cream')},
-      ${combineWords('cheese, cheese and onion, cheese onion, sour cream, sour cream and onion, butter', 'flavor seasoning, flavour seasoning, flavored seasoning, flavoured seasoning')}`,
+      {coconut|almond|hemp} {yogurt|yoghurt},
+      {almond|hazelnut|macadamia|rice|tofu} {cream|cheese|cream cheese|ice cream},
+      {cashew|coconut|oat|soy|soya} {cream cheese|ice cream},
+      {cheese|cheese and onion|cheese onion|butter} {flavor|flavour|flavored|flavoured} seasoning,
+      {sour cream|sour cream and onion} {flavor|flavour|flavored|flavoured} seasoning`,
   },
 ];

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { Qualifier, WordClass } from './types.ts';
 
 const FAT_ORIGINS: Qualifier[] = ['vegetable', 'crop', 'microbial'];
@@ -42,8 +41,8 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     acceptedQualifiers: ['vegetable'],
     phrases: `
       artificial butter flavor, artificial butter flavoring, starter distillate, wonf,
-      ${combineWords('natural, natural and artificial', 'flavor, flavour, flavoring, flavouring')},
-      ${combineWords('natural or artificial, natural artificial', 'flavor, flavour, flavoring, flavouring')}`,
+      {natural|natural and artificial} {flavor|flavour|flavoring|flavouring},
+      {natural or artificial|natural artificial} {flavor|flavour|flavoring|flavouring}`,
   },
   {
     role: 'derivative',
@@ -60,8 +59,8 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     acceptedQualifiers: FAT_ORIGINS,
     phrases: `
       lactylate, lactylic, ssl, stearate, stearic, stearic acid, stearin, stearine, stearoyl, stearyl,
-      ${combineWords('magnesium, calcium', 'stearate')},
-      ${combineWords('sodium stearoyl, calcium stearoyl, stearoyl', 'lactylate, 2 lactylate')}`,
+      {magnesium|calcium} stearate,
+      {sodium stearoyl|calcium stearoyl|stearoyl} {lactylate|2 lactylate}`,
   },
   {
     role: 'derivative',
@@ -85,7 +84,7 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
       datem, diester, diglyceride, glyceride, glyceryl, lactoester, monodiglyceride, monoester,
       monoglyceride, monostearate, pgpr, polyglycerol, polyricinoleate, polyricinoleic, sucrose ester,
       triglyceride,
-      ${combineWords('mono and, mono', 'diglycerides, di glycerides, diglycerides of fatty acids, di glycerides of fatty acids')}`,
+      {mono and|mono} {diglycerides|di glycerides|diglycerides of fatty acids|di glycerides of fatty acids}`,
   },
   {
     role: 'derivative',
@@ -124,6 +123,6 @@ export const DERIVATIVE_CLASSES: WordClass[] = [
     acceptedQualifiers: ANIMAL_ORIGINS,
     phrases: `
       breast, drummette, drumstick, filet, fillet, leg, tail, thigh, wing, wingette,
-      ${combineWords('and', 'thigh, leg, wing, drumstick')}`,
+      and {thigh|leg|wing|drumstick}`,
   },
 ];

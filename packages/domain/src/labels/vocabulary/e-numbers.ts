@@ -1,5 +1,4 @@
-import { combineWords } from './combine-words.ts';
-import type { WordClass } from './types.ts';
+import type { PhraseList, WordClass } from './types.ts';
 
 /** The numbers that the EU and the Codex Alimentarius give to additives, by reference key. */
 const NUMBERS_BY_KEY: Record<string, string> = {
@@ -40,12 +39,16 @@ export const E_NUMBER_CLASSES: WordClass[] = [
   ...Object.entries(NUMBERS_BY_KEY).map(([key, numbers]): WordClass => ({
     role: 'ingredient',
     key,
-    phrases: combineWords('e, ins', numbers),
+    phrases: prefixNumbers(numbers),
   })),
   ...Object.entries(FAT_DERIVED_NUMBERS_BY_KEY).map(([key, numbers]): WordClass => ({
     role: 'derivative',
     key,
     acceptedQualifiers: ['vegetable'],
-    phrases: combineWords('e, ins', numbers),
+    phrases: prefixNumbers(numbers),
   })),
 ];
+
+function prefixNumbers(numbers: string): PhraseList {
+  return `{e|ins} {${numbers.replaceAll(',', '|')}}`;
+}

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 /** A word for the animal itself, which also states the origin of "gelatin" or "broth". */
@@ -62,7 +61,7 @@ export const MEAT_CLASSES: WordClass[] = [
     key: 'mammal-fat',
     phrases: `
       lard, manteca de cerdo, oleo oil, oleo stock, saindoux, strutto, suet, tallow,
-      ${combineWords('beef, pork, bacon, lamb, mutton', 'fat, grease, dripping, shortening, tallow')}`,
+      {beef|pork|bacon|lamb|mutton} {fat|grease|dripping|shortening|tallow}`,
   },
   {
     role: 'ingredient',

@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 /** Words that name no substance. An item made of these alone is never harmless. */
@@ -22,8 +21,8 @@ export const MODIFIER_CLASSES: WordClass[] = [
       dough strengthener, emulsifier, enhancer, enrichment, excipient, extender, filler, flavor enhancer,
       flavour enhancer, flour treatment, glazing, humectant, improver, nutrient, prebiotic, processing aid,
       stabiliser, stabilizer, sweetener, tenderizer, texturizer, thickener, yeast food, yeast nutrient,
-      ${combineWords('gelling, thickening, bulking, emulsifying, stabilizing, foaming, whipping', 'agent')},
-      ${combineWords('binding, clarifying, fining', 'agent')}`,
+      {gelling|thickening|bulking|emulsifying|stabilizing|foaming|whipping} agent,
+      {binding|clarifying|fining} agent`,
   },
   // Parts of plants, and shapes
   {
@@ -92,7 +91,7 @@ export const MODIFIER_CLASSES: WordClass[] = [
       red, red tart, resistant, rich, ripe, robust, round, ruby, saturated, savory, savoury, semisweet,
       sharp, short, silver, skin on, small, smoky, smooth, soft, soluble, spicy, square, sticky, sweet,
       tangy, tender, thick, thin, tiny, tricolor, unsaturated, waxy, white, with skin, yellow, young, zesty,
-      ${combineWords('non, low, no, reduced, full, half', 'fat')}`,
+      {non|low|no|reduced|full|half} fat`,
   },
   // Grades, varieties and claims
   {

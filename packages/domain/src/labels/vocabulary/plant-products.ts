@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 const PLANT_PRODUCT = { role: 'ingredient', key: 'plant' } as const;
@@ -48,8 +47,8 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
       medium chain triglycerides, menthol, oleoresin, palmolein, papain, pectin, phytosterol, pit,
       plant sterol, polyphenol, quercetin, quinine, resveratrol, rosin, tara, theanine, tragacanth,
       unsweetened chocolate,
-      ${combineWords('caramel, carmel', 'color, colour, coloring, colouring, colored')},
-      ${combineWords('color, colour, coloring, colored with, plain, ammonia', 'caramel')}`,
+      {caramel|carmel} {color|colour|coloring|colouring|colored},
+      {color|colour|coloring|colored with|plain|ammonia} caramel`,
   },
   // Vinegars and drinks
   {
@@ -78,11 +77,11 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
       sambal, sangria, sauerkraut, shoyu, sodium alginate, soy meat, soya meat, soysauce, spaghettini,
       sriracha, stanol, swiss water, tahina, tahini, tamari, tocotrienol, tubetti, vanilla speck,
       wheat cereal, wheat meat,
-      ${combineWords('coconut, banana, apple, garlic, wood, oak, pickle', 'chips')},
-      ${combineWords('mushroom, carrot, celery, onion, kombu, seaweed, corn, bean', 'broth, stock')},
-      ${combineWords('chickpea, kelp', 'broth, stock')},
-      ${combineWords('soy, soya, tamari, shoyu, tomato, hot, pepper, tabasco, sriracha, hoisin', 'sauce')},
-      ${combineWords('apple, cranberry', 'sauce')}`,
+      {coconut|banana|apple|garlic|wood|oak|pickle} chips,
+      {mushroom|carrot|celery|onion|kombu|seaweed|corn|bean} {broth|stock},
+      {chickpea|kelp} {broth|stock},
+      {soy|soya|tamari|shoyu|tomato|hot|pepper|tabasco|sriracha|hoisin} sauce,
+      {apple|cranberry} sauce`,
   },
   // Plant foods whose names hold a dairy or meat word
   {
@@ -101,13 +100,13 @@ export const PLANT_PRODUCT_CLASSES: WordClass[] = [
       sheep sorrel, soy curd, soy nut butter, soy protein curd, soybean curd, soymilk, soynut butter,
       sugar snap, sunbutter, sunflower meat, tahini butter, vegetable marrow, walnut meat, water kefir,
       wheat chop, white kidney,
-      ${combineWords('almond, cashew, coconut, oat, rice, soy, soya, soybean, hemp, flax, pea', 'milk')},
-      ${combineWords('macadamia, hazelnut, walnut, nut, plant, quinoa, tigernut', 'milk')},
-      ${combineWords('almond, avocado, cashew, chestnut, jackfruit', 'meat')},
-      ${combineWords('kidney and', 'black beans, navy beans, pinto beans, white beans')},
-      ${combineWords('almond, apple, cacao, cashew, cocoa, coconut, hazelnut, macadamia, nut', 'butter')},
-      ${combineWords('brazil nut, chia, cupuacu, hemp, palm, peanut, pecan, pistachio, sal, soya', 'butter')},
-      ${combineWords('sesame, shea, soy, sunflower, sunflower seed, pumpkin seed, sesame seed', 'butter')},
-      ${combineWords('walnut, illipe, kokum', 'butter')}`,
+      {almond|cashew|coconut|oat|rice|soy|soya|soybean|hemp|flax|pea} milk,
+      {macadamia|hazelnut|walnut|nut|plant|quinoa|tigernut} milk,
+      {almond|avocado|cashew|chestnut|jackfruit} meat,
+      kidney and {black beans|navy beans|pinto beans|white beans},
+      {almond|apple|cacao|cashew|cocoa|coconut|hazelnut|macadamia|nut} butter,
+      {brazil nut|chia|cupuacu|hemp|palm|peanut|pecan|pistachio|sal|soya} butter,
+      {sesame|shea|soy|sunflower|sunflower seed|pumpkin seed|sesame seed} butter,
+      {walnut|illipe|kokum} butter`,
   },
 ];

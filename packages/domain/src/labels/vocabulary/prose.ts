@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 /** The words around the names of foods. */
@@ -29,7 +28,7 @@ export const PROSE_CLASSES: WordClass[] = [
       this, those, three, through, to, total, trivial, two, underlined, up, use, used, using, variable,
       vary, varying, very, volume, warning, was, we, weight, were, when, where, which, which contains, will,
       year, you, your,
-      ${combineWords('amount of, source of', 'fat, cholesterol, saturated fat, trans fat, calories')}`,
+      {amount of|source of} {fat|cholesterol|saturated fat|trans fat|calories}`,
   },
   // Advice and claims that hold the name of a trigger
   {
@@ -43,10 +42,10 @@ export const PROSE_CLASSES: WordClass[] = [
     role: 'unrecognized',
     phrases: `
       jus concentre, pur jus,
-      ${combineWords('jus', 'd, dananas, de, dorange')},
-      ${combineWords('beurre', 'damande, darachide, de cacahuete, de cacao, de karite')},
-      ${combineWords('lait', 'damande, davoine, de coco, de riz, de soja')},
-      ${combineWords('leche de', 'almendra, coco, soya')}`,
+      jus {d|dananas|de|dorange},
+      beurre {damande|darachide|de cacahuete|de cacao|de karite},
+      lait {damande|davoine|de coco|de riz|de soja},
+      leche de {almendra|coco|soya}`,
   },
   // Units of recipes and declared quantities
   {
@@ -84,7 +83,7 @@ export const PROSE_CLASSES: WordClass[] = [
       smoothness, solubility, sourness, spoilage, stability, stabilization, stabilize, stabilizing,
       standardizing, sticking, struvite, sufficient, surface, sweetness, tartness, tenderness, texture,
       thickening, thickness, whiteness, whitening,
-      ${combineWords('protect, preserve, maintain, retain, enhance, for, protect the', 'flavor, flavour')},
-      ${combineWords('preserve the', 'flavor, flavour')}`,
+      {protect|preserve|maintain|retain|enhance|for|protect the} {flavor|flavour},
+      preserve the {flavor|flavour}`,
   },
 ];

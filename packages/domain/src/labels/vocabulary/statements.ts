@@ -1,4 +1,3 @@
-import { combineWords } from './combine-words.ts';
 import type { WordClass } from './types.ts';
 
 const MEAT_GROUPS = ['mammal-meat', 'gelatin'];
@@ -33,7 +32,7 @@ export const STATEMENT_CLASSES: WordClass[] = [
       in an environment, machinery, may also contain, may be present, may contain, may include,
       might contain, not suitable for, on a line, on a site, peut contenir, premises, production line,
       puede contener, same factory, same line, shared line, trace, unsuitable for,
-      ${combineWords('that, which, also', 'processes, handles, uses, packages, manufactures, produces')}`,
+      {that|which|also} {processes|handles|uses|packages|manufactures|produces}`,
   },
   {
     role: 'negation-prefix',
@@ -46,7 +45,7 @@ export const STATEMENT_CLASSES: WordClass[] = [
       suitable for people with, suitable for those with`,
   },
   // These introduce the list of one part of a meat product.
-  { role: 'note', phrases: combineWords('seasoning, rub, marinade, glaze, brine', 'ingredients') },
+  { role: 'note', phrases: '{seasoning|rub|marinade|glaze|brine} ingredients' },
   { role: 'negation-suffix', phrases: 'free' },
   {
     role: 'package-text',
@@ -55,7 +54,7 @@ export const STATEMENT_CLASSES: WordClass[] = [
       net wt, nutrition facts, nutrition information, nutritional information, product of,
       questions or comments, refrigerate after opening, sell by, serving size, servings per container,
       store in, typical values, use by,
-      ${combineWords('distributed, manufactured, produced, packed, imported, marketed', 'by, for')}`,
+      {distributed|manufactured|produced|packed|imported|marketed} {by|for}`,
   },
   {
     role: 'note',
@@ -75,14 +74,14 @@ export const STATEMENT_CLASSES: WordClass[] = [
     excludedGroups: ['dairy'],
     phrases: `
       dairy free, non dairy, nondairy,
-      ${combineWords('dairy and', 'gluten free, soy free, egg free, nut free, wheat free')}`,
+      dairy and {gluten free|soy free|egg free|nut free|wheat free}`,
   },
   {
     role: 'generic',
     qualifiers: ['meat-free', 'dairy-free'],
     phrases: 'alternative, analog, analogue, replacer, substitute',
   },
-  { role: 'note', phrases: combineWords('non, not', 'vegan, vegetarian, dairy free, plant based') },
+  { role: 'note', phrases: '{non|not} {vegan|vegetarian|dairy free|plant based}' },
   { role: 'note', excludedGroups: ['gelatin'], phrases: 'gelatin free, gelatine free' },
   { role: 'note', qualifiers: ['microbial'], phrases: 'bacterial, fungal, microbial, non animal' },
 ];

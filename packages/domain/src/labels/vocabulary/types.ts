@@ -74,7 +74,10 @@ export type Definition = {
   curing?: 'introduction' | 'preparation' | 'agent' | 'additive' | 'seasoning';
 };
 
-/** Phrases separated by commas. Case, accents, hyphens and plurals do not matter. */
+/**
+ * Phrases separated by commas. Case, accents, hyphens and plurals do not matter. Braces hold alternatives:
+ * "{oat|soy} milk".
+ */
 export type PhraseList = string;
 
 export type WordClass = Definition & { phrases: PhraseList };
