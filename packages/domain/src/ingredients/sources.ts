@@ -10,6 +10,18 @@ export const SOURCES = {
     title: 'Alpha-gal Information, a patient site',
     url: 'https://alphagalinformation.org/what-is-ags/',
   },
+  crossContactGuide: {
+    title: 'Alpha-gal Information, a patient site',
+    url: 'https://alphagalinformation.org/cross-contamination/',
+  },
+  ingredientGuide: {
+    title: 'Vegetarian Resource Group, guide to food ingredients',
+    url: 'https://www.vrg.org/ingredients/',
+  },
+  vitaminDRegulation: {
+    title: 'US regulation on vitamin D, 21 CFR 184.1950',
+    url: 'https://web.archive.org/web/20071225112219/http://www.accessdata.fda.gov/scripts/cdrh/cfdocs/cfcfr/CFRSearch.cfm?fr=184.1950',
+  },
   comminsIngredients: {
     title: 'Commins 2020, table 2',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8344025/table/T2',

@@ -34,14 +34,14 @@ const dairyTraces = defineClass(
       key: 'lactose',
       name: 'Lactose in medications',
       otherNames: ['milk sugar', 'lactose monohydrate', 'lactitol'],
-      reason: 'A filler made from milk that holds little or no alpha-gal, so most people tolerate it.',
+      reason: 'A filler made from milk; it may contain alpha-gal, but often causes no trouble.',
     },
     {
       key: 'dairy-trace',
       name: 'Traces of milk',
       otherNames: ['may contain milk', 'shared facility'],
       reason: 'Milk is not an ingredient, but small amounts may get in where this is made.',
-      sourceKey: 'cdc',
+      sourceKey: 'commins',
     },
   ],
 );

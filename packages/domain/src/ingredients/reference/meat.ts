@@ -71,6 +71,7 @@ const unstatedSpecies = defineClass(
       name: 'Fryer or grill shared with meat',
       otherNames: ['cross-contact'],
       reason: 'Fat from beef or pork can pass to other food in the same oil or on the same grill.',
+      sourceKey: 'crossContactGuide',
     },
   ],
 );
