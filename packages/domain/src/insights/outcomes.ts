@@ -33,15 +33,7 @@ export function linkLogEntries(records: LogRecords, interval: TimeInterval, curr
     startTime: interval.startTime - LOOKBACK_MS,
     endTime: interval.endTime + LOOKBACK_MS,
   });
-  const otherEntries = nearbyEntries.filter(({ kind }) => kind !== 'reaction');
-  const nearbyReactions = nearbyEntries
-    .filter((entry) => entry.kind === 'reaction')
-    .map((entry) => ({
-      entry,
-      precedingEntries: otherEntries.filter(
-        ({ time }) => time <= entry.time && entry.time - time <= LOOKBACK_MS,
-      ),
-    }));
+  const nearbyReactions = linkPrecedingEntries(nearbyEntries);
   const reactionsByEntry = indexFollowingReactions(nearbyReactions);
 
   const entries = nearbyEntries.filter(({ time }) => isTimeInInterval(time, interval));
@@ -51,6 +43,21 @@ export function linkLogEntries(records: LogRecords, interval: TimeInterval, curr
     .map((entry) => ({ entry, followingReactions: reactionsByEntry.get(entry) ?? [] }))
     .filter((outcome) => hasReaction(outcome) || outcome.entry.time + LOOKBACK_MS <= currentDate.getTime());
   return { entries, reactions, outcomes };
+}
+
+/** `entries` is sorted newest first, so one window slides over it. */
+function linkPrecedingEntries(entries: LogEntry[]): ReactionContext[] {
+  const otherEntries = entries.filter(({ kind }) => kind !== 'reaction');
+  const getTime = (index: number): number => otherEntries[index]?.time ?? -Infinity;
+  let startIndex = 0;
+  let endIndex = 0;
+  return entries
+    .filter((entry) => entry.kind === 'reaction')
+    .map((entry) => {
+      while (getTime(startIndex) > entry.time) startIndex += 1;
+      while (getTime(endIndex) >= entry.time - LOOKBACK_MS) endIndex += 1;
+      return { entry, precedingEntries: otherEntries.slice(startIndex, endIndex) };
+    });
 }
 
 function indexFollowingReactions(reactions: ReactionContext[]): Map<LogEntry, ReactionEntry[]> {

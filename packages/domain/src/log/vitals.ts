@@ -18,10 +18,22 @@ const AXIS_STEP = 20;
 
 /** For a store that has no aggregates of its own. A step without samples has no aggregate. */
 export function aggregateSamples(samples: VitalSample[], query: AggregateQuery): VitalAggregate[] {
+  const sortedSamples = samples
+    .filter(({ time }) => isTimeInInterval(time, query))
+    .sort((left, right) => left.time - right.time);
+  let endIndex = 0;
   return splitIntoSteps(query).flatMap((interval) => {
-    const values = samples.filter(({ time }) => isTimeInInterval(time, interval)).map(({ value }) => value);
+    const startIndex = endIndex;
+    while ((sortedSamples[endIndex]?.time ?? Infinity) < interval.endTime) endIndex += 1;
+    const values = sortedSamples.slice(startIndex, endIndex).map(({ value }) => value);
     if (values.length === 0) return [];
-    return { ...interval, average: mean(values), min: Math.min(...values), max: Math.max(...values) };
+    return {
+      ...interval,
+      average: mean(values),
+      // A spread of this many arguments could overflow the stack.
+      min: values.reduce((min, value) => Math.min(min, value)),
+      max: values.reduce((max, value) => Math.max(max, value)),
+    };
   });
 }
 

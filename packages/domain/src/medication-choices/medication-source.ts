@@ -112,8 +112,9 @@ export function createMedicationSource(store: MedicationStore): MedicationSource
         code,
         medications.map(({ record }) => record),
       );
+      const matchedRecords = new Set(records);
       const products = medications
-        .filter(({ record }) => records.includes(record))
+        .filter(({ record }) => matchedRecords.has(record))
         .map(({ record, ingredientList }) => createSummary(record, ingredientList));
       return { products, isExact };
     },
