@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { computeCheckDigit, formatGtin, parseGtin } from './gtin.ts';
+import { computeCheckDigit, formatGtin, isStoreAssignedGtin, parseGtin } from './gtin.ts';
 
 const PROPERTY_OPTIONS = { seed: 1 };
 const upcArbitrary = fc
@@ -63,4 +63,11 @@ test('a key is printed as the UPC-A that it came from', async () => {
     fc.property(upcArbitrary, (upc) => formatGtin(parseGtin(upc).gtin) === upc),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each([
+  ['00212345678909', true],
+  ['00021000007745', false],
+])('%s is store-assigned: %s', (gtin, expected) => {
+  expect(isStoreAssignedGtin(gtin)).toBe(expected);
 });

@@ -40,12 +40,17 @@ export function formatGtin(gtin: string): string {
   return gtin.replace(/^(0{6}|0{1,2})/, '');
 }
 
+/** GS1 leaves these prefixes to each store, so one such code can name different products. */
+export function isStoreAssignedGtin(gtin: string): boolean {
+  return /^0(02|04|2)/.test(gtin);
+}
+
 /** The seventh digit of a UPC-E says where its run of zeros was removed. */
 function expandUpcE(code: string): string {
   const [system, a, b, c, d, e, mode, checkDigit] = code;
-  const expand = (body: string): string => `00${system}${body}${checkDigit}`;
-  if (Number(mode) <= 2) return expand(`${a}${b}${mode}0000${c}${d}${e}`);
-  if (mode === '3') return expand(`${a}${b}${c}00000${d}${e}`);
-  if (mode === '4') return expand(`${a}${b}${c}${d}00000${e}`);
-  return expand(`${a}${b}${c}${d}${e}0000${mode}`);
+  const createGtin = (body: string): string => `00${system}${body}${checkDigit}`;
+  if (Number(mode) <= 2) return createGtin(`${a}${b}${mode}0000${c}${d}${e}`);
+  if (mode === '3') return createGtin(`${a}${b}${c}00000${d}${e}`);
+  if (mode === '4') return createGtin(`${a}${b}${c}${d}00000${e}`);
+  return createGtin(`${a}${b}${c}${d}${e}0000${mode}`);
 }

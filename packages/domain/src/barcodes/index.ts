@@ -1,2 +1,2 @@
-export { computeCheckDigit, formatGtin, hasValidCheckDigit, parseGtin } from './gtin.ts';
+export { computeCheckDigit, formatGtin, hasValidCheckDigit, isStoreAssignedGtin, parseGtin } from './gtin.ts';
 export * from './types.ts';

@@ -1,13 +1,10 @@
-import { addMonths, format, parseISO } from 'date-fns';
+import { addMonths, parseISO } from 'date-fns';
 
 import type { IngredientList } from '../ingredients/types.ts';
+import { toLocalDay } from '../text/local-day.ts';
 import type { DatedIngredientList } from './types.ts';
 
 const MAX_AGE_MONTHS = 24;
-
-export function toLocalDay(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
-}
 
 /** The last day on which a source of `sourceDate` can support a safe verdict. */
 export function getLastValidDay(sourceDate: string): string {

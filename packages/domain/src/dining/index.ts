@@ -1,4 +1,4 @@
-export { applyAgeLimit, isSourceOutdated, toLocalDay } from './age-limit.ts';
+export { applyAgeLimit, isSourceOutdated } from './age-limit.ts';
 export { type Brand, BRANDS } from './brands.ts';
 export * from './chef-card.ts';
 export * from './geography.ts';

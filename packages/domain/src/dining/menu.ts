@@ -1,6 +1,6 @@
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 
-import { findIngredient } from '../ingredients/reference.ts';
+import { isHarmlessKey } from '../ingredients/reference.ts';
 import type { IngredientList } from '../ingredients/types.ts';
 import { rateIngredients } from '../rating/rate-ingredients.ts';
 import type { Bucket, Rating, SensitivityProfile } from '../rating/types.ts';
@@ -81,7 +81,7 @@ export function hasIngredientData({ dishGroups }: Pick<Chain, 'dishGroups'>): bo
 function condenseList({ ingredients, unrecognizedNames, completeness }: IngredientList): IngredientList {
   return {
     ingredients: uniqBy(ingredients, ({ name, key }) =>
-      findIngredient(key)?.mammalRisk === 'none' ? key : `${key}/${name.toLowerCase()}`,
+      isHarmlessKey(key) ? key : `${key}/${name.toLowerCase()}`,
     ).map(({ name, key, role }) => ({ name, key, role })),
     unrecognizedNames: uniqBy(unrecognizedNames, ({ name }) => name.toLowerCase()).map(({ name }) => ({
       name,

@@ -2,8 +2,9 @@ import { uniqBy } from 'es-toolkit';
 
 import type { IngredientList, ResolvedIngredient } from '../ingredients/types.ts';
 import { MAX_LABEL_LENGTH, parseLabel } from '../labels/index.ts';
+import { toLocalDay } from '../text/local-day.ts';
 import { splitWords } from '../text/split-words.ts';
-import { applyAgeLimit, getLastValidDay, toLocalDay } from './age-limit.ts';
+import { applyAgeLimit, getLastValidDay } from './age-limit.ts';
 import { getCookingMethod, isDrink, mayUseFryerOrGrill } from './dish-kind.ts';
 import { findNameTriggers, getDishWords } from './dish-name.ts';
 import type { ChainRecord, CookingMethod, DatedIngredientList, MenuItemRecord } from './types.ts';

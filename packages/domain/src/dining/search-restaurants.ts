@@ -4,7 +4,7 @@ import { splitWords } from '../text/split-words.ts';
 import { getBounds, getDistanceMiles } from './geography.ts';
 import type { Bounds, ChainRecord, Coordinates, Restaurant, RestaurantRecord } from './types.ts';
 
-export const RESTAURANT_PAGE_SIZE = 100;
+const RESTAURANT_PAGE_SIZE = 100;
 export const MAX_RESTAURANT_OFFSET = 900;
 export const MAX_RADIUS_MILES = 3000;
 

@@ -25,3 +25,8 @@ export function findIngredient(key: string): Ingredient | undefined {
 export function isTrigger(ingredient: Ingredient): boolean {
   return ingredient.mammalRisk === 'likely' || ingredient.mammalRisk === 'possible';
 }
+
+/** True only for a key whose entry has a known non-mammal origin. */
+export function isHarmlessKey(key: string | undefined): boolean {
+  return key !== undefined && findIngredient(key)?.mammalRisk === 'none';
+}

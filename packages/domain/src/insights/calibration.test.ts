@@ -23,7 +23,7 @@ function buildFollowingReactions(meals) {
   return meals.map(({ eatenAt }) => buildReaction(addHours(eatenAt, 4)));
 }
 
-function calibrate({ profile, records, ...overrides }) {
+function runCalibration({ profile, records, ...overrides }) {
   return proposeCalibration({
     answers: {},
     mayHaveTickBite: false,
@@ -36,14 +36,14 @@ function calibrate({ profile, records, ...overrides }) {
 }
 
 function getChanges(options) {
-  return calibrate(options).proposals.map(({ change }) =>
+  return runCalibration(options).proposals.map(({ change }) =>
     change.kind === 'level' ? change.level : [change.ingredient.key, change.status],
   );
 }
 
 describe('stricter proposals', () => {
   test('unsure answers and an empty log propose nothing', () => {
-    expect(calibrate({ answers: { dairy: 'unsure' } })).toEqual({ proposals: [], remarks: [] });
+    expect(runCalibration({ answers: { dairy: 'unsure' } })).toEqual({ proposals: [], remarks: [] });
   });
 
   test('symptoms from dairy propose level 2 and a recorded reaction', () => {
@@ -65,7 +65,7 @@ describe('stricter proposals', () => {
     const meals = buildOldMeals(4, 'carrageenan');
     const records = { meals, reactions: buildFollowingReactions(meals.slice(1)) };
 
-    expect(calibrate({ records, answers: { additives: 'tolerates' } }).proposals).toEqual([
+    expect(runCalibration({ records, answers: { additives: 'tolerates' } }).proposals).toEqual([
       {
         change: { kind: 'level', level: 3 },
         isLowering: false,
@@ -131,7 +131,7 @@ describe('lowering', () => {
       /tick bite/,
     ],
   ])('with %s, a remark replaces the tolerance', (_name, overrides, expectedRemark) => {
-    expect(calibrate({ ...supportedCase, ...overrides })).toEqual({
+    expect(runCalibration({ ...supportedCase, ...overrides })).toEqual({
       proposals: [],
       remarks: [expect.stringMatching(expectedRemark)],
     });
@@ -182,7 +182,7 @@ describe('any input', async () => {
     }),
     { seed: 1, numRuns: 600 },
   );
-  const calibrations = inputs.map(calibrate);
+  const calibrations = inputs.map(runCalibration);
   const proposals = calibrations.flatMap((calibration) => calibration.proposals);
 
   test('only swallowed dairy and gelatin are ever proposed as tolerated', () => {

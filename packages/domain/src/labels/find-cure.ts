@@ -1,5 +1,4 @@
-import { findIngredient } from '../ingredients/reference.ts';
-import { isHarmlessKey } from './is-harmless-key.ts';
+import { findIngredient, isHarmlessKey } from '../ingredients/reference.ts';
 import type { Item, Term } from './types.ts';
 import type { Definition } from './vocabulary/types.ts';
 

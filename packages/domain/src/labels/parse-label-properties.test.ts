@@ -62,12 +62,12 @@ test('letter case and spacing change nothing', async () => {
       fc.constantFrom(',', ' , '),
       (text, space, comma) => {
         const variant = text.toUpperCase().replaceAll(', ', comma).replaceAll(' ', space);
-        const summarize = (source: string) => {
+        const summarizeLabel = (source: string) => {
           const { ingredients, unrecognizedNames, completeness } = parseLabel(source);
           return [ingredients.map(({ key }) => key), unrecognizedNames.length, completeness];
         };
 
-        expect(summarize(variant)).toEqual(summarize(text));
+        expect(summarizeLabel(variant)).toEqual(summarizeLabel(text));
       },
     ),
     OPTIONS,

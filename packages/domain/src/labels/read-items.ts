@@ -1,6 +1,7 @@
 import { groupItems } from './group-items.ts';
+import { markNegations } from './mark-negations.ts';
 import { markPackageText } from './mark-package-text.ts';
-import { markNegations, markStatements } from './mark-statements.ts';
+import { markStatements } from './mark-statements.ts';
 import { matchPhrases } from './match-phrases.ts';
 import type { Item, Term } from './types.ts';
 

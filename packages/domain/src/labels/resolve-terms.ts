@@ -1,7 +1,7 @@
+import { isHarmlessKey } from '../ingredients/reference.ts';
 import { classifySubList, type SubListKind } from './classify-sub-list.ts';
 import { findQualifier, isNameOfFlavor, type QualifierMatch } from './find-qualifier.ts';
 import { getParentTerms } from './group-items.ts';
-import { isHarmlessKey } from './is-harmless-key.ts';
 import type { Item, Term } from './types.ts';
 import type { Qualifier } from './vocabulary/types.ts';
 

@@ -29,20 +29,20 @@ const COMPOUND_DISHES = [
 ];
 
 const MEAL_NAME = '(?:breakfast|brunch|lunch|dinner|supper|dessert|a snack)';
-const LEADING_PHRASE = new RegExp(
+const LEADING_PHRASE_PATTERN = new RegExp(
   `^(?:(?:for ${MEAL_NAME}|(?:i|we)(?: just| also)? (?:had|ate|drank)|then|also|plus)(?: |$))+`,
   'i',
 );
-const TRAILING_PHRASE = new RegExp(` for ${MEAL_NAME}$`, 'i');
-const LEADING_ARTICLE = /^(?:an?|some) /i;
+const TRAILING_PHRASE_PATTERN = new RegExp(` for ${MEAL_NAME}$`, 'i');
+const LEADING_ARTICLE_PATTERN = /^(?:an?|some) /i;
 // Punctuation between digits belongs to a number, and punctuation inside parentheses to a sub-list.
-const CLAUSE_SEPARATOR = /(?:[;\n]|[,.!?](?!\d))(?![^()]*\))/;
-const CONJUNCTION = /(?:^| )and(?: |$)(?![^()]*\))/gi;
+const CLAUSE_SEPARATOR_PATTERN = /(?:[;\n]|[,.!?](?!\d))(?![^()]*\))/;
+const CONJUNCTION_PATTERN = /(?:^| )and(?: |$)(?![^()]*\))/gi;
 
 /** Splits spoken or typed text into the items of a meal. "With" never splits, since it describes one dish. */
 export function splitTranscript(transcript: string): string[] {
   return transcript
-    .split(CLAUSE_SEPARATOR)
+    .split(CLAUSE_SEPARATOR_PATTERN)
     .map((clause) => clause.replaceAll(/\s+/g, ' ').trim())
     .flatMap(splitAtConjunctions)
     .map(cleanItemName)
@@ -52,7 +52,7 @@ export function splitTranscript(transcript: string): string[] {
 function splitAtConjunctions(clause: string): string[] {
   const parts: string[] = [];
   let startIndex = 0;
-  for (const match of clause.matchAll(CONJUNCTION)) {
+  for (const match of clause.matchAll(CONJUNCTION_PATTERN)) {
     const endIndex = match.index + match[0].length;
     const before = clause.slice(startIndex, match.index);
     if (isCompoundDish(before, clause.slice(endIndex))) continue;
@@ -74,6 +74,9 @@ function isCompoundDish(before: string, after: string): boolean {
 }
 
 function cleanItemName(text: string): string {
-  const name = text.replace(LEADING_PHRASE, '').replace(TRAILING_PHRASE, '').replace(LEADING_ARTICLE, '');
+  const name = text
+    .replace(LEADING_PHRASE_PATTERN, '')
+    .replace(TRAILING_PHRASE_PATTERN, '')
+    .replace(LEADING_ARTICLE_PATTERN, '');
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

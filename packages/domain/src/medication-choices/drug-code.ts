@@ -1,4 +1,4 @@
-import { hasValidCheckDigit, parseGtin, type ScannedCode } from '../barcodes/index.ts';
+import { hasValidCheckDigit, isStoreAssignedGtin, parseGtin, type ScannedCode } from '../barcodes/index.ts';
 import { parseNdcPrefixes } from '../medications/search/normalize-query.ts';
 
 export const MAX_DRUG_CODE_LENGTH = 200;
@@ -6,8 +6,6 @@ export const MAX_DRUG_CODE_LENGTH = 200;
 const GROUP_SEPARATOR = '\u001d';
 /** A GTIN-14 of the US drug range: a packaging indicator, "03", the 10-digit NDC and a check digit. */
 const EMBEDDED_NDC_PATTERN = /^\d03(\d{10})\d$/;
-/** UPCs that start with 2 or 4 are assigned by the store that prints them. */
-const STORE_GTIN_PATTERN = /^00[24]/;
 /** GS1 application identifiers 01 (GTIN) and 11–17 (dates) have a fixed length, so no separator follows them. */
 const GS1_GTIN_PATTERN = /^(?:1[1-7]\d{6})*01(\d{14})/;
 const GS1_NDC_PATTERN = /^(?:01\d{14}|1[1-7]\d{6})*715(\d{10,11})$/;
@@ -42,7 +40,7 @@ export function parseDrugCode({ value, symbology }: ScannedCode): DrugCodeResult
 
   const { gtin } = parseGtin(digits);
   if (!gtin) return { error: 'check-digit' };
-  return STORE_GTIN_PATTERN.test(gtin) ? { error: 'pharmacy' } : { code: createGtinCode(gtin) };
+  return isStoreAssignedGtin(gtin) ? { error: 'pharmacy' } : { code: createGtinCode(gtin) };
 }
 
 /** Returns true when `value` holds an NDC. An OTC product's retail barcode usually does not. */

@@ -18,19 +18,19 @@ const STEARATE = buildSummary('stearate', { inactiveIngredientNames: ['MAGNESIUM
 const PARTIAL = buildSummary('partial', { ingredientCompleteness: 'partial' });
 
 describe('rankAlternatives', () => {
-  const rank = (candidates, profile) =>
+  const rankCandidates = (candidates, profile) =>
     rankAlternatives(buildMedicationRecord(), candidates, buildProfile(profile));
 
   test('offers only formulations with no known trigger when there are any', () => {
-    expect(listIds(rank([GELATIN, PARTIAL, TABLET]).alternatives)).toEqual(['tablet']);
+    expect(listIds(rankCandidates([GELATIN, PARTIAL, TABLET]).alternatives)).toEqual(['tablet']);
   });
 
   test('puts the same form first', () => {
-    expect(listIds(rank([POWDER, STEARATE]).alternatives)).toEqual(['stearate', 'powder']);
+    expect(listIds(rankCandidates([POWDER, STEARATE]).alternatives)).toEqual(['stearate', 'powder']);
   });
 
   test('ranks by fewest findings when none qualifies, with incomplete lists last', () => {
-    const { isTriggerFree, alternatives } = rank([PARTIAL, GELATIN, STEARATE], { level: 4 });
+    const { isTriggerFree, alternatives } = rankCandidates([PARTIAL, GELATIN, STEARATE], { level: 4 });
 
     expect(isTriggerFree).toBe(false);
     expect(listIds(alternatives)).toEqual(['stearate', 'gelatin', 'partial']);
@@ -39,22 +39,25 @@ describe('rankAlternatives', () => {
   test('of two with one finding each, the trace ingredient ranks above gelatin', () => {
     const gelatinOnly = buildSummary('gelatin-only', { inactiveIngredientNames: ['GELATIN'] });
 
-    expect(listIds(rank([gelatinOnly, STEARATE], { level: 4 }).alternatives)).toEqual([
+    expect(listIds(rankCandidates([gelatinOnly, STEARATE], { level: 4 }).alternatives)).toEqual([
       'stearate',
       'gelatin-only',
     ]);
   });
 
   test('a recorded reaction disqualifies a formulation that the level allows', () => {
-    expect(rank([GELATIN], { level: 1, reacts: ['gelatin'] }).isTriggerFree).toBe(false);
+    expect(rankCandidates([GELATIN], { level: 1, reacts: ['gelatin'] }).isTriggerFree).toBe(false);
   });
 });
 
 describe('filters', () => {
-  const rate = (summaries) => summaries.map((summary) => rateSummary(summary, buildProfile()));
+  const rateSummaries = (summaries) => summaries.map((summary) => rateSummary(summary, buildProfile()));
 
   test('a match must pass every field', () => {
-    const matches = filterMatches(rate([TABLET, POWDER, GELATIN]), { verdict: 'safe', form: 'Tablet' });
+    const matches = filterMatches(rateSummaries([TABLET, POWDER, GELATIN]), {
+      verdict: 'safe',
+      form: 'Tablet',
+    });
 
     expect(listIds(matches)).toEqual(['tablet']);
   });
@@ -66,11 +69,13 @@ describe('filters', () => {
       ingredientCompleteness: 'partial',
     });
 
-    expect(listIds(filterMatches(rate([epinephrine]), { verdict: 'safe' }))).toEqual(['epinephrine']);
+    expect(listIds(filterMatches(rateSummaries([epinephrine]), { verdict: 'safe' }))).toEqual([
+      'epinephrine',
+    ]);
   });
 
   test('one strength in two units is one option', () => {
-    const matches = rate([
+    const matches = rateSummaries([
       buildSummary('a', { strength: '50 ug' }),
       buildSummary('b', { strength: '0.05 mg' }),
     ]);

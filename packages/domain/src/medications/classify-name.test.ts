@@ -1,6 +1,5 @@
-import { findIngredient } from '../ingredients/reference.ts';
+import { findIngredient, isHarmlessKey } from '../ingredients/reference.ts';
 import { classifyName } from './classify-name.ts';
-import { isTriggerKey } from './is-trigger-key.ts';
 import { findStemKey } from './match-terms.ts';
 import { listIngredientTerms } from './vocabulary/term-index.ts';
 
@@ -152,7 +151,7 @@ describe('vocabulary', () => {
 
   test('only these harmless terms override a trigger stem', () => {
     const overridingTexts = listIngredientTerms()
-      .filter((term) => !('key' in term && isTriggerKey(term.key)) && findStemKey(term.text))
+      .filter((term) => (!('key' in term) || isHarmlessKey(term.key)) && findStemKey(term.text))
       .map(({ text }) => text);
 
     expect(overridingTexts.sort()).toEqual([

@@ -1,7 +1,6 @@
 import { uniq, without } from 'es-toolkit';
 
-import { findIngredient } from '../ingredients/reference.ts';
-import { isTriggerKey } from './is-trigger-key.ts';
+import { findIngredient, isHarmlessKey } from '../ingredients/reference.ts';
 import { findStemKey, matchTerms } from './match-terms.ts';
 import { STATED_ORIGINS } from './vocabulary/stated-origins.ts';
 import { getIngredientTermIndex, type Term } from './vocabulary/term-index.ts';
@@ -68,7 +67,7 @@ function computeClassification(name: string): NameClassification {
   const isRecognized = terms.length > 0 && !hasUnknownWord && !hasUnsourcedPart;
 
   const keys = uniq(terms.flatMap((term) => ('key' in term ? term.key : [])));
-  const triggerKeys = keys.filter(isTriggerKey);
+  const triggerKeys = keys.filter((key) => !isHarmlessKey(key));
   if (hasKind('species')) return { keys: applySpecies(triggerKeys, isRecognized), isRecognized };
 
   const isHumanTissue = isRecognized && keys.includes('human');
@@ -81,7 +80,7 @@ function computeClassification(name: string): NameClassification {
 function findStatedOriginKey(terms: Term[]): string | undefined {
   const [first, second] = terms;
   if (terms.length !== 2 || !first || !second || !('key' in first) || !('key' in second)) return undefined;
-  const [trigger, origin] = isTriggerKey(first.key) ? [first, second] : [second, first];
+  const [trigger, origin] = isHarmlessKey(first.key) ? [second, first] : [first, second];
   return splitTermList(STATED_ORIGINS[trigger.key] ?? '').includes(origin.text) ? origin.key : undefined;
 }
 

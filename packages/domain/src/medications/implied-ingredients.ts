@@ -1,4 +1,4 @@
-import { isTriggerKey } from './is-trigger-key.ts';
+import { isHarmlessKey } from '../ingredients/reference.ts';
 import { matchTerms } from './match-terms.ts';
 import type { MedicationRecord } from './types.ts';
 import { getProductTermIndex } from './vocabulary/term-index.ts';
@@ -35,7 +35,7 @@ function findNameTriggers(productName: string): ImpliedIngredient[] {
   return [
     ...terms.flatMap((term) => ('key' in term ? { name: term.text, key: term.key } : [])),
     ...antibodyNames.map((name) => ({ name, key: 'mammal-cell-biologic' })),
-  ].filter(({ key }) => isTriggerKey(key));
+  ].filter(({ key }) => !isHarmlessKey(key));
 }
 
 /** A listed ingredient is more exact than the name: "Collagen Cream" may list marine collagen. */

@@ -9,4 +9,3 @@ export { type MedicationCandidate, rankMedications } from './search/rank-medicat
 export { createSearchEntry, type SearchEntry } from './search/search-entry.ts';
 export { isNsaid, isUrgentTreatment } from './treatment-notes.ts';
 export type * from './types.ts';
-export { createMemoryIndex } from './search/memory-index.ts';

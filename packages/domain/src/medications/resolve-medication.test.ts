@@ -4,16 +4,16 @@ import { rateIngredients } from '../rating/rate-ingredients.ts';
 import { resolveMedication } from './resolve-medication.ts';
 import type { MedicationRecord } from './types.ts';
 
-function resolve(overrides: Partial<MedicationRecord>) {
+function resolveRecord(overrides: Partial<MedicationRecord>) {
   return resolveMedication(buildMedicationRecord(overrides));
 }
 
 function getBucket(overrides: Partial<MedicationRecord>, level: SensitivityLevel) {
-  return rateIngredients(resolve(overrides), buildProfile({ level })).bucket;
+  return rateIngredients(resolveRecord(overrides), buildProfile({ level })).bucket;
 }
 
 function getImpliedKeys(overrides: Partial<MedicationRecord>) {
-  return resolve(overrides)
+  return resolveRecord(overrides)
     .ingredients.filter(({ role }) => role === 'implied')
     .map(({ key }) => key);
 }
@@ -31,7 +31,7 @@ describe('listed ingredients', () => {
   });
 
   test('an entry that is listed twice is resolved once', () => {
-    const list = resolve({ inactiveIngredientNames: ['GELATIN', 'Gelatin '] });
+    const list = resolveRecord({ inactiveIngredientNames: ['GELATIN', 'Gelatin '] });
 
     expect(list.ingredients.map(({ name }) => name)).toEqual(['IBUPROFEN', 'GELATIN']);
   });
@@ -60,7 +60,7 @@ describe('listed ingredients', () => {
 
 describe('exposure', () => {
   const getGelatin = (overrides: Partial<MedicationRecord>) =>
-    resolve({ inactiveIngredientNames: ['GELATIN'], ...overrides }).ingredients.find(
+    resolveRecord({ inactiveIngredientNames: ['GELATIN'], ...overrides }).ingredients.find(
       ({ name }) => name === 'GELATIN',
     );
 
@@ -156,28 +156,28 @@ describe('completeness', () => {
     [['fish gelatin'], 'complete'],
     [['hypromellose capsule'], 'complete'],
   ])('a capsule that lists %j is %s', (inactiveIngredientNames, completeness) => {
-    expect(resolve({ form: 'CAPSULE', inactiveIngredientNames }).completeness).toBe(completeness);
+    expect(resolveRecord({ form: 'CAPSULE', inactiveIngredientNames }).completeness).toBe(completeness);
   });
 
   test('a product with no inactive ingredient is partial', () => {
-    expect(resolve({ inactiveIngredientNames: [] }).completeness).toBe('partial');
+    expect(resolveRecord({ inactiveIngredientNames: [] }).completeness).toBe('partial');
   });
 
   test.each([
     ['LOZENGE', 'partial'],
     ['SOLUTION', 'complete'],
   ])('a %s that lists only water is %s', (form, completeness) => {
-    expect(resolve({ form, inactiveIngredientNames: ['WATER'] }).completeness).toBe(completeness);
+    expect(resolveRecord({ form, inactiveIngredientNames: ['WATER'] }).completeness).toBe(completeness);
   });
 
   test.each([
     [['SUCROSE'], 'partial'],
     [['SUCROSE', 'PECTIN'], 'complete'],
   ])('a gummy that lists %j is %s', (inactiveIngredientNames, completeness) => {
-    expect(resolve({ form: 'CHEWABLE GEL', inactiveIngredientNames }).completeness).toBe(completeness);
+    expect(resolveRecord({ form: 'CHEWABLE GEL', inactiveIngredientNames }).completeness).toBe(completeness);
   });
 
   test('a kit whose name implies a trigger is partial', () => {
-    expect(resolve({ ...EMPTY_KIT, name: 'Humira' }).completeness).toBe('partial');
+    expect(resolveRecord({ ...EMPTY_KIT, name: 'Humira' }).completeness).toBe('partial');
   });
 });

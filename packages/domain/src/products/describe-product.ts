@@ -20,8 +20,3 @@ export function describeProduct({ name, brand, category }: ProductRecord): {
 export function isProductOutdated({ sourceDate }: ProductRecord, currentDate: Date): boolean {
   return isBefore(addMonths(parseISO(sourceDate), MAX_RECORD_AGE_MONTHS), currentDate);
 }
-
-/** GS1 leaves these prefixes to each store, so one such code can name different products. */
-export function isStoreAssignedGtin(gtin: string): boolean {
-  return /^0(02|04|2)/.test(gtin);
-}

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { toLocalDay } from '../text/local-day.ts';
 
 export const DAILY_DETAIL_LIMIT = 5;
 
@@ -16,21 +16,17 @@ export function canOpenDetail(quota: SearchQuota, medicationId: string, currentD
   return isDetailCounted(quota, medicationId, currentDate) || getRemainingDetailCount(quota, currentDate) > 0;
 }
 
-export function isDetailCounted(quota: SearchQuota, medicationId: string, currentDate: Date): boolean {
+function isDetailCounted(quota: SearchQuota, medicationId: string, currentDate: Date): boolean {
   return getOpenedIds(quota, currentDate).includes(medicationId);
 }
 
 export function countDetail(quota: SearchQuota, medicationId: string, currentDate: Date): SearchQuota {
   return {
-    date: formatLocalDay(currentDate),
+    date: toLocalDay(currentDate),
     medicationIds: [...new Set([...getOpenedIds(quota, currentDate), medicationId])],
   };
 }
 
 function getOpenedIds(quota: SearchQuota, currentDate: Date): string[] {
-  return quota.date === formatLocalDay(currentDate) ? quota.medicationIds : [];
-}
-
-function formatLocalDay(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
+  return quota.date === toLocalDay(currentDate) ? quota.medicationIds : [];
 }

@@ -1,3 +1,3 @@
 export { formatCount } from './format-count.ts';
-export * from './phrase-index.ts';
+export { toLocalDay } from './local-day.ts';
 export { splitWords } from './split-words.ts';

@@ -8,7 +8,7 @@ import { countReactionOutcomes, type MealOutcome } from '../outcomes.ts';
 import { MIN_SAMPLE_SIZE, type Trends } from '../trends.ts';
 import { LIST_SEPARATOR } from './describe-records.ts';
 import { type Markup, markup } from './markup.ts';
-import type { ExportLabels, ReportPatient } from './types.ts';
+import type { ExportLabels } from './types.ts';
 
 type CountRow = { label: string; value: string | number };
 
@@ -74,20 +74,4 @@ function renderCountTable(title: string, rows: CountRow[]): Markup {
   return markup`<div><h3>${title}</h3><table class="counts">${rows.map(
     ({ label, value }) => markup`<tr><td>${label}</td><td class="nowrap">${value}</td></tr>`,
   )}</table></div>`;
-}
-
-export function renderPatient({ historyLines, otherAllergies, medicationLines }: ReportPatient): Markup {
-  return markup`<h2>History and medications</h2><div class="columns">
-    <div>${renderLines('In the patient’s words', historyLines)}${renderLines('Other allergies', [otherAllergies])}</div>
-    <div>${renderLines('Medications saved in the app today', medicationLines)}</div>
-  </div>`;
-}
-
-/** An empty list reads "Not recorded", since a clinician must not take it for "none". */
-function renderLines(title: string, lines: string[]): Markup {
-  const filledLines = lines.filter((line) => line.trim() !== '');
-  const paragraphs = (filledLines.length > 0 ? filledLines : ['Not recorded']).map(
-    (line) => markup`<p>${line}</p>`,
-  );
-  return markup`<h3>${title}</h3>${paragraphs}`;
 }

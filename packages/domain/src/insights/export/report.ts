@@ -6,8 +6,9 @@ import { createTrends } from '../trends.ts';
 import { formatDayInterval } from './export-range.ts';
 import { markup } from './markup.ts';
 import { renderFullLog, renderReactions } from './report-entries.ts';
+import { renderPatient } from './report-patient.ts';
 import { renderStyleSheet } from './report-style.ts';
-import { renderPatient, renderSummary } from './report-summary.ts';
+import { renderSummary } from './report-summary.ts';
 import { renderVitals } from './report-vitals.ts';
 import type { ReportContent } from './types.ts';
 
