@@ -1,4 +1,5 @@
 import { readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
 
 import sharp from 'sharp';
 
@@ -66,6 +67,18 @@ export async function reportPost(server, post, count = 3) {
     reporters.map(({ send }) => send('POST', `/posts/${post.id}/reports`, { reason: 'spam' })),
   );
   return reporters;
+}
+
+/** Sends the start of an upload that announces `byteCount` bytes. */
+export function startUpload(serverUrl, member, byteCount) {
+  const headers = {
+    ...member.headers,
+    'content-type': 'multipart/form-data; boundary=b',
+    'content-length': byteCount,
+  };
+  const upload = request(`${serverUrl}/media`, { method: 'POST', headers }).on('error', () => {});
+  upload.write(`--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n${'x'.repeat(1000)}`);
+  return upload;
 }
 
 export async function listFileNames(directory) {

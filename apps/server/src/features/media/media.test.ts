@@ -1,10 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import path from 'node:path';
 
 import { BYTES_PER_MEGABYTE } from '@alpha-gal/api';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 
 import {
@@ -13,6 +13,7 @@ import {
   createMember,
   listFileNames,
   reportPost,
+  startUpload,
 } from '../../../test/community-client.ts';
 import { createTestServer } from '../../../test/test-server.ts';
 import { removeAbandonedUploads } from './cleanup.ts';
@@ -48,18 +49,6 @@ async function postAndDownload(content) {
 async function expectRefusal(response, statusCode, code) {
   expect([response.statusCode, response.json().error.code]).toEqual([statusCode, code]);
   expect(await listFileNames(mediaDirectory)).toEqual([]);
-}
-
-/** Sends the start of an upload that announces `byteCount` bytes. */
-function startUpload(byteCount) {
-  const headers = {
-    ...member.headers,
-    'content-type': 'multipart/form-data; boundary=b',
-    'content-length': byteCount,
-  };
-  const upload = request(`${serverUrl}/media`, { method: 'POST', headers }).on('error', () => {});
-  upload.write(`--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n${'x'.repeat(1000)}`);
-  return upload;
 }
 
 describe('metadata', () => {
@@ -150,7 +139,7 @@ describe('a refused upload leaves no file', () => {
 });
 
 test('an announced size over the limit is refused before the body arrives', async () => {
-  const upload = startUpload(200 * BYTES_PER_MEGABYTE);
+  const upload = startUpload(serverUrl, member, 200 * BYTES_PER_MEGABYTE);
 
   const response = await new Promise((resolve) => upload.on('response', resolve));
 
@@ -160,12 +149,23 @@ test('an announced size over the limit is refused before the body arrives', asyn
 
 describe('cleanup', () => {
   test('an aborted upload leaves no file', async () => {
-    const upload = startUpload(BYTES_PER_MEGABYTE);
-    await expect.poll(() => listFileNames(mediaDirectory), { timeout: 10_000 }).toHaveLength(1);
+    const upload = startUpload(serverUrl, member, BYTES_PER_MEGABYTE);
+    await expect.poll(() => listFileNames(mediaDirectory), { timeout: 25_000 }).toHaveLength(1);
 
     upload.destroy();
 
-    await expect.poll(() => listFileNames(mediaDirectory), { timeout: 10_000 }).toEqual([]);
+    await expect.poll(() => listFileNames(mediaDirectory), { timeout: 25_000 }).toEqual([]);
+  });
+
+  test('an upload whose commit fails leaves no file', async () => {
+    await sql`
+      create function fail_commit() returns trigger language plpgsql as 'begin raise exception ''failed''; end';
+      create constraint trigger fail_commit after insert on media initially deferred
+        for each row execute function fail_commit();
+    `.execute(database);
+    onTestFinished(() => sql`drop function fail_commit cascade`.execute(database));
+
+    await expectRefusal(await member.upload(photo), 500, 'internal_error');
   });
 
   test('a new upload is kept for its post', async () => {

@@ -8,6 +8,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Media } from '@alpha-gal/api';
 import { fileTypeFromFile } from 'file-type';
 
+import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { checkFileSize, checkQuota } from './limits.ts';
@@ -70,23 +71,36 @@ async function stripMetadata(
   }
 }
 
+/** Commits the row before it moves the file, so that the cleanup finds every file that a crash leaves. */
 async function saveFile(
   { database, mediaDirectory }: ServerDependencies,
   sourcePath: string,
   row: MediaRow,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    // The lock orders this upload with the user's other uploads, and with the account's deletion.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', row.ownerId)
-      .forNoKeyUpdate()
-      .execute();
+  await runWithUserLock(database, row.ownerId, async (transaction) => {
     await checkQuota(transaction, row.ownerId, row.byteCount);
     await transaction.insertInto('media').values(row).execute();
+  });
+  await runWithUserLock(database, row.ownerId, async () => {
     const filePath = getMediaPath(mediaDirectory, row);
     await mkdir(path.dirname(filePath), { recursive: true });
     await rename(sourcePath, filePath);
+  });
+}
+
+/** Orders `write` with the user's other uploads, and with the account's deletion. */
+function runWithUserLock(
+  database: Database,
+  userId: string,
+  write: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    await write(transaction);
   });
 }

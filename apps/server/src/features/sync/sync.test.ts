@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-
+import { waitForBlockedQuery } from '../../../test/database-locks.ts';
 import { createTestServer } from '../../../test/test-server.ts';
 import { createSignedInUser } from '../../../test/test-users.ts';
 import { writeChanges } from './queries.ts';
@@ -48,13 +47,6 @@ function pushChanges({ headers }, body, collectionName = 'meals') {
 
 async function pullChanges({ headers }, query = {}, collectionName = 'meals') {
   return (await app.inject({ url: `/${collectionName}`, headers, query })).json();
-}
-
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length;
 }
 
 describe.each(Object.entries(FIELDS_BY_COLLECTION))('/%s', (collectionName, fields) => {
@@ -190,7 +182,7 @@ describe('reads', () => {
     const scope = { userId: user.id, collectionName: 'meals' };
     await writeChanges(slowTransaction, scope, { records: [buildMeal({ id: 'slow' })], deletions: [] });
     const laterWrite = pushChanges(user, { records: [buildMeal({ id: 'later' })] }).then();
-    await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBe(1);
+    await waitForBlockedQuery(database);
 
     const firstPage = await pullChanges(user);
     await slowTransaction.commit().execute();
