@@ -72,3 +72,11 @@ test.each([0, 6, 2.5])('%d stars are refused', async (stars) => {
 test('an unknown restaurant is refused', async () => {
   expect((await author.review({ id: 'absent' }, 3)).error.code).toBe('not_found');
 });
+
+test('a dish with half of an emoji is refused', async () => {
+  expect((await author.review(restaurant, 3, { dish: 'Rice \ud83c' })).error.code).toBe('invalid_request');
+});
+
+test('a dish with a whole emoji is stored', async () => {
+  expect((await author.review(restaurant, 3, { dish: 'Rice 🍚' })).review.dish).toBe('Rice 🍚');
+});
