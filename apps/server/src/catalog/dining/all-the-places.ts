@@ -7,6 +7,7 @@ import yauzl from 'yauzl';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection.ts';
+import { fetchResource } from '../download/fetch-resource.ts';
 import { openCatalogFile } from '../open-catalog-file.ts';
 import { replaceSource } from '../replace-source.ts';
 import type { CatalogDownload, Importer, ImportReporter, ReadResult } from '../types.ts';
@@ -18,13 +19,11 @@ import { createRestaurantTarget, getRestaurantId, rebuildChainSummaries } from '
 const SOURCE = 'alltheplaces';
 const ARCHIVE_NAME = 'alltheplaces.zip';
 const LATEST_RUN_URL = 'https://data.alltheplaces.xyz/runs/latest.json';
-const INDEX_TIMEOUT_MS = 30_000;
 /** About 100 m. */
 const DUPLICATE_DISTANCE_DEGREES = 0.001;
 
 export async function findAllThePlacesDownload(): Promise<CatalogDownload> {
-  const response = await fetch(LATEST_RUN_URL, { signal: AbortSignal.timeout(INDEX_TIMEOUT_MS) });
-  if (!response.ok) throw new Error(`${LATEST_RUN_URL} answered ${response.status}`);
+  const response = await fetchResource(LATEST_RUN_URL);
   const run = z.object({ output_url: z.url({ protocol: /^https$/ }) }).parse(await response.json());
   return { url: run.output_url, fileName: ARCHIVE_NAME };
 }

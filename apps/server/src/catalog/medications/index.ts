@@ -1,38 +1,31 @@
 import { medicationRecordSchema } from '@alpha-gal/api';
 import { CURATED_MEDICATIONS } from '@alpha-gal/catalog';
-import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection.ts';
 import { readJsonLines } from '../read-json-lines.ts';
 import { computeSectionVersion, RULES_DIRECTORY } from '../section-version.ts';
 import type { CatalogSection, Importer } from '../types.ts';
 import { DAILYMED_ADDRESSES, listDailyMedDownloads } from './dailymed/list-downloads.ts';
 import { readDailyMed } from './dailymed/read-dailymed.ts';
-import { rebuildSearchTables } from './rebuild-search-tables.ts';
+import { DAILYMED_SOURCE, importMedications, JSON_LINES_SOURCE } from './import-medications.ts';
 import { refreshMedications } from './refresh-medications.ts';
-import { importMedications } from './write-medications.ts';
 
 const jsonLinesImporter: Importer = {
-  source: 'medications',
+  source: JSON_LINES_SOURCE,
   fileNamePattern: /^medications\.jsonl(\.gz)?$/i,
   exampleFileName: 'medications.jsonl',
-  async importFiles(database, filePaths, options) {
+  importFiles(database, filePaths, options) {
     const results = readJsonLines(filePaths, medicationRecordSchema, options.reporter);
-    const summary = await importMedications(database, jsonLinesImporter.source, results, options);
-    await removeSupersededRows(database);
-    return summary;
+    return importMedications(database, JSON_LINES_SOURCE, results, options);
   },
 };
 
 const dailyMedImporter: Importer = {
-  source: 'dailymed',
+  source: DAILYMED_SOURCE,
   fileNamePattern: /^(dm_spl_(release|\w+_update)_.+\.zip|rxnorm_mappings\.(zip|txt)|[^.].*\.xml)$/i,
   exampleFileName: 'dm_spl_release_human_rx_part1.zip',
-  async importFiles(database, filePaths, options) {
+  importFiles(database, filePaths, options) {
     const results = readDailyMed(database, filePaths, options.reporter);
-    const summary = await importMedications(database, dailyMedImporter.source, results, options);
-    await removeSupersededRows(database);
-    return summary;
+    return importMedications(database, DAILYMED_SOURCE, results, options);
   },
 };
 
@@ -43,17 +36,3 @@ export const medicationSection: CatalogSection = {
   getVersion: () => computeSectionVersion(CURATED_MEDICATIONS, [RULES_DIRECTORY, import.meta.dirname]),
   refresh: refreshMedications,
 };
-
-/** Where both sources hold a label, only the official one is kept, whichever was imported first. */
-async function removeSupersededRows(database: Database): Promise<void> {
-  // Two statements, because a join would be planned on the statistics from before the import.
-  const { rows } = await sql<{ setId: string }>`
-    select distinct record->>'setId' as set_id from medications where source = ${dailyMedImporter.source}
-  `.execute(database);
-  if (rows.length === 0) return;
-  const { numAffectedRows } = await sql`
-    delete from medications
-    where source = ${jsonLinesImporter.source} and record->>'setId' = any(${rows.map(({ setId }) => setId)})
-  `.execute(database);
-  if (numAffectedRows) await rebuildSearchTables(database);
-}

@@ -11,35 +11,7 @@ import {
 
 import type { Database } from '../../database/connection.ts';
 import type { MedicationTables } from '../../features/medications/index.ts';
-import { replaceSource } from '../replace-source.ts';
-import type { ImportOptions, ImportSummary, ReadResult } from '../types.ts';
 import { upsertRows } from '../upsert-rows.ts';
-import { rebuildSearchTables } from './rebuild-search-tables.ts';
-
-export async function importMedications(
-  database: Database,
-  source: string,
-  results: AsyncIterable<ReadResult<MedicationRecord>>,
-  options: ImportOptions,
-): Promise<ImportSummary> {
-  const summary = await replaceSource(
-    database,
-    {
-      tableName: 'medications',
-      source,
-      getId: (record) => record.sourceId,
-      writeRecords: (records) =>
-        writeMedications(
-          database,
-          records.map((record) => ({ source, record })),
-        ),
-    },
-    results,
-    options,
-  );
-  await rebuildSearchTables(database);
-  return summary;
-}
 
 export function writeMedications(
   database: Database,

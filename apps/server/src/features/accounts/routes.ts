@@ -9,10 +9,11 @@ import {
 } from '@alpha-gal/api';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { schedulePeriodicTask } from '../../http/periodic-task.ts';
+import { NO_CONTENT, uuidParamsSchema } from '../../http/route-schemas.ts';
 import {
   getSession,
   getUser,
@@ -20,17 +21,14 @@ import {
   UNSUSPENDED_USER_REQUIRED,
   USER_REQUIRED,
 } from './authentication.ts';
-import { runCleanup, scheduleCleanup } from './cleanup.ts';
-import { deleteAccount } from './deletion.ts';
+import { runCleanup } from './cleanup.ts';
+import { deleteAccount, removePendingMedia } from './deletion.ts';
 import { createSession, deleteSession, extendSession } from './sessions.ts';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes.ts';
 import { findOrCreateUser, findUserById, renameUser } from './users.ts';
 
-const userParamsSchema = z.object({ id: z.uuid() });
-const NO_CONTENT = { 204: z.undefined() };
-
 export const accountRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, dependencies, done) => {
-  scheduleCleanup(app, dependencies);
+  schedulePeriodicTask(app, { name: 'account cleanup', intervalMinutes: 60 }, () => runCleanup(dependencies));
 
   app.post(
     '/auth/request-code',
@@ -75,14 +73,17 @@ export const accountRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app,
     async (request, reply) => {
       const { user } = getSession(request);
       if (user) await deleteAccount(dependencies, user);
-      await runCleanup(dependencies, request.log);
+      // The account is gone either way, and the periodic cleanup retries.
+      await removePendingMedia(dependencies).catch((error: NodeJS.ErrnoException) =>
+        request.log.error({ errorCode: error.code }, 'media removal failed'),
+      );
       return reply.status(204).send();
     },
   );
 
   app.get(
     '/users/:id',
-    { schema: { params: userParamsSchema, response: { 200: publicUserSchema } } },
+    { schema: { params: uuidParamsSchema, response: { 200: publicUserSchema } } },
     async ({ params }) => {
       const user = await findUserById(dependencies, params.id);
       if (!user) throw new ApiError(404, 'not_found', `No user has id ${params.id}`);
@@ -95,7 +96,7 @@ export const accountRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app,
     {
       schema: {
         security: UNSUSPENDED_USER_REQUIRED,
-        params: userParamsSchema,
+        params: uuidParamsSchema,
         body: updateUserRequestSchema,
         response: { 200: userSchema },
       },

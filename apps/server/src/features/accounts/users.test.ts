@@ -115,7 +115,7 @@ describe('deletion', () => {
     const filePath = await createMediaFile(user);
     await deleteAccount(dependencies, user);
 
-    await runCleanup(dependencies, app.log);
+    await runCleanup(dependencies);
 
     expect(existsSync(filePath)).toBe(false);
   });

@@ -2,6 +2,7 @@ import { memberListSchema, memberProfileSchema } from '@alpha-gal/api';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
+import { uuidParamsSchema } from '../../http/route-schemas.ts';
 import { findUser, getUser, USER_OPTIONAL, USER_REQUIRED } from '../accounts/index.ts';
 import {
   blockMember,
@@ -11,14 +12,14 @@ import {
   unblockMember,
   unfollowMember,
 } from './members.ts';
-import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA, idParamsSchema } from './route-schemas.ts';
+import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA } from './route-schemas.ts';
 
 export const memberRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, dependencies, done) => {
   const { database } = dependencies;
 
   app.get(
     '/members/:id',
-    { schema: { security: USER_OPTIONAL, params: idParamsSchema, response: { 200: memberProfileSchema } } },
+    { schema: { security: USER_OPTIONAL, params: uuidParamsSchema, response: { 200: memberProfileSchema } } },
     (request) => getMember(database, findUser(request)?.id ?? null, request.params.id),
   );
 

@@ -11,6 +11,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { uuidParamsSchema } from '../../http/route-schemas.ts';
 import {
   countRequest,
   findUser,
@@ -21,7 +22,7 @@ import {
 } from '../accounts/index.ts';
 import { reportPost } from './moderation.ts';
 import { getPost, listPosts, listReviews } from './read-posts.ts';
-import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA, idParamsSchema } from './route-schemas.ts';
+import { CHANGE_SCHEMA, CONTRIBUTION_SCHEMA } from './route-schemas.ts';
 import { addLike, createPost, deletePost, findAuthorId, removeLike, saveReview } from './write-posts.ts';
 
 const POST_LIMIT: RateLimit = { name: 'posts per hour', maxCount: 60, windowMinutes: 60 };
@@ -47,7 +48,7 @@ export const postRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, de
 
   app.get(
     '/posts/:id',
-    { schema: { security: USER_OPTIONAL, params: idParamsSchema, response: { 200: postSchema } } },
+    { schema: { security: USER_OPTIONAL, params: uuidParamsSchema, response: { 200: postSchema } } },
     (request) => getPost(database, findUser(request)?.id ?? null, request.params.id),
   );
 

@@ -1,24 +1,12 @@
 import { glob, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { FastifyInstance } from 'fastify';
-
 import type { ServerDependencies } from '../../dependencies.ts';
 import { getIncomingDirectory, getMediaPath } from './paths.ts';
 
-const CLEANUP_INTERVAL_MS = 15 * 60_000;
 const UNUSED_MEDIA_LIFETIME_MS = 60 * 60_000;
 
 type MediaStorage = Pick<ServerDependencies, 'database' | 'mediaDirectory'>;
-
-export function scheduleMediaCleanup(app: FastifyInstance, dependencies: ServerDependencies): void {
-  const timer = setInterval(() => {
-    removeAbandonedUploads(dependencies).catch((error: NodeJS.ErrnoException) =>
-      app.log.error({ errorCode: error.code }, 'media cleanup failed'),
-    );
-  }, CLEANUP_INTERVAL_MS).unref();
-  app.addHook('onClose', () => clearInterval(timer));
-}
 
 /** Removes uploads that were never posted, and those that a crash interrupted. */
 export async function removeAbandonedUploads(dependencies: ServerDependencies): Promise<void> {

@@ -5,12 +5,13 @@ import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { schedulePeriodicTask } from '../../http/periodic-task.ts';
+import { uuidParamsSchema } from '../../http/route-schemas.ts';
 import { countRequest, getUser, type RateLimit, UNSUSPENDED_USER_REQUIRED } from '../accounts/index.ts';
-import { scheduleMediaCleanup } from './cleanup.ts';
+import { removeAbandonedUploads } from './cleanup.ts';
 import { checkFileSize, checkQuota } from './limits.ts';
 import { getMediaPath } from './paths.ts';
 import { storeMedia } from './store-media.ts';
@@ -26,7 +27,9 @@ export const mediaRoutes: FastifyPluginAsyncZod<ServerDependencies> = async (app
     limits: { files: 1, fields: 10, fileSize: MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE + 1 },
   });
   await app.register(fastifyStatic, { serve: false });
-  scheduleMediaCleanup(app, dependencies);
+  schedulePeriodicTask(app, { name: 'media cleanup', intervalMinutes: 15 }, () =>
+    removeAbandonedUploads(dependencies),
+  );
 
   app.post(
     '/media',
@@ -50,7 +53,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<ServerDependencies> = async (app
     },
   );
 
-  app.get('/media/:id', { schema: { params: z.object({ id: z.uuid() }) } }, async ({ params }, reply) => {
+  app.get('/media/:id', { schema: { params: uuidParamsSchema } }, async ({ params }, reply) => {
     const media = await database
       .selectFrom('media')
       .innerJoin('posts', 'posts.mediaId', 'media.id')

@@ -12,7 +12,7 @@ import { createSearchIndex } from './search-index.ts';
 import type { MedicationTables } from './tables.ts';
 
 /** Some hand sanitizers share one formula with thousands of labels. */
-const MAX_EQUIVALENT_COUNT = 200;
+export const MAX_EQUIVALENT_COUNT = 200;
 
 export function createMedicationStore(database: Database): MedicationStore {
   return {

@@ -1,13 +1,12 @@
 import { purchaseRequestSchema, purchaseResponseSchema } from '@alpha-gal/api';
-import type { FastifyInstance } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
+import { schedulePeriodicTask } from '../../http/periodic-task.ts';
 import { countRequest, getUser, type RateLimit, USER_REQUIRED } from '../accounts/index.ts';
 import { refreshSubscriptions } from './refresh-subscriptions.ts';
 import { redeemPurchase } from './subscriptions.ts';
 
-const REFRESH_INTERVAL_MS = 15 * 60_000;
 /** Each request uses some of the stores' API quota. */
 const VERIFICATION_LIMIT: RateLimit = {
   name: 'purchase verifications per hour',
@@ -16,7 +15,10 @@ const VERIFICATION_LIMIT: RateLimit = {
 };
 
 export const purchaseRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app, dependencies, done) => {
-  scheduleRefresh(app, dependencies);
+  schedulePeriodicTask(app, { name: 'subscription refresh', intervalMinutes: 15 }, async () => {
+    const failureCount = await refreshSubscriptions(dependencies);
+    if (failureCount > 0) app.log.warn({ failureCount }, 'some subscriptions could not be checked');
+  });
 
   app.post(
     '/purchases',
@@ -36,14 +38,3 @@ export const purchaseRoutes: FastifyPluginCallbackZod<ServerDependencies> = (app
   );
   done();
 };
-
-function scheduleRefresh(app: FastifyInstance, dependencies: ServerDependencies): void {
-  const timer = setInterval(() => {
-    refreshSubscriptions(dependencies).then(
-      (failureCount) =>
-        failureCount > 0 && app.log.warn({ failureCount }, 'some subscriptions could not be checked'),
-      () => app.log.error('subscription refresh failed'),
-    );
-  }, REFRESH_INTERVAL_MS).unref();
-  app.addHook('onClose', () => clearInterval(timer));
-}

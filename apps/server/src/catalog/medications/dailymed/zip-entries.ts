@@ -1,9 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 
+import { BYTES_PER_MEGABYTE } from '@alpha-gal/api';
 import type { Entry, ZipFile } from 'yauzl';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function checkSize(byteCount: number, maxMegabytes: number): void {
   if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
