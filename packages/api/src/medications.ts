@@ -17,7 +17,7 @@ import { completenessSchema, ingredientListSchema } from './ingredients.ts';
 import { textSchema } from './text.ts';
 
 const nameSchema = textSchema.trim().min(1).max(1000);
-const nullableTextSchema = textSchema.max(2000).nullable();
+const nullableTextSchema = textSchema.trim().max(2000).nullable();
 
 export const medicationIdSchema = textSchema.min(1).max(200);
 

@@ -23,7 +23,9 @@ export async function* readCsv<CatalogRecord>(
   { requiredColumns, schema }: CsvFormat<CatalogRecord>,
 ): AsyncGenerator<ReadResult<CatalogRecord>> {
   let columns: string[] | undefined;
+  let rowCount = 0;
   for await (const { fields, lineNumber } of readRows(input, fileName)) {
+    rowCount += 1;
     const location = `${fileName} line ${lineNumber}`;
     if (!columns) {
       columns = fields.map((field) => field.toLowerCase());
@@ -37,6 +39,7 @@ export async function* readCsv<CatalogRecord>(
     }
   }
   if (!columns) throw new Error(`${fileName} is empty; expected a header with ${requiredColumns.join(', ')}`);
+  if (rowCount === 1) throw new Error(`${fileName} has a header and no rows`);
 }
 
 /** Yields each row that is not blank, with the line on which it starts. */

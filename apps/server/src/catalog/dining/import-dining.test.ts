@@ -14,6 +14,8 @@ const { app, database } = await createTestServer();
 
 const MENUSTAT_HEADER = 'Year,Restaurant,Item_Name,Item_Description,Food_Category,Customizable_Builds\n';
 
+beforeEach(() => database.deleteFrom('menuItems').where('source', '=', 'menu_items').execute());
+
 async function getMenuItems(chainKey) {
   return (await app.inject(`/menuItems?chainKey=${chainKey}`)).json().menuItems;
 }
@@ -71,6 +73,19 @@ describe('JSON Lines', () => {
       { location: 'menu_items.jsonl line 2', cause: expect.stringContaining('missing') },
     ]);
   });
+
+  test.each(['Jalapen\u0303o Bites', 'Jalapeño\u00a0Bites'])(
+    'the name %j is the same dish as its plain spelling',
+    async (name) => {
+      const records = ['Jalapeño Bites', name].map((name) =>
+        buildMenuItemRecord({ chainKey: 'wendys', name }),
+      );
+
+      const { rejections } = await importFiles(database, { 'menu_items.jsonl': toJsonLines(records) });
+
+      expect(rejections).toMatchObject([{ cause: expect.stringContaining('duplicate id') }]);
+    },
+  );
 
   test('an imported chain does not replace a curated disclosure', async () => {
     await importFiles(database, { 'chains.jsonl': toJsonLines([buildChain({ chainKey: 'popeyes' })]) });
@@ -146,6 +161,15 @@ describe('MenuStat', () => {
 });
 
 describe('All The Places', () => {
+  test('a collection time after the features fails the import', async () => {
+    const { features, dataset_attributes } = JSON.parse(toGeoJson([buildFeature()]));
+    const files = { 'sample.geojson': JSON.stringify({ features, dataset_attributes }) };
+
+    await expect(importFiles(database, files)).rejects.toMatchObject({
+      cause: { cause: { message: expect.stringContaining('must precede features') } },
+    });
+  });
+
   test('a feature becomes a location of the chain with its brand', async () => {
     await importPlaces([
       buildFeature({ '@addr:street_address': '1 Main St', 'addr:state': 'Kansas', phone: '+1 555-0100' }),

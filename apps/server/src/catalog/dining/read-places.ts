@@ -56,6 +56,8 @@ export async function* readPlaces(input: Readable, fileName: string): AsyncGener
   try {
     for await (const { value } of values) {
       if (isDatasetAttributes(value)) {
+        if (featureNumber > 0)
+          throw new Error('dataset_attributes must precede features, which take its date');
         sourceDate =
           datasetAttributesSchema.safeParse(value).data?.['spider:collection_time'].slice(0, 10) ??
           sourceDate;

@@ -84,8 +84,9 @@ export function getRestaurantId({ chainKey, sourceId, lat, lng }: RestaurantReco
   return createId(chainKey, sourceId ?? `${lat.toFixed(4)},${lng.toFixed(4)}`);
 }
 
+/** Spellings that look alike give one id, so that an import cannot list a curated dish a second time. */
 export function getMenuItemId({ chainKey, name }: MenuItemRecord): string {
-  return createId(chainKey, name.toLowerCase());
+  return createId(chainKey, name.normalize('NFC').replaceAll(/\s+/g, ' ').toLowerCase());
 }
 
 /** Needed when the rules or a chain's disclosures change. */

@@ -215,3 +215,11 @@ test('the download is the newest branded archive on the download page', async ()
 
   expect(url).toBe(`${origin}/fdc-datasets/FoodData_Central_branded_food_csv_2026-10-30.zip`);
 });
+
+test('a food.csv without rows fails the import, since a product’s name can add a trigger', async () => {
+  const files = { 'branded_food.csv': CLEAN_CSV, 'food.csv': 'fdc_id,description\n' };
+
+  await expect(importFiles(database, files)).rejects.toMatchObject({
+    cause: { message: 'food.csv has a header and no rows' },
+  });
+});

@@ -164,6 +164,16 @@ describe('RxNorm mappings', () => {
     expect(await importMappings([HEADER, `${SAMPLE_SET_ID}|2|111|Sample|SCD`])).toBeNull();
   });
 
+  test('are read under a lower-case header', async () => {
+    expect(await importMappings([HEADER.toLowerCase(), `${SAMPLE_SET_ID}|3|111|Sample|SCD`])).toBe('111');
+  });
+
+  test('with a reformatted number fail the import and name its line', async () => {
+    await expect(importMappings([HEADER, `${SAMPLE_SET_ID}|3|310,965|Sample|SCD`])).rejects.toMatchObject({
+      cause: { cause: { message: expect.stringContaining('line 2: RXCUI') } },
+    });
+  });
+
   test('without the header fail the import and name the columns', async () => {
     await expect(importMappings([`${SAMPLE_SET_ID}|3|111|Sample|SCD`])).rejects.toMatchObject({
       cause: { cause: { message: expect.stringContaining('SETID|SPL_VERSION|RXCUI') } },

@@ -45,7 +45,7 @@ async function openMappings(filePath: string): Promise<Readable> {
 }
 
 function parseRows(input: Readable): AsyncIterable<MappingRow> {
-  const parser = parse({
+  const parser = parse<MappingRow>({
     delimiter: '|',
     quote: false,
     bom: true,
@@ -53,12 +53,22 @@ function parseRows(input: Readable): AsyncIterable<MappingRow> {
     skipEmptyLines: true,
     // A drug name, in a later column, can hold the delimiter.
     relaxColumnCountMore: true,
-    columns: checkHeader,
+    columns: parseHeader,
+    onRecord: checkRow,
   });
   return pipeline(input, parser, noop);
 }
 
-function checkHeader(columnNames: string[]): string[] {
+function checkRow(row: MappingRow, { lines }: { lines: number }): MappingRow {
+  for (const name of ['SPL_VERSION', 'RXCUI'] as const) {
+    if (!/^\d+$/.test(row[name]))
+      throw new Error(`line ${lines}: ${name} must be a whole number, received ${JSON.stringify(row[name])}`);
+  }
+  return row;
+}
+
+function parseHeader(header: string[]): string[] {
+  const columnNames = header.map((name) => name.toUpperCase());
   if (!REQUIRED_COLUMN_NAMES.every((name) => columnNames.includes(name))) {
     throw new Error(`line 1 must name the columns ${REQUIRED_COLUMN_NAMES.join('|')}`);
   }
