@@ -10,7 +10,7 @@ import {
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
-export type TemporaryDatabase = { name: string; url: string; drop(): Promise<void> };
+export type TemporaryDatabase = AsyncDisposable & { name: string; url: string; drop(): Promise<void> };
 
 export async function createDatabaseIfAbsent(): Promise<void> {
   const name = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
@@ -26,14 +26,9 @@ export async function createTemporaryDatabase(templateName = 'template1'): Promi
   await withMaintenanceDatabase((database) =>
     sql`create database ${sql.id(name)} template ${sql.id(templateName)}`.execute(database),
   );
-  return {
-    name,
-    url: getDatabaseUrl(name),
-    drop: () =>
-      withMaintenanceDatabase((database) =>
-        sql`drop database ${sql.id(name)} with (force)`.execute(database),
-      ),
-  };
+  const drop = (): Promise<void> =>
+    withMaintenanceDatabase((database) => sql`drop database ${sql.id(name)} with (force)`.execute(database));
+  return { name, url: getDatabaseUrl(name), drop, [Symbol.asyncDispose]: drop };
 }
 
 async function withMaintenanceDatabase(run: (database: Database) => Promise<unknown>): Promise<void> {
