@@ -1,7 +1,7 @@
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import {
   Button,
@@ -19,6 +19,8 @@ import type { FieldErrors } from './field-errors.ts';
 import { UploadProgress } from './upload-progress.tsx';
 import type { DraftStatus } from './use-draft.ts';
 import type { Publisher } from './use-publisher.ts';
+
+const FAILURE_TITLE = 'Not posted. Your draft is still here.';
 
 type ComposerFrameProps = {
   title: string;
@@ -44,15 +46,16 @@ export function ComposerFrame({
   const { state, cancelUpload } = publisher;
   const isBusy = state.status !== 'idle' && state.status !== 'failed';
 
+  useEffect(() => {
+    if (state.status === 'failed')
+      AccessibilityInfo.announceForAccessibility(`${FAILURE_TITLE} ${state.message}`);
+  }, [state]);
+
   const footer = onSubmit && (
     <>
       {state.status === 'failed' && (
         <View accessible role="alert">
-          <Notice
-            icon={WarningCircleIcon}
-            title="Not posted. Your draft is still here."
-            message={state.message}
-          />
+          <Notice icon={WarningCircleIcon} title={FAILURE_TITLE} message={state.message} />
         </View>
       )}
       {Object.keys(errors).length > 0 && (

@@ -4,6 +4,7 @@ import speechEmoji from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { type ReactElement, useState } from 'react';
 
+import { useIsOnline } from '../../../services/index.ts';
 import {
   Button,
   createThemedStyles,
@@ -36,6 +37,7 @@ const KIND_FILTERS: { kind: PostKind; label: string }[] = [
 
 export function FeedScreen(): ReactElement {
   const isSignedIn = useSignedInUser() !== null;
+  const isOnline = useIsOnline();
   const runSignedIn = useRunSignedIn();
   const [isFollowingChosen, setIsFollowingChosen] = useState(false);
   const [kind, setKind] = useState<PostKind>();
@@ -100,7 +102,7 @@ export function FeedScreen(): ReactElement {
         query={{ url: '/posts', params: { feed, kind } }}
         emptyState={emptyState}
       >
-        {!isSignedIn && (
+        {!isSignedIn && isOnline && (
           <Notice tone="brand" message="You’re reading as a guest.">
             <TextLink size="detail" label="Sign in to post and follow" onPress={() => openSignIn()} />
           </Notice>

@@ -103,7 +103,7 @@ function MemberCounts({
           <Text variant="section" isCentered>
             {count}
           </Text>
-          <Text variant="detail" color="secondaryText" isCentered>
+          <Text variant="detail" color="secondaryText" isCentered maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Column>

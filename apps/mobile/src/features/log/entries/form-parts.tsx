@@ -4,7 +4,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
 import { useCurrentDate, useServices } from '../../../services/index.ts';
-import { Field, FilterChip, IconButton, Row, StackHeader, TextField } from '../../../ui/index.ts';
+import { Column, Field, FilterChip, IconButton, Row, StackHeader, TextField } from '../../../ui/index.ts';
 
 /** `onDelete` is absent for a new entry. */
 export function EntryFormHeader({ title, onDelete }: { title: string; onDelete?: () => void }): ReactElement {
@@ -57,12 +57,14 @@ export function ChipField<Value extends string>({
     <Field label={label}>
       <Row role="group" aria-label={label} isWrapping>
         {options.map((option) => (
-          <FilterChip
-            key={option}
-            label={optionLabels[option]}
-            isSelected={values.includes(option)}
-            onPress={() => onChange(xor(values, [option]))}
-          />
+          // The width limit wraps a long label at large text sizes.
+          <Column key={option} style={{ maxWidth: '100%' }}>
+            <FilterChip
+              label={optionLabels[option]}
+              isSelected={values.includes(option)}
+              onPress={() => onChange(xor(values, [option]))}
+            />
+          </Column>
         ))}
       </Row>
     </Field>

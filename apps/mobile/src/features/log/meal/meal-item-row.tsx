@@ -12,9 +12,8 @@ export function MealItemRow({ item, onRemove }: { item: MealItem; onRemove?: () 
     <ListRow
       title={item.name}
       subtitle={compact([item.restaurantName, describeFindings(item)]).join('\n')}
-      trailing={
-        onRemove ? <IconButton icon={XIcon} label={`Remove ${item.name}`} onPress={onRemove} /> : verdictChip
-      }
+      status={!onRemove && verdictChip}
+      trailing={onRemove && <IconButton icon={XIcon} label={`Remove ${item.name}`} onPress={onRemove} />}
     >
       {onRemove && verdictChip}
     </ListRow>

@@ -3,7 +3,15 @@ import { compact } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Button, Disclaimer, DiscardGuard, ListCard, Screen, Section, Text } from '../../../ui/index.ts';
+import {
+  Button,
+  Disclaimer,
+  DiscardGuard,
+  FieldError,
+  ListCard,
+  Screen,
+  Section,
+} from '../../../ui/index.ts';
 import { CheckInRow } from '../check-ins/check-in-row.tsx';
 import { EntryFormHeader, NoteField, TimeField } from '../entries/form-parts.tsx';
 import { useEntryDraft } from '../entries/use-entry-draft.ts';
@@ -78,11 +86,7 @@ export function MealScreen(): ReactElement {
       }
       footer={
         <>
-          {itemsError && (
-            <Text role="alert" variant="detailStrong" color="avoidText">
-              {itemsError}
-            </Text>
-          )}
+          {itemsError && <FieldError message={itemsError} />}
           <Button
             label="Save"
             isDisabled={items.length === 0 || itemsError !== undefined || inputState.isLabelTooLong}

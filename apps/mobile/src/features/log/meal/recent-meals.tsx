@@ -38,7 +38,7 @@ export function RecentMeals({ onRepeat }: { onRepeat: (meal: Meal) => void }): R
             key={meal.id}
             entry={{ kind: 'meal', time: Date.parse(meal.eatenAt), record: meal }}
             timeLabel={formatRelativeTime(new Date(meal.eatenAt), currentDate)}
-            onRepeat={() => onRepeat(meal)}
+            onPress={() => onRepeat(meal)}
           />
         ))}
       </ListCard>

@@ -3,7 +3,7 @@ import { format, isSameDay } from 'date-fns';
 import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import type { ReactElement } from 'react';
 
 import { Badge, Footnote, IconTile, ListCard, ListRow, Section, Text } from '../../../ui/index.ts';
@@ -34,7 +34,7 @@ export function PrecedingEntriesSection({ onsetAt }: { onsetAt: string }): React
           </EntryRow>
         ))}
         <ListRow
-          leading={<IconTile icon={PlusIcon} />}
+          leading={<IconTile icon={PlusCircleIcon} />}
           title="Add an earlier meal"
           subtitle={precedingEntries.length === 0 ? 'Nothing is logged in that time' : undefined}
           onPress={() => router.push({ pathname: '/log/meal', params: { eatenBefore: onsetAt } })}

@@ -21,6 +21,8 @@ import { ScrubArea } from './scrub-area.tsx';
 
 const CARD_INSET = SCREEN_MARGIN + spacing.lg + 1;
 const PANEL_HEIGHT = 92;
+/** The caption keeps to one line, so that the chart does not move under the cursor. */
+const MAX_CAPTION_SCALE = 1.2;
 /** The cursor names an entry that is within this share of the axis. */
 const ENTRY_PROXIMITY = 0.03;
 
@@ -30,7 +32,12 @@ export function TimelineChart({ timeline, vitals }: { timeline: Timeline; vitals
   const [cursorTime, setCursorTime] = useState<number | null>(null);
   return (
     <Card>
-      <Text variant="caption" color={cursorTime === null ? 'secondaryText' : 'text'} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={cursorTime === null ? 'secondaryText' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      >
         {cursorTime === null ? describeDataAge(vitals, currentDate) : describeCursor(timeline, cursorTime)}
       </Text>
       <ScrubArea interval={timeline.interval} plotWidth={plotWidth} onScrub={setCursorTime}>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Collection } from '../../../store/index.ts';
-import { Badge, spacing } from '../../../ui/index.ts';
+import { Badge, spacing, useIsSingleColumn } from '../../../ui/index.ts';
 import { SyncStatus } from '../../account/index.ts';
 import { describeEntry, formatRoundedDelay } from '../entries/describe-entry.ts';
 import { EntryRow } from '../entries/entry-row.tsx';
@@ -18,13 +18,14 @@ const COLLECTIONS: Record<LogEntry['kind'], Collection> = {
 };
 
 export function TimelineRow({ entry }: { entry: LogEntry }): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   // The status is outside the row, because a screen reader cannot reach a link inside a button.
   return (
     <>
       <EntryRow entry={entry}>
         {entry.kind === 'reaction' && <PrecedingEntryBadge onsetTime={entry.time} />}
       </EntryRow>
-      <View style={styles.syncStatus}>
+      <View style={[styles.syncStatus, !isSingleColumn && styles.indented]}>
         <SyncStatus collection={COLLECTIONS[entry.kind]} id={entry.record.id} />
       </View>
     </>
@@ -51,6 +52,8 @@ function findFeaturedEntry(precedingEntries: PrecedingEntry[]): PrecedingEntry |
 }
 
 const styles = StyleSheet.create({
-  // Lines up with the row's text. The vertical margins cancel out for a guest, who has no status.
-  syncStatus: { marginLeft: 60, marginTop: -spacing.md, marginBottom: spacing.md },
+  // The vertical margins cancel out for a guest, who has no status.
+  syncStatus: { marginTop: -spacing.md, marginBottom: spacing.md },
+  // Lines up with the row's text.
+  indented: { marginLeft: 60 },
 });
