@@ -12,6 +12,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   objectionable_text: 'Some wording goes against the community rules. Please rephrase it.',
   rate_limited: 'That’s a lot in a short time. Please try again later.',
   too_many_follows: 'You follow as many members as you can. Unfollow someone first.',
+  account_suspended:
+    'A curator has suspended your account from the community. You can reach them under Community rules.',
   unauthenticated: 'Please sign in again first.',
   not_found: 'This is no longer available.',
 };

@@ -24,6 +24,7 @@ import {
   Text,
   Touchable,
   useColors,
+  useIsSingleColumn,
 } from '../../ui/index.ts';
 import { describeRange } from './describe-vitals.ts';
 import { MissingVitals } from './missing-vitals.tsx';
@@ -44,11 +45,12 @@ export function LatestVitals(): ReactElement {
   });
   const interval = { startTime: subHours(endDate, SPARKLINE_HOURS).getTime(), endTime: endDate.getTime() };
   const { vitals, reloadVitals } = useVitals(interval, AGGREGATION_STEPS[1]);
+  const isSingleColumn = useIsSingleColumn();
   if (vitals.status === 'missing') return <MissingVitals cause={vitals.cause} onRetry={reloadVitals} />;
   return (
-    <Row gap="md" align="stretch">
+    <Column gap="md" style={!isSingleColumn && styles.sideBySide}>
       {VITAL_TYPES.map((type) => (
-        <Column key={type} isFlexible>
+        <Column key={type} isFlexible={!isSingleColumn}>
           {vitals.status === 'ready' ? (
             <VitalCard type={type} series={vitals.series[type]} interval={interval} />
           ) : (
@@ -56,7 +58,7 @@ export function LatestVitals(): ReactElement {
           )}
         </Column>
       ))}
-    </Row>
+    </Column>
   );
 }
 
@@ -118,6 +120,7 @@ function getSparklineAxis(aggregates: VitalAggregate[]): ValueAxis {
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
   fill: { flexGrow: 1 },
   card: { gap: spacing.xs, paddingHorizontal: spacing.md },
   sparkline: { height: SPARKLINE_HEIGHT },
