@@ -77,7 +77,7 @@ export function ComposerFrame({
       {/* What is typed during an upload would not be posted. */}
       <Column gap="xl" style={{ flexGrow: 1, pointerEvents: isBusy ? 'none' : 'auto' }}>
         {isRestored && (
-          <Notice tone="brand" icon={NotePencilIcon} message="Your draft was kept on this phone.">
+          <Notice icon={NotePencilIcon} message="Your draft was kept on this phone.">
             <TextLink size="detail" label="Discard draft" onPress={discardDraft} />
           </Notice>
         )}

@@ -103,7 +103,7 @@ export function FeedScreen(): ReactElement {
         emptyState={emptyState}
       >
         {!isSignedIn && isOnline && (
-          <Notice tone="brand" message="You’re reading as a guest.">
+          <Notice message="You’re reading as a guest.">
             <TextLink size="detail" label="Sign in to post and follow" onPress={() => openSignIn()} />
           </Notice>
         )}

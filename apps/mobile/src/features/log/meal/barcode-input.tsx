@@ -48,6 +48,7 @@ export function BarcodeInput({ onAddItem, onUnavailable }: BarcodeInputProps): R
       {product && item && (
         <Notice
           tone="brand"
+          title={item.name}
           message={`Added from a label dated ${formatMonth(product.sourceDate)}. Recipes change, so check the package too.`}
         >
           <Row>

@@ -37,7 +37,7 @@ import { TimelineChart } from './timeline-chart.tsx';
 import { TimelineList } from './timeline-list.tsx';
 import { useTimeline } from './use-timeline.ts';
 
-const EMPTY_LOG_TITLE = 'No meals yet — log\u00a0your first one';
+const EMPTY_LOG_TITLE = 'No meals yet — log your first one';
 
 export function LogScreen(): ReactElement {
   const isOnline = useIsOnline();
@@ -133,7 +133,7 @@ export function LogScreen(): ReactElement {
         <ScreenContent>
           <EmptyState
             emoji={MEAL_EMOJI}
-            title={EMPTY_LOG_TITLE}
+            title={EMPTY_LOG_TITLE.replace('— ', '—\n')}
             message="Reactions can come hours after eating. A log helps you look back."
           >
             <Button label="Log a meal" icon={PlusIcon} onPress={() => router.push('/log/meal')} />
