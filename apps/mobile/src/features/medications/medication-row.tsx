@@ -43,12 +43,16 @@ export function MedicationRow({
   onPress,
 }: MedicationRowProps): ReactElement {
   const { labelerCount = 1 } = summary;
-  const otherLabelers = labelerCount > 1 ? ` and ${labelerCount - 1} more` : '';
+  // One maker often sells several formulations under one name, and only the NDC tells them apart.
+  const origin =
+    labelerCount > 1
+      ? `${describeMedicationOrigin(summary)} and ${labelerCount - 1} more`
+      : describeWithNdc(summary);
   return (
     <ListRow
       leading={<IconTile icon={getFormIcon(summary)} />}
       title={formatMedicationTitle(summary)}
-      subtitle={subtitle ?? describeMedicationOrigin(summary) + otherLabelers}
+      subtitle={subtitle ?? origin}
       onPress={onPress}
     >
       <Column gap="xs" style={{ alignItems: 'flex-start', maxWidth: '100%' }}>
@@ -73,7 +77,7 @@ function getFormIcon({ form }: MedicationSummary): Icon {
 }
 
 /** The form and labeler, with the NDC on a line of its own. */
-export function describeWithNdc(summary: MedicationSummary): string {
+function describeWithNdc(summary: MedicationSummary): string {
   return [describeMedicationOrigin(summary), summary.productNdc && `NDC ${summary.productNdc}`]
     .filter(Boolean)
     .join('\n');

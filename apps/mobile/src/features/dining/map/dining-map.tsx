@@ -111,17 +111,20 @@ export function DiningMap({
   );
 }
 
-/** Follows the area: it fits the nearest results once those of a new area or radius are in. */
+/** Follows the area: it fits the nearest results once those of a new area, radius, name or filter are in. */
 function useAreaCamera(
   area: SearchArea | null,
   search: DiningSearch,
 ): [MapCamera, (camera: MapCamera) => void] {
   const radiusMiles = search.searchedRadiusMiles;
-  const [state, setState] = useState({ area, radiusMiles, camera: fitCamera(area, search) });
-  if (!search.pendingRequest && (state.area !== area || state.radiusMiles !== radiusMiles)) {
+  const nearestId = search.places[0]?.id;
+  const [state, setState] = useState({ area, radiusMiles, nearestId, camera: fitCamera(area, search) });
+  const hasChanged =
+    state.area !== area || state.radiusMiles !== radiusMiles || state.nearestId !== nearestId;
+  if (!search.pendingRequest && hasChanged) {
     const isSameView =
       area?.isMapArea && state.area !== area && !(search.isWidened && search.places.length > 0);
-    setState({ area, radiusMiles, camera: isSameView ? state.camera : fitCamera(area, search) });
+    setState({ area, radiusMiles, nearestId, camera: isSameView ? state.camera : fitCamera(area, search) });
   }
   return [state.camera, (camera) => setState({ ...state, camera })];
 }

@@ -18,6 +18,8 @@ export function MapStatus({ search }: { search: DiningSearch }): ReactElement | 
   if (search.fetchNextPage) {
     return <FilterChip label={`The nearest ${places.length}. Show more`} onPress={search.fetchNextPage} />;
   }
+  // The suggested cities are the answer then.
+  if (places.length === 0 && search.cities.length > 0) return null;
   if (places.length === 0) return <Badge label={`No match within ${search.searchedRadiusMiles} mi`} />;
   if (search.isWidened) return <Badge label={`Widened to ${search.searchedRadiusMiles} mi`} />;
   return <CacheNotice cachedAt={search.cachedAt} />;

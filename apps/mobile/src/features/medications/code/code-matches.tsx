@@ -6,7 +6,6 @@ import { CacheNotice, isErrorKind } from '../../../store/index.ts';
 import { Column, ErrorState, ListSkeleton, PageTitle, ScreenContent } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { MedicationList } from '../medication-list.tsx';
-import { describeWithNdc } from '../medication-row.tsx';
 import { type CodeLookupResult, useLookUpMedicationCodeQuery } from '../queries.ts';
 import { NdcPrompt } from './ndc-prompt.tsx';
 
@@ -62,7 +61,6 @@ export function CodeMatches({ identifier, savedId, onTypeNdc }: CodeMatchesProps
           <CacheNotice cachedAt={currentData.cachedAt} />
         </Column>
       }
-      getSubtitle={describeWithNdc}
       onSelect={savedId ? (summary) => router.push(getHref(summary)) : undefined}
     />
   );

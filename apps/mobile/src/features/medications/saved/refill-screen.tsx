@@ -24,7 +24,7 @@ import {
 } from '../../../ui/index.ts';
 import { useSensitivityProfile } from '../../sensitivity/index.ts';
 import { MedicationLoader } from '../detail/medication-loader.tsx';
-import { describeWithNdc, MedicationRow } from '../medication-row.tsx';
+import { MedicationRow } from '../medication-row.tsx';
 import { useOpenMedication } from '../quota/use-open-medication.tsx';
 import { describeIngredientChange } from './describe-change.ts';
 import { savedMedications, saveMedication } from './records.ts';
@@ -92,12 +92,7 @@ function RefillComparison({ saved, refill, cachedAt }: RefillComparisonProps): R
     return (
       <Section title={title}>
         <ListCard>
-          <MedicationRow
-            summary={summary}
-            rating={rating}
-            subtitle={describeWithNdc(summary)}
-            onPress={() => openMedication(summary)}
-          />
+          <MedicationRow summary={summary} rating={rating} onPress={() => openMedication(summary)} />
         </ListCard>
       </Section>
     );
