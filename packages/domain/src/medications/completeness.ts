@@ -7,6 +7,7 @@ const GELLING_AGENT_PATTERN = /\b(gelatin|pectin|carrageenan|agar|gellan)\b/i;
 const NON_LIQUID_FORM_PATTERN =
   /tablet|lozenge|chewable|suppository|cream|ointment|paste|lotion|emulsion|gel/i;
 const WATER_PATTERN = /^(purified )?(water|aqua)$/i;
+const FILLER_OR_LUBRICANT_PATTERN = /sucrose|lactose|dextrose|starch|cellulose|stear/i;
 
 /** Lowers the record's own completeness where its form shows that the list omits something. */
 export function getCompleteness(
@@ -22,7 +23,8 @@ export function getCompleteness(
     record.inactiveIngredientNames.length === 0 ||
     hasUnknownShell(record, ingredients) ||
     hasUnknownGellingAgent(record) ||
-    listsOnlyWater(record);
+    listsOnlyWater(record) ||
+    listsOnlyOneAdditive(record);
   return isKnownIncomplete ? 'partial' : record.ingredientCompleteness;
 }
 
@@ -45,5 +47,14 @@ function listsOnlyWater({ form, inactiveIngredientNames }: MedicationRecord): bo
   return (
     inactiveIngredientNames.every((name) => WATER_PATTERN.test(name)) &&
     NON_LIQUID_FORM_PATTERN.test(form ?? '')
+  );
+}
+
+/** A tablet can be a drug and one filler or lubricant, but not a drug and only a dye, a wax or a preservative. */
+function listsOnlyOneAdditive({ form, inactiveIngredientNames: names }: MedicationRecord): boolean {
+  return (
+    /tablet/i.test(form ?? '') &&
+    names.length === 1 &&
+    !names.some((name) => FILLER_OR_LUBRICANT_PATTERN.test(name))
   );
 }

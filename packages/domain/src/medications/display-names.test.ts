@@ -46,6 +46,10 @@ test('a labeler loses its company suffixes', () => {
   expect(formatLabeler('Weeks & Leo Co., Inc.')).toBe('Weeks & Leo');
 });
 
+test('a company suffix is dropped also without a space before it', () => {
+  expect(formatLabeler('Lupin Pharmaceuticals,Inc.')).toBe('Lupin Pharmaceuticals');
+});
+
 test('a title does not repeat a strength that the name states', () => {
   expect(formatMedicationTitle({ name: 'Aspirin 325 mg', strength: '325 mg' })).toBe('Aspirin 325 mg');
 });

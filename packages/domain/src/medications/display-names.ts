@@ -3,7 +3,7 @@ import { capitalize, upperFirst } from 'es-toolkit';
 import type { MedicationRecord } from './types.ts';
 
 const UPPERCASE_WORDS = new Set(
-  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc ib mmr np yf ars'.split(
+  'am pm er xr xl sr dr cr la cd odt ec ds dm pe cf hp hfa iv im ii iii usp spf np cvs llc lp usa us fd peg ppg edta bht bha dl heb otc ib mmr np yf ars ny'.split(
     ' ',
   ),
 );
@@ -14,7 +14,7 @@ const SPECIAL_CASE_WORDS = new Map(
 const WORD_PATTERN = /\p{L}[\p{L}'’]*/gu;
 
 const COMPANY_SUFFIX_PATTERN =
-  /(,? (inc|llc|l\.l\.c|ltd|limited|lp|l\.p|corp|corporation|co|company|pvt|private|gmbh)\.?)+$/i;
+  /((, ?| )(inc|llc|l\.l\.c|ltd|limited|lp|l\.p|corp|corporation|co|company|pvt|private|gmbh)\.?)+$/i;
 
 /** Units that labels write in UCUM notation. */
 const UNIT_LABELS: [RegExp, string][] = [

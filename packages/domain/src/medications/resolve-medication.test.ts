@@ -177,6 +177,15 @@ describe('completeness', () => {
     expect(resolveRecord({ form: 'CHEWABLE GEL', inactiveIngredientNames }).completeness).toBe(completeness);
   });
 
+  test.each([
+    ['BUTYLPARABEN', 'partial'],
+    ['STARCH, CORN', 'complete'],
+  ])('a tablet that lists only %s is %s', (name, completeness) => {
+    expect(resolveRecord({ form: 'TABLET', inactiveIngredientNames: [name] }).completeness).toBe(
+      completeness,
+    );
+  });
+
   test('a kit whose name implies a trigger is partial', () => {
     expect(resolveRecord({ ...EMPTY_KIT, name: 'Humira' }).completeness).toBe('partial');
   });

@@ -47,6 +47,12 @@ describe('an incomplete list', () => {
 });
 
 describe('levels', () => {
+  test('findings of one bucket are listed from the lowest level up', () => {
+    const { findings } = rateIngredients(buildList(['glycerin', 'gelatin']), buildProfile({ level: 4 }));
+
+    expect(findings.map(({ key }) => key)).toEqual(['gelatin', 'glycerin']);
+  });
+
   test.each([
     ['dairy', 2],
     ['gelatin', 2],

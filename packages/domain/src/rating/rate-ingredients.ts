@@ -40,7 +40,9 @@ export function rateIngredients(list: IngredientList, profile: SensitivityProfil
       findings.push(createFinding(resolved, ingredient, context));
     }
   }
-  findings.sort((left, right) => compareBuckets(left.bucket, right.bucket));
+  findings.sort(
+    (left, right) => compareBuckets(left.bucket, right.bucket) || left.minLevelFlag - right.minLevelFlag,
+  );
 
   const isFullyKnown = context.isListComplete && unrecognizedNames.length === 0;
   return {

@@ -15,6 +15,15 @@ const WORD_BY_ABBREVIATION = new Map([
   ['hctz', 'hydrochlorothiazide'],
 ]);
 
+/** Names as people type them, with the words that labels use. */
+const LABEL_WORDS_BY_PATTERN: [pattern: RegExp, labelWords: string][] = [
+  [/\bepi[ -]+pe/gi, 'epipe'],
+  [/\b(ny|day|zzz)[ -]+quil/gi, '$1quil'],
+  [/\bz[ -]?pac?k\b/gi, 'azithromycin'],
+  [/\bparacetamol\b/gi, 'acetaminophen'],
+  [/\bbaby aspirin\b/gi, 'aspirin 81'],
+];
+
 export type MedicationQuery =
   | { kind: 'ndc'; ndcPrefixes: string[] }
   | { kind: 'text'; searchName: string; words: string[]; numbers: string[] };
@@ -23,7 +32,11 @@ export function normalizeQuery(term: string): MedicationQuery {
   const ndcPrefixes = parseNdcPrefixes(term);
   if (ndcPrefixes) return { kind: 'ndc', ndcPrefixes };
 
-  const tokens = getSearchTokens(term);
+  const labelTerm = LABEL_WORDS_BY_PATTERN.reduce(
+    (text, [pattern, words]) => text.replace(pattern, words),
+    term,
+  );
+  const tokens = getSearchTokens(labelTerm);
   return {
     kind: 'text',
     searchName: tokens.join(' '),
