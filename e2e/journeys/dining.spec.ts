@@ -32,3 +32,14 @@ test('after the map is dragged, "Search this area" moves the list there', async 
 
   await expect(page.getByText(/of the map’s center/)).toBeVisible();
 });
+
+test('the map moves to a searched chain that lies outside its view', async ({ page }) => {
+  await openApp(page, '/dining');
+  await pressButton(page, 'Use my location');
+  await waitForText(page, 'Within 5 mi of you');
+  await pressButton(page, 'Map');
+
+  await page.getByRole('searchbox').fill('popeyes');
+
+  await expect(page.getByRole('button', { name: /^Popeyes, / }).first()).toBeInViewport();
+});

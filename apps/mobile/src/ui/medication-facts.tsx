@@ -6,7 +6,7 @@ import {
   type MedicationRecord,
 } from '@alpha-gal/domain';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListCard } from './card.tsx';
 import { formatMonth } from './format-date.ts';
@@ -14,11 +14,13 @@ import { Row } from './layout.tsx';
 import { ListRow } from './list-row.tsx';
 import { Section } from './section.tsx';
 import { Text } from './text.tsx';
+import { TextLink } from './text-link.tsx';
 import { useColors } from './theme.ts';
 import { spacing } from './tokens.ts';
 import { useIsNarrow } from './use-text-width.ts';
 
 const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
+const COLLAPSED_NDC_COUNT = 12;
 
 /** "Capsule · Haleon", without the parts that the record lacks. */
 export function describeMedicationOrigin({
@@ -60,15 +62,7 @@ export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): Re
             }
           />
         ))}
-        <ListRow isPlain title="Package NDCs">
-          <Row gap="xs" isWrapping style={{ columnGap: spacing.lg }}>
-            {(record.packageNdcs.length > 0 ? record.packageNdcs : ['Not stated']).map((ndc) => (
-              <Text key={ndc} selectable color="secondaryText">
-                {ndc}
-              </Text>
-            ))}
-          </Row>
-        </ListRow>
+        <PackageNdcRow ndcs={record.packageNdcs} />
         {source && (
           <ListRow
             title={record.setId ? 'Read the full label' : 'Read the source'}
@@ -79,5 +73,24 @@ export function MedicationFacts({ record, onOpenUrl }: MedicationFactsProps): Re
         )}
       </ListCard>
     </Section>
+  );
+}
+
+function PackageNdcRow({ ndcs }: { ndcs: string[] }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleNdcs = isExpanded ? ndcs : ndcs.slice(0, COLLAPSED_NDC_COUNT);
+  return (
+    <ListRow isPlain title="Package NDCs" subtitle={ndcs.length === 0 ? 'Not stated' : undefined}>
+      <Row gap="xs" isWrapping style={{ columnGap: spacing.lg }}>
+        {visibleNdcs.map((ndc) => (
+          <Text key={ndc} selectable color="secondaryText">
+            {ndc}
+          </Text>
+        ))}
+        {visibleNdcs.length < ndcs.length && (
+          <TextLink label={`Show all ${ndcs.length}`} onPress={() => setIsExpanded(true)} />
+        )}
+      </Row>
+    </ListRow>
   );
 }

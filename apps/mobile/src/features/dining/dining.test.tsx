@@ -91,6 +91,17 @@ describe('the list', () => {
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
+  test('offline, a chain that is searched by name still offers its menu', async () => {
+    const services = createLocatedServices();
+    await renderApp(services, '/dining');
+    await screen.findByText('Within 5 mi of you');
+    await act(() => services.connectivity.setOnline(false));
+
+    await enterText('Restaurant or city', 'popeyes');
+
+    expect(await screen.findByText('Menus, as we can’t load locations')).toBeOnTheScreen();
+  });
+
   test('without a position fix, it offers the city search', async () => {
     const services = createLocatedServices();
     services.location.position = null;
@@ -161,6 +172,15 @@ describe('a menu', () => {
 
     expect(await screen.findByText('Fried in beef shortening')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: /Mashed.*July 2024/ })).toBeOnTheScreen();
+  });
+
+  test('keeps only the dishes of a tapped count', async () => {
+    await renderApp(createLocatedServices(), '/chains/buffalowildwings');
+
+    await pressButton(/^\d+ Unknown$/, 'checkbox');
+
+    expect(await screen.findByRole('heading', { name: 'Unknown' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Avoid' })).not.toBeOnTheScreen();
   });
 
   test('that we lack says so', async () => {

@@ -29,7 +29,16 @@ type MenuRow =
 export function MenuList({ menu, children }: { menu: Menu; children: ReactNode }): ReactElement {
   const dishes = useRatedDishes(menu.menuItems);
   const [term, setTerm] = useState('');
-  const rows = useMemo(() => createRows(filterDishes(dishes, term)), [dishes, term]);
+  const [selectedBucket, setSelectedBucket] = useState<Bucket | null>(null);
+  const rows = useMemo(
+    () =>
+      createRows(
+        filterDishes(dishes, term).filter(
+          ({ rating }) => !selectedBucket || rating.bucket === selectedBucket,
+        ),
+      ),
+    [dishes, term, selectedBucket],
+  );
 
   return (
     <FlashList
@@ -45,7 +54,11 @@ export function MenuList({ menu, children }: { menu: Menu; children: ReactNode }
           {children}
           {dishes.length > 0 && (
             <>
-              <MenuSummary dishes={dishes} />
+              <MenuSummary
+                dishes={dishes}
+                selectedBucket={selectedBucket}
+                onSelectBucket={setSelectedBucket}
+              />
               <SearchField label="Search this menu" value={term} onChangeText={setTerm} />
             </>
           )}

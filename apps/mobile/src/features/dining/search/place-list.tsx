@@ -37,7 +37,7 @@ type PlaceListProps = {
 
 export function PlaceList(props: PlaceListProps): ReactElement {
   const { search, area, term, filters, onShowChains, children } = props;
-  // A chain that is searched by name shows its menu even when none of its locations is near.
+  // A chain that is searched by name shows its menu even when none of its locations is near, or they fail to load.
   const isChainList = !area || (term !== '' && search.places.length === 0);
   const chainPlaces = search.chains.map((chain): Place => ({
     id: chain.chainKey,
@@ -45,11 +45,13 @@ export function PlaceList(props: PlaceListProps): ReactElement {
     distanceMiles: null,
   }));
   const readyPlaces: Place[] = isChainList ? chainPlaces : search.places;
-  const places = search.pendingRequest ? [] : readyPlaces;
+  const hasFailed = Boolean(search.pendingRequest?.error);
+  const places = !search.pendingRequest || (hasFailed && isChainList) ? readyPlaces : [];
+  const chainListTitle = hasFailed ? 'Menus, as we can’t load locations' : 'Menus without a location nearby';
 
   const heading =
     !area || isChainList ? (
-      <Section title={area ? 'Menus without a location nearby' : 'Restaurants A to Z'} />
+      <Section title={area ? chainListTitle : 'Restaurants A to Z'} />
     ) : (
       <Row isSpaced>
         <Text variant="detail" color="secondaryText">

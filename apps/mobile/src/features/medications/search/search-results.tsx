@@ -132,7 +132,7 @@ function NoResults({ term, page }: { term: string; page: SearchPage }): ReactEle
       <EmptyState
         emoji={searchEmoji}
         title="Not in our catalog"
-        message={`It covers ${formatCount(page.value.catalogProductCount, 'US medical product')}, but not supplements. Not being listed says nothing about safety. Try the active ingredient or the NDC, or ask your pharmacist for the ingredient list.`}
+        message={`It covers ${formatCount(page.value.catalogProductCount, 'US medical product')}, but no supplements and few vaccines. Not being listed says nothing about safety. Try the active ingredient or the NDC, or ask your pharmacist for the ingredient list.`}
       >
         <Button
           variant="secondary"
