@@ -22,7 +22,7 @@ import { registerOpenApi } from './http/openapi.ts';
 import { compileSerializer } from './http/serializer.ts';
 import { registerWriteLimit } from './http/write-limit.ts';
 
-/** Only long menus and match lists are this large, and they shrink to a tenth even at the fastest level. */
+/** Only long lists are this large, and they shrink to a sixth even at the fastest level. */
 const COMPRESSION_THRESHOLD_BYTES = 64 * 1024;
 const MAX_BODY_BYTES = 1024 * 1024;
 

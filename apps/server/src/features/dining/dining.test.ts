@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { countDishes, countDishGroups, rateMenu } from '@alpha-gal/domain';
 import { range } from 'es-toolkit';
 
@@ -137,6 +139,15 @@ describe('GET /menuItems', () => {
     currentDate = new Date(2028, 5, 16);
 
     expect((await findDish('redrobin', 'Bottomless Steamed Broccoli')).baseBucket).toBe('unknown');
+  });
+
+  test('a client that accepts gzip gets the same menu compressed', async () => {
+    const url = '/menuItems?chainKey=mcdonalds';
+
+    const { headers, rawPayload } = await app.inject({ url, headers: { 'accept-encoding': 'gzip' } });
+
+    expect(headers['content-encoding']).toBe('gzip');
+    expect(JSON.parse(gunzipSync(rawPayload))).toEqual(await getJson(url));
   });
 
   test('a restaurant’s menu is its chain’s', async () => {

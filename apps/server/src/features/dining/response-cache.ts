@@ -3,25 +3,26 @@ import { toLocalDay } from '@alpha-gal/domain';
 import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../../database/connection.ts';
+import { type EncodedJson, encodeJson } from '../../http/encoded-json.ts';
 import { getMenu, listChains } from './queries.ts';
 
 const MAX_CACHE_BYTES = 32_000_000;
 
 type ResponseCache = {
-  getChainListJson(): Promise<Buffer>;
-  findMenuJson(chainKey: string, currentDate: Date): Promise<Buffer | undefined>;
+  getChainListJson(): Promise<EncodedJson>;
+  findMenuJson(chainKey: string, currentDate: Date): Promise<EncodedJson | undefined>;
 };
 
-/** Keeps the largest responses serialized. An import or a new day changes the key, so none is ever stale. */
+/** Keeps the largest responses encoded. An import or a new day changes the key, so none is ever stale. */
 export function createResponseCache(database: Database): ResponseCache {
-  const cache = new LRUCache<string, Buffer>({
+  const cache = new LRUCache<string, EncodedJson>({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: (json) => json.length,
+    sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
   });
   const revisions = database.selectFrom('chainSummaries').select('revision');
 
-  async function getJson(cacheKey: string, loadBody: () => Promise<object>): Promise<Buffer> {
-    const json = cache.get(cacheKey) ?? Buffer.from(JSON.stringify(await loadBody()));
+  async function getJson(cacheKey: string, loadBody: () => Promise<object>): Promise<EncodedJson> {
+    const json = cache.get(cacheKey) ?? (await encodeJson(await loadBody()));
     cache.set(cacheKey, json);
     return json;
   }

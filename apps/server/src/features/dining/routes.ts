@@ -18,12 +18,12 @@ import {
   searchRestaurants,
   SOURCES,
 } from '@alpha-gal/domain';
-import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { sendEncodedJson } from '../../http/encoded-json.ts';
 import { createCityIndex, findRestaurant } from './queries.ts';
 import { createResponseCache } from './response-cache.ts';
 import { createRestaurantIndex } from './restaurant-index.ts';
@@ -57,7 +57,7 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   );
 
   app.get('/chains', { schema: { response: { 200: chainListSchema } } }, async (_request, reply) =>
-    sendJson(reply, await responseCache.getChainListJson()),
+    sendEncodedJson(reply, await responseCache.getChainListJson()),
   );
 
   app.get(
@@ -67,7 +67,7 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
       const key = restaurantId === undefined ? chainKey : (await getRestaurant(restaurantId)).chainKey;
       const json = await responseCache.findMenuJson(key, clock.getCurrentDate());
       if (!json) throw new ApiError(404, 'not_found', `No chain has key ${key}`);
-      return sendJson(reply, json);
+      return sendEncodedJson(reply, json);
     },
   );
 
@@ -83,8 +83,3 @@ export const diningRoutes: FastifyPluginCallbackZod<ServerDependencies> = (
   }));
   done();
 };
-
-/** Fastify sends a Buffer as it is, without the serializer of the route's schema. */
-async function sendJson(reply: FastifyReply, json: Buffer): Promise<void> {
-  await reply.type('application/json; charset=utf-8').send(json);
-}
