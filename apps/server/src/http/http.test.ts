@@ -95,6 +95,20 @@ test('the OpenAPI document describes a route with its security, body and error s
   expect(post.responses.default.content['application/json'].schema.required).toEqual(['error']);
 });
 
+test('only the two sign-in routes accept a write without a token', async () => {
+  const { paths } = (await app.inject('/openapi.json')).json();
+  const openUrls = [];
+
+  for (const [pathPattern, operations] of Object.entries(paths)) {
+    for (const method of Object.keys(operations).filter((name) => name !== 'get')) {
+      const url = pathPattern.replace('{id}', crypto.randomUUID());
+      if ((await app.inject({ method, url })).statusCode !== 401) openUrls.push(url);
+    }
+  }
+
+  expect(openUrls).toEqual(['/auth/request-code', '/auth/verify-code']);
+});
+
 test.each(['AUTH_SECRET', 'SMTP_URL', 'MAIL_FROM'])('the production server needs %s', (name) => {
   const variables = {
     DATABASE_URL: 'postgres://127.0.0.1/alpha_gal',
