@@ -63,7 +63,15 @@ const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'RegExp', property: 'escape' },
-  ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'].map((property) => ({
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({
     object: 'Intl',
     property,
   })),
@@ -116,6 +124,8 @@ export default defineConfig(
         'window',
         'document',
         'localStorage',
+        'Buffer',
+        'crypto',
         'Temporal',
         'WebAssembly',
         '__DEV__',
@@ -123,12 +133,18 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+        { selector: 'Literal[regex.pattern=/\\(\\?[ims-]+:/]', message: 'Hermes lacks regex modifiers.' },
       ],
       'no-restricted-imports': 'off',
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
           paths: [
+            {
+              name: 'date-fns',
+              importNames: ['intlFormatDistance'],
+              message: 'It needs Intl.RelativeTimeFormat, which Hermes lacks.',
+            },
             {
               name: 'phosphor-react-native',
               allowTypeImports: true,

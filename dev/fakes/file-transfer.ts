@@ -2,10 +2,8 @@ import type { FileTransfer } from '../../apps/mobile/src/services/file-transfer.
 
 const BOUNDARY = 'fake-file-transfer-boundary';
 
-export type FakeFileTransfer = FileTransfer;
-
 /** Really uploads the `data:` URIs of the fake media picker. */
-export function createFakeFileTransfer(): FakeFileTransfer {
+export function createFakeFileTransfer(): FileTransfer {
   return {
     async uploadFile(http, { path, fileUri, signal, onProgress }) {
       // Jest's FormData is React Native's, which cannot hold bytes.

@@ -32,7 +32,7 @@ export function createFakePurchases(storage: KeyValueStorage, clock: Clock): Fak
     return json ? [createFakePurchase(new Date(JSON.parse(json).value.value))] : [];
   }
 
-  async function connect(): Promise<void> {
+  async function assertAvailable(): Promise<void> {
     if (!store.isAvailable) throw new Error('The store is unavailable');
   }
 
@@ -41,13 +41,13 @@ export function createFakePurchases(storage: KeyValueStorage, clock: Clock): Fak
     nextOutcome: 'purchased',
     managementOpenCount: 0,
     subscribe,
-    restore: connect,
+    restore: assertAvailable,
     setActivePurchases(purchases) {
       activePurchases = purchases;
       notify();
     },
     async getPlans() {
-      await connect();
+      await assertAvailable();
       return [
         { period: 'yearly', price: '$0.00' },
         { period: 'monthly', price: '$0.00' },
@@ -60,7 +60,7 @@ export function createFakePurchases(storage: KeyValueStorage, clock: Clock): Fak
       return store.nextOutcome;
     },
     async getActivePurchases() {
-      await connect();
+      await assertAvailable();
       activePurchases ??= readStoredPurchases();
       return activePurchases.filter(({ expiresAt }) => expiresAt > clock.getCurrentDate());
     },

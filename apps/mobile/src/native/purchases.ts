@@ -11,7 +11,7 @@ const PERIODS: PremiumPeriod[] = ['yearly', 'monthly'];
 export function createPurchases(): Purchases {
   let connection: Promise<unknown> | undefined;
 
-  function connect(): Promise<unknown> {
+  function connectStore(): Promise<unknown> {
     connection ??= Iap.initConnection().catch((error: unknown) => {
       connection = undefined;
       throw error;
@@ -20,7 +20,7 @@ export function createPurchases(): Purchases {
   }
 
   async function fetchProducts(): Promise<Iap.ProductSubscription[]> {
-    await connect();
+    await connectStore();
     const products = await Iap.fetchProducts({ skus: Object.values(PREMIUM_PRODUCT_IDS), type: 'subs' });
     return (products ?? []) as Iap.ProductSubscription[];
   }
@@ -49,7 +49,7 @@ export function createPurchases(): Purchases {
     },
 
     async getActivePurchases() {
-      await connect();
+      await connectStore();
       const purchases = (await Iap.getAvailablePurchases()).filter(isPaidPremium);
       // Google refunds a purchase that is not acknowledged within 3 days, as after a kill during payment.
       for (const purchase of purchases) {
@@ -60,12 +60,12 @@ export function createPurchases(): Purchases {
     },
 
     async restore() {
-      await connect();
+      await connectStore();
       await Iap.restorePurchases();
     },
 
     async openManagement() {
-      await connect();
+      await connectStore();
       const [purchase] = (await Iap.getAvailablePurchases()).filter(isPaidPremium);
       await Iap.deepLinkToSubscriptions({
         packageNameAndroid: Constants.expoConfig?.android?.package,

@@ -18,7 +18,7 @@ type AccountRequest = {
   error: string | undefined;
   setError(message: string | undefined): void;
   /** Resolves to whether `request` succeeded. */
-  send(request: () => Promise<unknown>): Promise<boolean>;
+  sendRequest(request: () => Promise<unknown>): Promise<boolean>;
 };
 
 /** The state of a form's request. It stays out of the store, because it holds codes and tokens. */
@@ -26,7 +26,7 @@ export function useAccountRequest(): AccountRequest {
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string>();
 
-  async function send(request: () => Promise<unknown>): Promise<boolean> {
+  async function sendRequest(request: () => Promise<unknown>): Promise<boolean> {
     if (isBusy) return false;
     setIsBusy(true);
     setError(undefined);
@@ -41,7 +41,7 @@ export function useAccountRequest(): AccountRequest {
     }
   }
 
-  return { isBusy, error, setError, send };
+  return { isBusy, error, setError, sendRequest };
 }
 
 function describeError(error: unknown): string {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../services/index.ts';
 import { useAppDispatch, useAppSelector } from '../../store/index.ts';
 import type { InstalledSnapshot } from './database/offline-sources.ts';
-import { removeLeftoverFiles } from './download/actions.ts';
+import { removeUnusedFilesIfIdle } from './download/actions.ts';
 import { type DownloadState, useDownloadState } from './download/download-state.ts';
 import { installedSnapshot, selectReadableSnapshot } from './records.ts';
 
@@ -20,6 +20,6 @@ export function useOfflineCatalog(): OfflineCatalog {
   const installed = useAppSelector((state) => selectReadableSnapshot(state, sqlite));
   const hasRecord = useAppSelector((state) => installedSnapshot.select(state) !== undefined);
   // The record also goes when the phone's data is erased, which knows nothing of the file.
-  useEffect(() => dispatch(removeLeftoverFiles()), [dispatch, hasRecord]);
+  useEffect(() => dispatch(removeUnusedFilesIfIdle()), [dispatch, hasRecord]);
   return { installed, isUnreadable: hasRecord && !installed, download: useDownloadState() };
 }

@@ -30,7 +30,7 @@ type PurchasePanelProps = {
 
 export function PurchasePanel({ onActivated, onDismiss }: PurchasePanelProps): ReactElement {
   const { data: plans = [], isFetching, refetch } = useGetPremiumPlansQuery();
-  const { isBusy, message, purchase, restore } = usePurchase(onActivated);
+  const { isBusy, message, purchasePlan, restorePurchase } = usePurchase(onActivated);
   const [chosenPeriod, setChosenPeriod] = useState<PremiumPeriod>();
   const period = chosenPeriod ?? plans[0]?.period;
 
@@ -55,13 +55,13 @@ export function PurchasePanel({ onActivated, onDismiss }: PurchasePanelProps): R
             label="Get Premium"
             isBusy={isBusy}
             isDisabled={!period}
-            onPress={() => period && purchase(period)}
+            onPress={() => period && purchasePlan(period)}
           />
         ) : (
           <Button label="Try again" onPress={refetch} />
         )}
         <Row isWrapping style={{ justifyContent: 'space-evenly' }}>
-          <Button variant="plain" label="Restore purchase" isDisabled={isBusy} onPress={restore} />
+          <Button variant="plain" label="Restore purchase" isDisabled={isBusy} onPress={restorePurchase} />
           {onDismiss && <Button variant="plain" label="Not now" onPress={onDismiss} />}
         </Row>
       </Column>

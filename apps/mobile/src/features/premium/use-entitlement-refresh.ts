@@ -19,10 +19,10 @@ export function useEntitlementRefresh(): void {
 
   useEffect(() => {
     const controller = new AbortController();
-    const refresh = (): void => void dispatch(refreshEntitlement(user, controller.signal)).catch(noop);
-    const unsubscribe = purchases.subscribe(refresh);
+    const runRefresh = (): void => void dispatch(refreshEntitlement(user, controller.signal)).catch(noop);
+    const unsubscribe = purchases.subscribe(runRefresh);
     // An offline store can answer that nothing is owned.
-    if (isOnline) refresh();
+    if (isOnline) runRefresh();
     return () => {
       controller.abort();
       unsubscribe();

@@ -23,8 +23,8 @@ type PurchaseControl = {
   isBusy: boolean;
   /** Why the last attempt did not end with Premium. */
   message: string | null;
-  purchase: (period: PremiumPeriod) => void;
-  restore: () => void;
+  purchasePlan: (period: PremiumPeriod) => void;
+  restorePurchase: () => void;
 };
 
 export function usePurchase(onActivated: () => void): PurchaseControl {
@@ -44,14 +44,14 @@ export function usePurchase(onActivated: () => void): PurchaseControl {
     onActivated();
   }
 
-  async function purchase(period: PremiumPeriod): Promise<Result> {
+  async function requestPurchase(period: PremiumPeriod): Promise<Result> {
     const outcome = await purchases.purchase(period, user?.id ?? null).catch(() => 'failed' as const);
     if (outcome !== 'purchased') return outcome;
     const status = await dispatch(refreshEntitlement(user));
     return status === 'none' ? 'unconfirmed' : status;
   }
 
-  async function restore(): Promise<Result> {
+  async function requestRestore(): Promise<Result> {
     await purchases.restore();
     return dispatch(refreshEntitlement(user));
   }
@@ -59,7 +59,7 @@ export function usePurchase(onActivated: () => void): PurchaseControl {
   return {
     isBusy,
     message,
-    purchase: (period) => void runAttempt(() => purchase(period)),
-    restore: () => void runAttempt(restore),
+    purchasePlan: (period) => void runAttempt(() => requestPurchase(period)),
+    restorePurchase: () => void runAttempt(requestRestore),
   };
 }

@@ -40,7 +40,7 @@ export function DeleteAccountScreen(): ReactElement | null {
   const showToast = useShowToast();
   const account = useAppSelector(currentAccount.select);
   const { syncedCollections } = useAccountContext();
-  const { isBusy, error, send } = useAccountRequest();
+  const { isBusy, error, sendRequest } = useAccountRequest();
   const [text, setText] = useState('');
 
   // After a lost reply it can be the sync that learns of the deletion.
@@ -50,7 +50,7 @@ export function DeleteAccountScreen(): ReactElement | null {
   if (!account) return null;
 
   async function confirmDeletion(): Promise<void> {
-    if (await send(() => dispatch(deleteAccount(syncedCollections))))
+    if (await sendRequest(() => dispatch(deleteAccount(syncedCollections))))
       showToast({ message: 'Your account has been deleted.' });
   }
 

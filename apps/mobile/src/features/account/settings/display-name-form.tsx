@@ -16,7 +16,7 @@ type DisplayNameFormProps = {
 
 export function DisplayNameForm({ user, onAnswered }: DisplayNameFormProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isBusy, error, setError, send } = useAccountRequest();
+  const { isBusy, error, setError, sendRequest } = useAccountRequest();
   const [initialText] = useState(user.displayName === DEFAULT_DISPLAY_NAME ? '' : user.displayName);
   const [text, setText] = useState(initialText);
   const [isSaved, setIsSaved] = useState(false);
@@ -24,7 +24,7 @@ export function DisplayNameForm({ user, onAnswered }: DisplayNameFormProps): Rea
   async function saveName(): Promise<void> {
     const result = displayNameSchema.safeParse(text);
     if (!result.success) return setError(result.error.issues[0]?.message);
-    if (!(await send(() => dispatch(renameUser(user, result.data))))) return;
+    if (!(await sendRequest(() => dispatch(renameUser(user, result.data))))) return;
     setIsSaved(true);
     onAnswered?.();
   }

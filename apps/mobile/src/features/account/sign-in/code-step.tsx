@@ -31,12 +31,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { syncedCollections } = useAccountContext();
-  const { isBusy, error, setError, send } = useAccountRequest();
+  const { isBusy, error, setError, sendRequest } = useAccountRequest();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
 
   async function signIn(enteredCode: string): Promise<void> {
-    const isSignedIn = await send(async () =>
+    const isSignedIn = await sendRequest(async () =>
       dispatch(startSession(syncedCollections, await verifyCode(http, email, enteredCode))),
     );
     if (isSignedIn) haptics.playSuccess();
@@ -50,7 +50,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   }
 
   async function resendCode(): Promise<void> {
-    if (!(await send(() => requestCode(http, email)))) return;
+    if (!(await sendRequest(() => requestCode(http, email)))) return;
     setCode('');
     restartCountdown();
     showToast({ message: 'We sent a new code. The earlier one no longer works.' });

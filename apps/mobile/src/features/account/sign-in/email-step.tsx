@@ -31,13 +31,13 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
   const { http } = useServices();
   const { syncedCollections } = useAccountContext();
   const hasKeptRecords = useAppSelector((state) => countChanges(state, syncedCollections, 'synced') > 0);
-  const { isBusy, error, setError, send } = useAccountRequest();
+  const { isBusy, error, setError, sendRequest } = useAccountRequest();
   const [text, setText] = useState(initialEmail);
 
   async function sendCode(): Promise<void> {
     const email = emailSchema.safeParse(text).data;
     if (!email) setError('Enter an email address, such as name@example.com.');
-    else if (await send(() => requestCode(http, email))) onCodeSent(email);
+    else if (await sendRequest(() => requestCode(http, email))) onCodeSent(email);
   }
 
   return (

@@ -21,7 +21,8 @@ export function keepLaterChange(local: Change, remote: Change): Change | null {
  */
 export function keepStricterChange(local: Change, remote: Change, collectionName: string): Change | null {
   if (collectionName === 'health-profile') return mergeHealthProfiles(local, remote);
-  if (isReactsEntry(local.record) && !isReactsEntry(remote.record)) return supersede(remote, local.record);
+  if (isReactsEntry(local.record) && !isReactsEntry(remote.record))
+    return createSupersedingChange(remote, local.record);
   if (isReactsEntry(remote.record) && (!isReactsEntry(local.record) || local.record.syncState === 'synced'))
     return remote;
   return keepLaterChange(local, remote);
@@ -33,7 +34,7 @@ export function isReactsEntry(record: StoredRecord): boolean {
 
 function mergeHealthProfiles(local: Change, remote: Change): Change {
   if (local.isDeletion) return remote;
-  if (remote.isDeletion) return supersede(remote, local.record);
+  if (remote.isDeletion) return createSupersedingChange(remote, local.record);
 
   const localProfile = SYNCED_SCHEMAS['health-profile'].parse(local.record).value;
   const remoteProfile = SYNCED_SCHEMAS['health-profile'].parse(remote.record).value;
@@ -48,11 +49,11 @@ function mergeHealthProfiles(local: Change, remote: Change): Change {
     anaphylaxisHistory: (hasStricterHistory ? localProfile : remoteProfile).anaphylaxisHistory,
   };
   const record = { ...local.record, value };
-  return supersede(remote, record);
+  return createSupersedingChange(remote, record);
 }
 
 /** Stamps `record` so that it replaces `remote`. One kept from an earlier account stays out of the upload queue. */
-function supersede(remote: Change, record: StoredRecord): Change {
+function createSupersedingChange(remote: Change, record: StoredRecord): Change {
   const offsetMs = record.syncState === 'synced' ? 0 : 1;
   const updatedAt = new Date(Date.parse(remote.record.updatedAt) + offsetMs).toISOString();
   return { record: { ...record, updatedAt }, isDeletion: false };

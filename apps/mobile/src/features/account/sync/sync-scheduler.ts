@@ -10,9 +10,9 @@ export type SyncScheduler = {
   stop(): void;
 };
 
-/** Runs `sync` one call at a time, and retries a failure without end, with exponential backoff. */
+/** Runs `runSync` one call at a time, and retries a failure without end, with exponential backoff. */
 export function createSyncScheduler(
-  sync: () => Promise<void>,
+  runSync: () => Promise<void>,
   onActivityChange: (activity: SyncActivity) => void,
 ): SyncScheduler {
   let isRunning = false;
@@ -32,7 +32,7 @@ export function createSyncScheduler(
     onActivityChange('running');
     while (isRequested && !isStopped) {
       isRequested = false;
-      failureCount = await sync().then(
+      failureCount = await runSync().then(
         () => 0,
         () => failureCount + 1,
       );

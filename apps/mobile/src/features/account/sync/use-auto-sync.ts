@@ -27,7 +27,7 @@ export function useAutoSync(collections: Collection[]): SyncControl {
   const [activity, setActivity] = useState<SyncActivity>('idle');
   const schedulerRef = useRef<SyncScheduler>(null);
 
-  const sync = useEffectEvent(() =>
+  const runSync = useEffectEvent(() =>
     dispatch(
       syncAccount(collections, (level) =>
         showToast({ message: `Your level is now ${level}, as in your account.` }),
@@ -42,7 +42,7 @@ export function useAutoSync(collections: Collection[]): SyncControl {
 
   useEffect(() => {
     if (signInId === null) return;
-    const scheduler = createSyncScheduler(() => sync(), setActivity);
+    const scheduler = createSyncScheduler(() => runSync(), setActivity);
     schedulerRef.current = scheduler;
     scheduler.requestSync();
     const unsubscribeFromClock = clock.subscribe(() => handleClockTick());

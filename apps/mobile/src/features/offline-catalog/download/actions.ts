@@ -43,12 +43,12 @@ export function installSnapshot(): AppThunk<Promise<boolean>> {
 export function removeSnapshot(): AppThunk {
   return (dispatch) => {
     dispatch(installedSnapshot.remove());
-    dispatch(removeLeftoverFiles());
+    dispatch(removeUnusedFilesIfIdle());
   };
 }
 
 /** Frees the space of a snapshot that is no longer installed, or whose download ended with the app. */
-export function removeLeftoverFiles(): AppThunk {
+export function removeUnusedFilesIfIdle(): AppThunk {
   return (dispatch, _getState, { sqlite }) => {
     if (getDownloadTracker(sqlite).getState().status === 'idle') void dispatch(removeUnusedFiles());
   };

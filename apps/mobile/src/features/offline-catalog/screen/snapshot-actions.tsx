@@ -27,7 +27,7 @@ export function SnapshotActions({
   const [openSheet, setOpenSheet] = useState<'paywall' | 'remove' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  async function install(): Promise<void> {
+  async function startInstallation(): Promise<void> {
     if (await dispatch(installSnapshot())) showToast({ message: 'The offline database is ready.' });
   }
 
@@ -56,7 +56,7 @@ export function SnapshotActions({
         <Button
           icon={CloudArrowDownIcon}
           label={`${installed ? 'Update' : 'Download'} (${formatMegabytes(newManifest.downloadBytes)})`}
-          onPress={install}
+          onPress={startInstallation}
         />
       )}
       {installed && (
