@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { editResponses } from '../../../test/medications.ts';
 import { createOnboardedServices, renderApp, restartApp } from '../../../test/render-app.tsx';
@@ -12,7 +12,7 @@ test('a refreshed emergency list is still shown offline', async () => {
   );
   await renderApp(services, '/emergency');
   await screen.findByText(/Updated Injector/);
-  services.connectivity.setOnline(false);
+  await act(() => services.connectivity.setOnline(false));
 
   await restartApp(services, '/emergency');
 
