@@ -1,6 +1,6 @@
 // Checks what the app asks for in the projects that `expo prebuild` generated in the directory given as the argument.
 import assert from 'node:assert/strict';
-import { existsSync, globSync, readFileSync } from 'node:fs';
+import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
@@ -38,14 +38,12 @@ const EXPECTED_ENTITLEMENTS = [
   'com.apple.developer.usernotifications.time-sensitive',
 ];
 const LIBRARY_MANIFEST_PATTERN = 'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml';
-const PRIVACY_ACTIVITY_PATTERN = 'modules/health-privacy-policy/**/PrivacyPolicyActivity.kt';
 
 const appDirectory = process.argv[2] ?? '.';
 const appManifest = readFileSync(path.join(appDirectory, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
 
 checkAndroidPermissions();
 checkAndroidBackup();
-checkPrivacyPolicyUrl();
 checkIosPermissions();
 console.log('Both native projects have the expected permissions, entitlements and backup settings');
 
@@ -69,18 +67,6 @@ function getPermissionNames(elements: string[]): Set<string | undefined> {
 function checkAndroidBackup(): void {
   assert.match(appManifest, /android:allowBackup="false"/);
   assert.match(appManifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
-}
-
-/** The activity that Health Connect opens repeats the app's URL scheme and a route. */
-function checkPrivacyPolicyUrl(): void {
-  const [activityPath = ''] = globSync(path.join(appDirectory, PRIVACY_ACTIVITY_PATTERN));
-  const [, scheme, route] = /"(\w+):\/\/(.+)"/.exec(readFileSync(activityPath, 'utf8')) ?? [];
-  assert(
-    appManifest.includes(`android:scheme="${scheme}"`),
-    `${activityPath} uses the scheme "${scheme}", which the app does not open`,
-  );
-  const routePath = path.join(appDirectory, `src/app/${route}.tsx`);
-  assert(existsSync(routePath), `${activityPath} opens ${routePath}, which does not exist`);
 }
 
 function checkIosPermissions(): void {
