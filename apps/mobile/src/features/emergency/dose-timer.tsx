@@ -3,10 +3,15 @@ import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, Notice, Text } from '../../ui/index.ts';
-import { SECOND_DOSE_MINUTES, useDoseTimer } from './use-dose-timer.ts';
+import { type AlarmProblem, SECOND_DOSE_MINUTES, useDoseTimer } from './use-dose-timer.ts';
+
+const ALARM_WARNINGS: Record<AlarmProblem, string> = {
+  unavailable: 'Notifications are off, so no alarm will sound. Watch this timer.',
+  inexact: 'On this phone the alarm can be minutes late. Watch this timer.',
+};
 
 export function DoseTimer(): ReactElement {
-  const { countdown, isAlarmUnavailable, isDoseLogged, startTimer, stopTimer } = useDoseTimer();
+  const { countdown, alarmProblem, isDoseLogged, startTimer, stopTimer } = useDoseTimer();
   if (!countdown)
     return (
       <Button variant="secondary" icon={TimerIcon} label="Dose given: start timer" onPress={startTimer} />
@@ -34,9 +39,7 @@ export function DoseTimer(): ReactElement {
             : 'Keep your second device within reach.'}
         </Text>
       </Column>
-      {isAlarmUnavailable && !isDue && (
-        <Notice message="Notifications are off, so no alarm will sound. Watch this timer." />
-      )}
+      {alarmProblem && !isDue && <Notice message={ALARM_WARNINGS[alarmProblem]} />}
       {isDue && (
         <Button variant="secondary" icon={TimerIcon} label="Another dose given" onPress={startTimer} />
       )}

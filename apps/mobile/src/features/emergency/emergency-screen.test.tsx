@@ -136,6 +136,25 @@ describe('the second-dose timer', () => {
     expect(await screen.findByText(/no alarm will sound/)).toBeOnTheScreen();
   });
 
+  test('says that its alarm can be late without the permission for exact alarms', async () => {
+    const services = createOnboardedServices();
+    services.notifications.isExactAlarmPermitted = false;
+
+    await startTimer(services);
+
+    expect(await screen.findByText(/can be minutes late/)).toBeOnTheScreen();
+  });
+
+  test('can be given the permission for exact alarms from Profile', async () => {
+    const services = createOnboardedServices();
+    services.notifications.isExactAlarmPermitted = false;
+    await renderApp(services, '/profile');
+
+    await pressButton('Open Settings', 'link');
+
+    expect(screen.queryByText('The second-dose alarm can be late')).not.toBeOnTheScreen();
+  });
+
   test('cancels its alarm when it is stopped', async () => {
     const { notifications } = await startTimer();
 

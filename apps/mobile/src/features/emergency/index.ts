@@ -5,4 +5,5 @@ export { EmergencyNumberScreen } from './emergency-number-screen.tsx';
 export { EmergencyProduct } from './emergency-product.tsx';
 export { EmergencyProductScreen } from './emergency-product-screen.tsx';
 export { EmergencyScreen } from './emergency-screen.tsx';
+export { ExactAlarmNotice } from './exact-alarm-notice.tsx';
 export { emergencyCollections, useEmergencyNumber } from './records.ts';

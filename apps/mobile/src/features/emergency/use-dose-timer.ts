@@ -14,11 +14,13 @@ const TIMER_LIFETIME_HOURS = 1;
 const NOTIFICATION_ID = 'second-dose';
 const TICK_INTERVAL_MS = 250;
 
+export type AlarmProblem = 'unavailable' | 'inexact';
+
 type DoseTimer = {
   /** Null when no timer is running; `remainingSeconds` stops at 0. */
   countdown: { deadline: Date; remainingSeconds: number } | null;
-  /** True when the alarm could not be scheduled, so the user has to watch the screen. */
-  isAlarmUnavailable: boolean;
+  /** Why the user has to watch the screen, or null when the alarm will sound on time. */
+  alarmProblem: AlarmProblem | null;
   /** True when the dose that was just marked is stored in the log. */
   isDoseLogged: boolean;
   startTimer: () => void;
@@ -32,7 +34,7 @@ export function useDoseTimer(): DoseTimer {
   // The timer runs from this state, so that it also works when the phone's storage is full.
   const [deadline, setDeadline] = useState(savedDeadline ? new Date(savedDeadline) : null);
   const [currentDate, setCurrentDate] = useState(() => clock.getCurrentDate());
-  const [isAlarmUnavailable, setIsAlarmUnavailable] = useState(false);
+  const [alarmProblem, setAlarmProblem] = useState<AlarmProblem | null>(null);
   const [isDoseLogged, setIsDoseLogged] = useState(false);
 
   useEffect(() => {
@@ -44,10 +46,7 @@ export function useDoseTimer(): DoseTimer {
   // Also runs for a restored timer, so that its warning about a missing alarm is restored with it.
   useEffect(() => {
     if (!deadline || deadline <= clock.getCurrentDate()) return;
-    scheduleAlarm(notifications, deadline).then(
-      (isScheduled) => setIsAlarmUnavailable(!isScheduled),
-      () => setIsAlarmUnavailable(true),
-    );
+    scheduleAlarm(notifications, deadline).then(setAlarmProblem, () => setAlarmProblem('unavailable'));
   }, [clock, notifications, deadline]);
 
   function startTimer(): void {
@@ -73,11 +72,11 @@ export function useDoseTimer(): DoseTimer {
         remainingSeconds: Math.max(0, differenceInSeconds(deadline, currentDate, { roundingMethod: 'ceil' })),
       }
     : null;
-  return { countdown, isAlarmUnavailable, isDoseLogged, startTimer, stopTimer };
+  return { countdown, alarmProblem, isDoseLogged, startTimer, stopTimer };
 }
 
-async function scheduleAlarm(notifications: Notifications, deadline: Date): Promise<boolean> {
-  if (!(await notifications.requestPermission())) return false;
+async function scheduleAlarm(notifications: Notifications, deadline: Date): Promise<AlarmProblem | null> {
+  if (!(await notifications.requestPermission())) return 'unavailable';
   await notifications.schedule({
     id: NOTIFICATION_ID,
     kind: 'alarm',
@@ -86,5 +85,5 @@ async function scheduleAlarm(notifications: Notifications, deadline: Date): Prom
     date: deadline,
     path: '/emergency',
   });
-  return true;
+  return (await notifications.hasExactAlarmPermission()) ? null : 'inexact';
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Disclaimer, ListCard, Screen, Section, StackHeader } from '../../ui/index.ts';
 import { AboutSection } from '../about/index.ts';
 import { AccountCard } from '../account/index.ts';
-import { EmergencyNumberRow } from '../emergency/index.ts';
+import { EmergencyNumberRow, ExactAlarmNotice } from '../emergency/index.ts';
 import { CalibrationRow, ExportRow, TrendsRow } from '../insights/index.ts';
 import { CheckInRow } from '../log/index.ts';
 import { MyMedicationsRow } from '../medications/index.ts';
@@ -24,6 +24,7 @@ export function ProfileScreen(): ReactElement {
           <EmergencyNumberRow />
           <MyMedicationsRow />
         </ListCard>
+        <ExactAlarmNotice />
       </Section>
       <Section title="Reminders and watch">
         <ListCard>
