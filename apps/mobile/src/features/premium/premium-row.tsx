@@ -1,10 +1,10 @@
-import sparklesEmoji from '@lobehub/fluent-emoji-3d/assets/2728.webp';
 import { router } from 'expo-router';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactElement } from 'react';
 
 import { useCurrentDate } from '../../services/index.ts';
 import { useAppSelector } from '../../store/index.ts';
-import { EmojiTile, formatDay, ListRow } from '../../ui/index.ts';
+import { formatDay, IconTile, ListRow } from '../../ui/index.ts';
 import { premiumUntil } from './entitlement.ts';
 
 export function usePremiumStatusText(): string {
@@ -19,7 +19,7 @@ export function PremiumRow(): ReactElement {
   const statusText = usePremiumStatusText();
   return (
     <ListRow
-      leading={<EmojiTile source={sparklesEmoji} />}
+      leading={<IconTile icon={SparkleIcon} />}
       title="Subscription"
       subtitle={statusText}
       onPress={() => router.push('/premium')}

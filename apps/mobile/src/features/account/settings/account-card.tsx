@@ -43,9 +43,18 @@ export function AccountCard(): ReactElement {
       <ListRow
         leading={<IconTile icon={UserIcon} />}
         title={account.user.displayName}
-        subtitle={account.user.email}
         onPress={() => router.push('/account/name')}
-      />
+      >
+        <Text
+          variant="detail"
+          color="secondaryText"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={{ maxWidth: '100%' }}
+        >
+          {account.user.email}
+        </Text>
+      </ListRow>
       <SyncRow />
     </ListCard>
   );

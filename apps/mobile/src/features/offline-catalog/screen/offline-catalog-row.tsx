@@ -1,9 +1,9 @@
-import airplaneEmoji from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
 import { router } from 'expo-router';
+import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import type { ReactElement } from 'react';
 
 import { useCurrentDate } from '../../../services/index.ts';
-import { EmojiTile, formatDay, ListRow } from '../../../ui/index.ts';
+import { formatDay, IconTile, ListRow } from '../../../ui/index.ts';
 import { useIsPremium } from '../../premium/index.ts';
 import { type OfflineCatalog, useOfflineCatalog } from '../use-offline-catalog.ts';
 import { FAILURE_MESSAGES, formatPercentage } from './messages.ts';
@@ -14,7 +14,7 @@ export function OfflineCatalogRow(): ReactElement {
   const currentDate = useCurrentDate();
   return (
     <ListRow
-      leading={<EmojiTile source={airplaneEmoji} />}
+      leading={<IconTile icon={CloudArrowDownIcon} />}
       title="Offline database"
       subtitle={describeStatus(catalog, isPremium, currentDate)}
       onPress={() => router.push('/profile/offline')}
