@@ -4,19 +4,20 @@ import '@shopify/flash-list/jestSetup';
 // The browser tests cover the real one.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { useImperativeHandle, useState } = jest.requireActual('react');
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
   const { ScrollView, View } = jest.requireActual('react-native');
 
   function BottomSheetModal({ ref, children }) {
     const [isOpen, setIsOpen] = useState(false);
     useImperativeHandle(ref, () => ({ present: () => setIsOpen(true), dismiss: () => setIsOpen(false) }));
-    return isOpen ? children : null;
+    return isOpen ? <Portal>{children}</Portal> : null;
   }
 
   return {
     __esModule: true,
     default: View,
     BottomSheetModal,
-    BottomSheetModalProvider: ({ children }) => children,
+    BottomSheetModalProvider: PortalProvider,
     BottomSheetBackdrop: () => null,
     BottomSheetScrollView: ScrollView,
     BottomSheetView: View,

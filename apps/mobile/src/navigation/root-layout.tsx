@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -7,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { COLLECTIONS } from '../collections.ts';
 import { AccountProvider } from '../features/account/index.ts';
 import { StoreProvider } from '../store/index.ts';
-import { ToastProvider, useAppFonts } from '../ui/index.ts';
+import { SheetProvider, ToastProvider, useAppFonts } from '../ui/index.ts';
 import { RootStack } from './root-stack.tsx';
 
 export function RootLayout(): ReactElement | null {
@@ -22,10 +21,10 @@ export function RootLayout(): ReactElement | null {
       <StoreProvider collections={COLLECTIONS}>
         <ToastProvider>
           <AccountProvider collections={COLLECTIONS}>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <StatusBar style="auto" />
               <RootStack />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </AccountProvider>
         </ToastProvider>
       </StoreProvider>

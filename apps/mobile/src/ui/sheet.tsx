@@ -3,9 +3,22 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { noop } from 'es-toolkit';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +27,29 @@ import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { createThemedStyles } from './theme.ts';
 import { radii, SCREEN_MARGIN, spacing } from './tokens.ts';
+
+const OpenCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
+
+/** Hosts the sheets, and hides the screen behind an open one from screen readers. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
+  const [openCount, setOpenCount] = useState(0);
+  const isCovered = openCount > 0;
+  return (
+    <OpenCountContext value={setOpenCount}>
+      <BottomSheetModalProvider>
+        <Column
+          isFlexible
+          accessibilityElementsHidden={isCovered}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+          // Without it, the view is flattened until a sheet opens, and the native screens are moved then.
+          collapsable={false}
+        >
+          {children}
+        </Column>
+      </BottomSheetModalProvider>
+    </OpenCountContext>
+  );
+}
 
 type SheetProps = {
   onClose: () => void;
@@ -29,6 +65,7 @@ type SheetProps = {
 export function Sheet({ onClose, isBackdropClear, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const setOpenCount = use(OpenCountContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const handleBackPress = useEffectEvent(() => {
@@ -47,6 +84,11 @@ export function Sheet({ onClose, isBackdropClear, children }: SheetProps): React
       subscription?.remove();
     };
   }, []);
+
+  useEffect(() => {
+    setOpenCount((count) => count + 1);
+    return () => setOpenCount((count) => count - 1);
+  }, [setOpenCount]);
 
   // The library also reports the dismissal that follows unmounting, when another sheet may be open.
   function handleDismiss(): void {
@@ -67,7 +109,6 @@ export function Sheet({ onClose, isBackdropClear, children }: SheetProps): React
     >
       <BottomSheetScrollView>
         <View
-          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
         >
