@@ -8,7 +8,6 @@ import {
   createTestServices,
   pressButton,
   renderApp,
-  restartApp,
 } from '../../../../test/render-app.tsx';
 import { signInServices } from '../../../../test/sign-in.ts';
 import { buildMeal, createSyncDevice } from '../../../../test/sync-device.ts';
@@ -127,10 +126,11 @@ describe('a meal from another phone', () => {
 
   test('loses its check-in when that phone deletes it', async () => {
     await syncMeal(subHours(CURRENT_DATE, 1));
+    await screen.unmount();
     otherPhone.remove('meals', 'meal-1');
     await otherPhone.sync();
 
-    await restartApp(services);
+    await renderApp(services);
 
     await expectText('Nothing logged today');
     expect(getNotifications()).toEqual([]);
