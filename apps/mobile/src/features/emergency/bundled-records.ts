@@ -1,5 +1,5 @@
 import { type BundledMedications, bundledMedicationsSchema } from '@alpha-gal/api';
-import { EMERGENCY_MEDICATIONS, HIGH_RISK_MEDICATIONS } from '@alpha-gal/catalog';
+import { EMERGENCY_MEDICATIONS, HIGH_RISK_MEDICATIONS } from '@alpha-gal/catalog/bundled-medications';
 import { createSelector } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 

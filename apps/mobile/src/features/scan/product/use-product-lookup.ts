@@ -1,5 +1,5 @@
 import { productRecordSchema } from '@alpha-gal/api';
-import { CURATED_PRODUCTS } from '@alpha-gal/catalog';
+import { CURATED_PRODUCTS } from '@alpha-gal/catalog/products';
 import type { ProductRecord } from '@alpha-gal/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 
