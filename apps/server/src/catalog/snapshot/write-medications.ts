@@ -1,4 +1,4 @@
-import { range, zipObject } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
@@ -33,21 +33,28 @@ async function writeCandidates(
   const batches = fetchBatches(range(0, lastNumber, BATCH_SIZE), (previousNumber) =>
     candidates
       .innerJoin('medications', 'medications.id', 'candidate.id')
-      .selectAll('candidate')
-      .select('wordWeights')
+      .select(['number', 'candidate.id', 'candidate.searchName', 'score'])
+      // PostgreSQL writes the JSON, on another core and faster than its arrays can be parsed here.
+      .select(
+        sql<string>`(
+          select '{' || coalesce(string_agg(to_json(word) || ':' || weight, ','), '') || '}'
+          from unnest(candidate.words, word_weights) as entry (word, weight)
+        )`.as('wordWeightsJson'),
+      )
+      .select(sql<string>`to_json(candidate.numbers)::text`.as('numbersJson'))
       .where('number', '>', previousNumber)
       .where('number', '<=', previousNumber + BATCH_SIZE)
       .orderBy('number')
       .execute(),
   );
   for await (const rows of batches) {
-    for (const { number, id, searchName, words, wordWeights, numbers, score } of rows) {
+    for (const { number, id, searchName, wordWeightsJson, numbersJson, score } of rows) {
       writer.insertRow('candidates', {
         number,
         product_number: getProductNumber(id),
         search_name: searchName,
-        word_weights: JSON.stringify(zipObject(words, wordWeights)),
-        numbers: JSON.stringify(numbers),
+        word_weights: wordWeightsJson,
+        numbers: numbersJson,
         score,
       });
     }

@@ -29,13 +29,16 @@ export async function writeProducts(
     products
       .innerJoin('medicationSummaries', 'medicationSummaries.id', 'medications.id')
       .leftJoin('medicationAlternatives', 'medicationId', 'medications.id')
-      .select(['record', 'ingredientList', 'codes', 'labelerCount', 'labels'])
+      .select(['record', 'ingredientList', 'labelerCount', 'labels'])
+      // The driver parses JSON several times faster than an array.
+      .select(sql<string[]>`to_json(codes)`.as('codes'))
       .select(['medications.summary', 'medications.formulationId', 'medications.substitutionId'])
       .where(sql<boolean>`medications.id = any(${batchIds})`)
       .execute(),
   );
   for await (const rows of batches) {
-    for (const { record, summary, substitutionId, labelerCount, labels, ...row } of rows) {
+    for (const row of rows) {
+      const { record, summary, substitutionId, labelerCount, labels } = row;
       writer.insertRow('products', {
         number: getProductNumber(record.sourceId),
         ...encodeRecord(writer, record, row.ingredientList),
