@@ -22,6 +22,8 @@ export type CollectionDefinition<Value extends StoredRecord = StoredRecord> = {
   schema: z.ZodType<Value>;
   /** True when an account uploads the records; a removal then leaves a deletion record. */
   isSynced?: boolean;
+  /** True for records that are never uploaded, but belong to the account and leave the phone with it. */
+  isAccountBound?: boolean;
 };
 
 export type LoadedRecords = {

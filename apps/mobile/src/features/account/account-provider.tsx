@@ -7,7 +7,11 @@ import { endSession, updateAccount } from './session/session.ts';
 import { openSignIn } from './sign-in/open-sign-in.ts';
 import { type SyncControl, useAutoSync } from './sync/use-auto-sync.ts';
 
-type AccountContextValue = SyncControl & { syncedCollections: Collection[] };
+type AccountContextValue = SyncControl & {
+  syncedCollections: Collection[];
+  /** Those that the end of a session clears. */
+  ownedCollections: Collection[];
+};
 
 const AccountContext = createContext<AccountContextValue | null>(null);
 
@@ -18,6 +22,9 @@ export function AccountProvider({ collections, children }: AccountProviderProps)
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [syncedCollections] = useState(() => collections.filter(({ isSynced }) => isSynced));
+  const [ownedCollections] = useState(() =>
+    collections.filter(({ isSynced, isAccountBound }) => isSynced || isAccountBound),
+  );
 
   // A layout effect runs before the effects in which screens send their first requests.
   useLayoutEffect(
@@ -32,16 +39,20 @@ export function AccountProvider({ collections, children }: AccountProviderProps)
             });
           },
           onAccountDeleted() {
-            dispatch(endSession(syncedCollections));
+            dispatch(endSession(ownedCollections));
             showToast({ message: 'Your account has been deleted.' });
           },
         }),
       ),
-    [dispatch, showToast, syncedCollections],
+    [dispatch, showToast, ownedCollections],
   );
 
   const syncControl = useAutoSync(syncedCollections);
-  return <AccountContext value={{ ...syncControl, syncedCollections }}>{children}</AccountContext>;
+  return (
+    <AccountContext value={{ ...syncControl, syncedCollections, ownedCollections }}>
+      {children}
+    </AccountContext>
+  );
 }
 
 export function useAccountContext(): AccountContextValue {

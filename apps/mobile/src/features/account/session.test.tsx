@@ -81,6 +81,17 @@ describe('signing out', () => {
     expect(await screen.findByText('4 changes haven’t synced')).toBeVisible();
   });
 
+  test('removes a draft', async () => {
+    const draft = { stars: 4, body: 'Draft', dish: '', hadReaction: null, sensitivityLevel: null };
+    storeRecord(services.storage, 'review-drafts', { id: 'draft', draft });
+    await renderApp(services, '/profile');
+    expect(listStoredIds(services, 'review-drafts')).toEqual(['draft']);
+
+    await signOutFromProfile();
+
+    expect(listStoredIds(services, 'review-drafts')).toEqual([]);
+  });
+
   test('removes the log and tolerated entries, and keeps the level and reacts entries', async () => {
     await renderApp(services, '/profile');
 

@@ -39,7 +39,7 @@ export function DeleteAccountScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const account = useAppSelector(currentAccount.select);
-  const { syncedCollections } = useAccountContext();
+  const { ownedCollections } = useAccountContext();
   const { isBusy, error, sendRequest } = useAccountRequest();
   const [text, setText] = useState('');
 
@@ -50,7 +50,7 @@ export function DeleteAccountScreen(): ReactElement | null {
   if (!account) return null;
 
   async function confirmDeletion(): Promise<void> {
-    if (await sendRequest(() => dispatch(deleteAccount(syncedCollections))))
+    if (await sendRequest(() => dispatch(deleteAccount(ownedCollections))))
       showToast({ message: 'Your account has been deleted.' });
   }
 

@@ -11,7 +11,7 @@ import { KEPT_DATA_MESSAGE } from './kept-data.ts';
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const { syncedCollections } = useAccountContext();
+  const { syncedCollections, ownedCollections } = useAccountContext();
   const unsyncedCount = useAppSelector(
     (state) =>
       countChanges(state, syncedCollections, undefined) + countChanges(state, syncedCollections, 'failed'),
@@ -19,7 +19,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
 
   function confirmSignOut(): void {
     onClose();
-    dispatch(signOut(syncedCollections)).then(
+    dispatch(signOut(ownedCollections)).then(
       () => showToast({ message: 'You’re signed out.' }),
       () => showToast({ message: 'Couldn’t sign out. Free up some space on this phone, then try again.' }),
     );

@@ -39,12 +39,14 @@ export const postDrafts: DraftCollection<PostDraft> = defineCollection({
   name: 'post-drafts',
   label: 'your post drafts',
   schema: storedRecordSchema.extend({ draft: postDraftSchema }),
+  isAccountBound: true,
 });
 
 export const reviewDrafts: DraftCollection<ReviewDraft> = defineCollection({
   name: 'review-drafts',
   label: 'your review drafts',
   schema: storedRecordSchema.extend({ draft: reviewDraftSchema }),
+  isAccountBound: true,
 });
 
 export const communityCollections = [postDrafts, reviewDrafts];
