@@ -2,7 +2,7 @@ import { findIngredient } from '../ingredients/reference.ts';
 import type { Ingredient, SensitivityLevel } from '../ingredients/types.ts';
 import type { LogEntry, LogRecords } from '../log/entries.ts';
 import { getDayInterval, PREMIUM_HISTORY_DAYS } from '../log/history.ts';
-import { isPossibleAnaphylaxis } from '../log/reactions.ts';
+import { isSevereReaction } from '../log/reactions.ts';
 import type { SensitivityProfile } from '../rating/types.ts';
 import {
   getTriggers,
@@ -77,9 +77,7 @@ export function collectEvidence(input: CalibrationInput): CalibrationEvidence {
 function findLoweringBlockers(input: CalibrationInput, entries: LogEntry[]): string[] {
   const { startTime } = getDayInterval(input.currentDate, RECENT_DAY_COUNT);
   const recentEntries = entries.filter(({ time }) => time >= startTime);
-  const hasSevereReaction = input.records.reactions.some(
-    (reaction) => isPossibleAnaphylaxis(reaction) || reaction.treatments.includes('epinephrine'),
-  );
+  const hasSevereReaction = input.records.reactions.some(isSevereReaction);
   const hasLoggedTickBite = recentEntries.some(
     ({ kind, record }) => kind === 'exposure' && record.kind === 'tick-bite',
   );

@@ -39,6 +39,10 @@ export function isPossibleAnaphylaxis({
   return severity === 'severe' || bodySystemCount >= 2 || classes.some(({ isSevere }) => isSevere);
 }
 
+export function isSevereReaction(reaction: Reaction): boolean {
+  return isPossibleAnaphylaxis(reaction) || reaction.treatments.includes('epinephrine');
+}
+
 export function createReaction(id: string, onsetDate: Date): Reaction {
   return {
     id,

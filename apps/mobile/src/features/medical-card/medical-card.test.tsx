@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { storeReaction } from '../../../../../dev/fakes/stored-log.ts';
 import { createServicesWithSavedCapsule } from '../../../test/medications.ts';
 import {
   createOnboardedServices,
@@ -39,6 +40,16 @@ test('the PDF holds the history, the saved medications, and the user’s text as
   ]) {
     expect(services.sharing.sharedPdfs[0].html).toContain(text);
   }
+});
+
+test('a logged dose of epinephrine replaces "never had anaphylaxis"', async () => {
+  const services = createOnboardedServices();
+  storeReaction(services.storage, new Date(2026, 5, 1), { treatments: ['epinephrine'] });
+
+  await renderApp(services, '/medical-card');
+
+  expect(await screen.findByText('My log has a reaction that may have been anaphylaxis.')).toBeOnTheScreen();
+  expect(screen.queryByText(/never had anaphylaxis/)).not.toBeOnTheScreen();
 });
 
 test('the emergency contact can be called', async () => {

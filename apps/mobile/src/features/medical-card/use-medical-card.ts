@@ -1,6 +1,13 @@
-import { findIngredient, formatForm, formatMedicationTitle, type SensitivityLevel } from '@alpha-gal/domain';
+import {
+  findIngredient,
+  isSevereReaction,
+  formatForm,
+  formatMedicationTitle,
+  type SensitivityLevel,
+} from '@alpha-gal/domain';
 
 import { useAppSelector } from '../../store/index.ts';
+import { selectLogRecords } from '../log/index.ts';
 import {
   type DocumentSection,
   savedMedications,
@@ -58,11 +65,14 @@ export function useHistoryLines(): string[] {
   const reactionNames = useAppSelector(tolerances.selectAll)
     .filter(({ status }) => status === 'reacts')
     .map(({ id }) => (findIngredient(id)?.name ?? id).toLowerCase());
+  const hasSevereReaction = useAppSelector(selectLogRecords).reactions.some(isSevereReaction);
   if (!profile) return [];
 
   const { sensitivityLevel, anaphylaxisHistory } = profile;
   return [
-    ANAPHYLAXIS_LINES[anaphylaxisHistory],
+    // The answer from onboarding can be older than the log.
+    hasSevereReaction && anaphylaxisHistory === 'no' ? '' : ANAPHYLAXIS_LINES[anaphylaxisHistory],
+    hasSevereReaction ? 'My log has a reaction that may have been anaphylaxis.' : '',
     `I avoid ${AVOIDED_BY_LEVEL[sensitivityLevel]} (self-rated level ${sensitivityLevel} of 4).`,
     reactionNames.length > 0 ? `I have reacted to: ${reactionNames.join('; ')}.` : '',
   ];
