@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   '@reduxjs',
   'immer',
-  '@shopify/flash-list',
   'phosphor-react-native',
   'd3-',
   'internmap',

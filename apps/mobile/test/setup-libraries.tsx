@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 // The real sheet needs native layout events to open and close, and its shipped mock never closes.
 // The browser tests cover the real one.
 jest.mock('@gorhom/bottom-sheet', () => {

@@ -1,7 +1,6 @@
 import type { MedicationSummary, Rated } from '@alpha-gal/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ListCardItem, SCREEN_MARGIN, spacing } from '../../ui/index.ts';
 import { MedicationRow } from './medication-row.tsx';
@@ -10,7 +9,7 @@ import { useOpenMedication } from './quota/use-open-medication.tsx';
 type MedicationListProps<Summary> = {
   items: Rated<Summary>[];
   header: ReactElement;
-  footer?: ReactElement | null;
+  footer?: ReactElement;
   getSubtitle?: (summary: Summary) => string;
   /** Replaces opening the product's detail. */
   onSelect?: (summary: Summary) => void;
@@ -28,7 +27,7 @@ export function MedicationList<Summary extends MedicationSummary>({
   const { openMedication, paywall } = useOpenMedication();
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={({ summary }) => summary.sourceId}
         keyboardShouldPersistTaps="handled"

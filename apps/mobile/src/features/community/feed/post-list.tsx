@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { FlatList, type ListViewToken, StyleSheet, View } from 'react-native';
 
 import { CacheNotice } from '../../../store/index.ts';
 import { Button, Column, SCREEN_MARGIN, spacing } from '../../../ui/index.ts';
@@ -11,8 +10,9 @@ import type { PostQuery } from '../queries.ts';
 import { RequestFailure } from '../request-failure.tsx';
 import { usePosts } from './use-posts.ts';
 
-/** With the default `minimumViewTime`, a video that is started and scrolled away within 250 ms plays on. */
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
+/** In screen heights. Each mounted video holds a decoder, and a phone has few. */
+const WINDOW_SIZE = 5;
 /** Lets the last card scroll clear of a floating button. */
 const BOTTOM_PADDING = 88;
 
@@ -28,6 +28,11 @@ export function PostList({ query, emptyState, children }: PostListProps): ReactE
   const { actions, sheet } = usePostActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  const handleViewableItemsChange = useCallback(
+    ({ viewableItems }: { viewableItems: ListViewToken[] }) =>
+      setVisibleIds(viewableItems.map(({ key }) => key)),
+    [],
+  );
 
   function handleRefresh(): void {
     setIsRefreshing(true);
@@ -46,22 +51,21 @@ export function PostList({ query, emptyState, children }: PostListProps): ReactE
   );
   return (
     <>
-      <FlashList
+      <FlatList
         tabIndex={0}
         data={posts}
         keyExtractor={({ id }) => id}
-        getItemType={({ kind }) => kind}
         renderItem={({ item: post }) => (
           <View style={styles.item}>
             <PostCard post={post} actions={actions} isOnScreen={visibleIds.includes(post.id)} />
           </View>
         )}
+        windowSize={WINDOW_SIZE}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) => setVisibleIds(viewableItems.map(({ key }) => key))}
+        onViewableItemsChanged={handleViewableItemsChange}
         onEndReached={fetchNextPage}
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="lg" style={(Boolean(children) || cachedAt !== null) && styles.item}>
@@ -70,7 +74,7 @@ export function PostList({ query, emptyState, children }: PostListProps): ReactE
           </Column>
         }
         ListEmptyComponent={isLoaded ? emptyState : pendingState}
-        ListFooterComponent={hasNextPage ? nextPageState : null}
+        ListFooterComponent={hasNextPage ? nextPageState : undefined}
       />
       {sheet}
     </>

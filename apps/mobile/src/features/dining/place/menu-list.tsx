@@ -1,9 +1,8 @@
 import type { Menu } from '@alpha-gal/api';
 import { type Bucket, type RatedDish, splitWords } from '@alpha-gal/domain';
 import clipboardEmoji from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import {
   Column,
@@ -41,11 +40,9 @@ export function MenuList({ menu, children }: { menu: Menu; children: ReactNode }
   );
 
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

@@ -1,8 +1,7 @@
 import searchEmoji from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import mapEmoji from '@lobehub/fluent-emoji-3d/assets/1f5fa-fe0f.webp';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { CacheNotice } from '../../../store/index.ts';
 import {
@@ -65,10 +64,9 @@ export function PlaceList(props: PlaceListProps): ReactElement {
     );
 
   return (
-    <FlashList
+    <FlatList
       data={places}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

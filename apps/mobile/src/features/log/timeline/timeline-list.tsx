@@ -1,7 +1,6 @@
 import type { LogDay, LogEntry } from '@alpha-gal/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useCurrentDate } from '../../../services/index.ts';
 import { ListCardItem, SCREEN_MARGIN, spacing, Text } from '../../../ui/index.ts';
@@ -38,11 +37,9 @@ export function TimelineList({
     [days],
   );
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ entry }) => `${entry.kind}/${entry.record.id}`}
-      getItemType={({ entry }) => entry.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -85,7 +85,7 @@ export function SearchResults({ term }: { term: string }): ReactElement {
           footer={
             isFetchNextPageError ? (
               <Button variant="plain" label="Couldn’t load more. Try again" onPress={fetchNextPage} />
-            ) : null
+            ) : undefined
           }
           onEndReached={hasNextPage ? fetchNextPage : undefined}
         />
