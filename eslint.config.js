@@ -142,7 +142,10 @@ export default defineConfig(
           paths: [
             {
               name: 'date-fns',
-              importNames: ['intlFormatDistance'],
+              message: 'Import each function from date-fns/<name>; the index loads them all.',
+            },
+            {
+              name: 'date-fns/intlFormatDistance',
               message: 'It needs Intl.RelativeTimeFormat, which Hermes lacks.',
             },
             {

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import type { Clock } from '../../apps/mobile/src/services/clock.ts';
 import type { KeyValueStorage } from '../../apps/mobile/src/services/key-value-storage.ts';

@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
 import { storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';
 import { pressButton, waitForText } from '../support/fixtures.ts';

@@ -1,4 +1,4 @@
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 
 import { storeExposure, storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';
 import { storeSetting } from '../../dev/fakes/stored-records.ts';

@@ -1,4 +1,4 @@
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import { range } from 'es-toolkit';
 
 import { storeExposure, storeMeal, storeReaction } from '../../dev/fakes/stored-log.ts';

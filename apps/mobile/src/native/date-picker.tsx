@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, min } from 'date-fns';
+import { format } from 'date-fns/format';
+import { min } from 'date-fns/min';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';

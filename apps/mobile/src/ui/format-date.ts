@@ -1,4 +1,8 @@
-import { differenceInHours, differenceInMinutes, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /** "just now", "5 min ago", "2 h ago", then the local date. A future time reads "just now". */
 export function formatRelativeTime(date: Date, currentDate: Date): string {

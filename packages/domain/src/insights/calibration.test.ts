@@ -1,4 +1,5 @@
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 

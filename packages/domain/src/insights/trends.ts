@@ -1,4 +1,5 @@
-import { addWeeks, eachWeekOfInterval } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { millisecondsInHour } from 'date-fns/constants';
 import { partition } from 'es-toolkit';
 

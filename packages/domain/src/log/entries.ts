@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { isTimeInInterval, type TimeInterval } from './history.ts';
 import type { LoggedExposure, Meal, Reaction } from './types.ts';

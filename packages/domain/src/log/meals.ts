@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import type { IngredientList } from '../ingredients/types.ts';

@@ -1,4 +1,8 @@
-import { addDays, eachDayOfInterval, eachMonthOfInterval, format, setHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
 import { uniqBy } from 'es-toolkit';
 
 import { getLogEntries, groupEntriesByDay, type LogDay, type LogEntry, type LogRecords } from './entries.ts';

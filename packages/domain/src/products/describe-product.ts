@@ -1,4 +1,6 @@
-import { addMonths, isBefore, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { isBefore } from 'date-fns/isBefore';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatLabeler, formatName } from '../medications/display-names.ts';
 import type { ProductRecord } from './types.ts';

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 /** Returns the end of the billing period that `currentDate` falls in. */
 export function getPeriodEnd(purchaseDate: Date, monthsPerPeriod: number, currentDate: Date): Date {

@@ -1,4 +1,6 @@
-import { addMinutes, differenceInHours, differenceInSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { attempt, noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 

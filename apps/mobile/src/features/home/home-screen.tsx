@@ -1,7 +1,7 @@
 import saladEmoji from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
 import testTubeEmoji from '@lobehub/fluent-emoji-3d/assets/1f9ea.webp';
 import bandageEmoji from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { ChefHatIcon } from 'phosphor-react-native/src/icons/ChefHat';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 
 import { storeMeal, storeReaction } from '../../../../../dev/fakes/stored-log.ts';

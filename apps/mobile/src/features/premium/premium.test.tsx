@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { createFakeMedicationSource } from '../../../../../dev/fakes/medication-source.ts';
 import { createFakePurchase } from '../../../../../dev/fakes/purchases.ts';

@@ -1,6 +1,6 @@
 import { purchaseResponseSchema, type User } from '@alpha-gal/api';
 import type { AxiosInstance } from 'axios';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 
 import { toRequestError } from '../../services/index.ts';
 import type { ActivePurchase } from '../../services/purchases.ts';

@@ -1,6 +1,6 @@
 import { findIngredient } from '@alpha-gal/domain';
 import ambulanceEmoji from '@lobehub/fluent-emoji-3d/assets/1f691.webp';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';

@@ -1,5 +1,6 @@
 import type { Ingredient, ToleranceStatus } from '@alpha-gal/domain';
-import { formatISO, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { isEqual } from 'es-toolkit';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactElement, useState } from 'react';

@@ -1,5 +1,6 @@
 import { isTimeInInterval, type TimeInterval, type VitalAggregate } from '@alpha-gal/domain';
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { maxBy, minBy } from 'es-toolkit';
 
 /** The lowest and highest reading. */

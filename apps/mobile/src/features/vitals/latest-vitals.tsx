@@ -5,7 +5,8 @@ import {
   type VitalAggregate,
   type VitalType,
 } from '@alpha-gal/domain';
-import { roundToNearestMinutes, subHours } from 'date-fns';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { subHours } from 'date-fns/subHours';
 import { router } from 'expo-router';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PulseIcon } from 'phosphor-react-native/src/icons/Pulse';

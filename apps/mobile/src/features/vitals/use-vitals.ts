@@ -5,7 +5,7 @@ import type {
   VitalSample,
   VitalType,
 } from '@alpha-gal/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';

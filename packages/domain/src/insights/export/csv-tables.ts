@@ -1,4 +1,5 @@
-import { eachDayOfInterval, lightFormat } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { lightFormat } from 'date-fns/lightFormat';
 import { round } from 'es-toolkit';
 
 import { getLogEntries, type LogEntry } from '../../log/entries.ts';

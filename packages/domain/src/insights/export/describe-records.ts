@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { Meal, Reaction } from '../../log/types.ts';
 import { getTriggers } from '../outcomes.ts';

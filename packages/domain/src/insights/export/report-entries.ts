@@ -1,4 +1,5 @@
-import { format, lightFormat } from 'date-fns';
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { millisecondsInHour } from 'date-fns/constants';
 import { compact, uniq } from 'es-toolkit';
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { countBy } from 'es-toolkit';
 
 import { groupEntriesByDay } from '../../log/entries.ts';

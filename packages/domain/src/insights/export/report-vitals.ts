@@ -1,4 +1,6 @@
-import { eachDayOfInterval, format, setHours } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
 import { round } from 'es-toolkit';
 
 import { getIntervalFraction, type TimeInterval } from '../../log/history.ts';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '../../../services/index.ts';

@@ -1,5 +1,5 @@
 import type { Member, MemberProfile, Post } from '@alpha-gal/api';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Button, Column, ListCard, ListRow, ListSkeleton, Row, Sheet, Text } from '../../../ui/index.ts';

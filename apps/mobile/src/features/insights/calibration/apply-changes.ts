@@ -1,5 +1,5 @@
 import type { ProfileChange } from '@alpha-gal/domain';
-import { formatISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 
 import type { AppThunk } from '../../../store/index.ts';
 import { healthProfile, tolerances } from '../../sensitivity/index.ts';

@@ -1,5 +1,5 @@
 import { formatCount, type WeekCount } from '@alpha-gal/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { compact, maxBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addHours, subHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 
 import { storeSetting } from '../../../../../../dev/fakes/stored-records.ts';
 import { expectText, logTextMeal, readRecords } from '../../../../test/log.ts';

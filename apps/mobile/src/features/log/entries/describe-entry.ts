@@ -1,5 +1,5 @@
 import { formatCount, type LogEntry, type Meal, type Reaction } from '@alpha-gal/domain';
-import { millisecondsToMinutes } from 'date-fns';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { millisecondsInHour } from 'date-fns/constants';
 import { compact, lowerFirst } from 'es-toolkit';
 import type { Href } from 'expo-router';

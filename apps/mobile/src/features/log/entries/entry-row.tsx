@@ -1,5 +1,5 @@
 import { getMealBucket, type LogEntry } from '@alpha-gal/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { storeMeal } from '../../../../../../dev/fakes/stored-log.ts';
 import { expectText, logTextMeal, MEAL_FIELD, readRecords } from '../../../../test/log.ts';

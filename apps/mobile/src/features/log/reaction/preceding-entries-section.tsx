@@ -1,5 +1,6 @@
 import { LOOKBACK_HOURS, TYPICAL_DELAY_HOURS } from '@alpha-gal/domain';
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';

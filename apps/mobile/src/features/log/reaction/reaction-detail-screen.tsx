@@ -1,5 +1,5 @@
 import type { Reaction } from '@alpha-gal/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';

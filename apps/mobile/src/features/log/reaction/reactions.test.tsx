@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { addMinutes, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
 
 import { storeExposure, storeMeal, storeReaction } from '../../../../../../dev/fakes/stored-log.ts';
 import { expectText, MEAL_FIELD, readRecords } from '../../../../test/log.ts';

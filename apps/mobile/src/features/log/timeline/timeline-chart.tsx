@@ -1,5 +1,5 @@
 import type { Timeline } from '@alpha-gal/domain';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { compact, minBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
 import { storeMeal, storeReaction } from '../../../../../../dev/fakes/stored-log.ts';
 import { storeHealthProfile } from '../../../../../../dev/fakes/stored-records.ts';

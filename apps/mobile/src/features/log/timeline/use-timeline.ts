@@ -8,7 +8,8 @@ import {
   type Timeline,
   type TimelineDayCount,
 } from '@alpha-gal/domain';
-import { startOfDay, subDays } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import { useMemo, useState } from 'react';
 
 import { useCurrentDate } from '../../../services/index.ts';
