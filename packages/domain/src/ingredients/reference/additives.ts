@@ -97,7 +97,8 @@ const traceAdditives = defineClass(
       key: 'vitamin-d3',
       name: 'Vitamin D3',
       otherNames: ['cholecalciferol'],
-      reason: 'Made from cholesterol or from fish liver oil; the label does not say which.',
+      reason:
+        'Made from cholesterol, which comes from animals, or from fish liver oil; the label does not say which.',
       sourceKey: 'vitaminDRegulation',
     },
   ],
