@@ -3,6 +3,7 @@ import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+import { PreparingClient } from './preparing-client.ts';
 import type { Tables } from './tables.ts';
 
 export type Database = Kysely<Tables>;
@@ -14,6 +15,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 
 export function connectDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: addDefaultUser(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes longer than any query of this API.

@@ -8,7 +8,11 @@ export async function findUserById(
   { database, clock }: ServerDependencies,
   id: string,
 ): Promise<User | null> {
-  const row = await database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await database
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName', 'premiumUntil', 'createdAt'])
+    .where('id', '=', id)
+    .executeTakeFirst();
   return row ? toUser(row, clock.getCurrentDate()) : null;
 }
 

@@ -65,15 +65,19 @@ function toSingular(word: string): string {
 
 /** Returns the 11-digit billing form (5-4-2) of a hyphenated NDC, or of its leading segments. */
 export function padNdc(ndc: string): string {
-  const segmentLengths = [5, 4, 2];
-  return ndc
-    .split('-')
-    .map((segment, index) => segment.padStart(segmentLengths[index] ?? 0, '0'))
-    .join('');
+  const [labelerCode = '', productCode, packageCode] = ndc.split('-');
+  return (
+    labelerCode.padStart(5, '0') +
+    (productCode?.padStart(4, '0') ?? '') +
+    (packageCode?.padStart(2, '0') ?? '')
+  );
 }
 
 export function hasNdcPrefix({ packageNdcs }: MedicationRecord, ndcPrefixes: string[]): boolean {
-  return packageNdcs.map(padNdc).some((ndc) => ndcPrefixes.some((prefix) => ndc.startsWith(prefix)));
+  return packageNdcs.some((ndc) => {
+    const paddedNdc = padNdc(ndc);
+    return ndcPrefixes.some((prefix) => paddedNdc.startsWith(prefix));
+  });
 }
 
 /** Returns each padded NDC prefix that `term` can stand for, or null when it is not an NDC. */
