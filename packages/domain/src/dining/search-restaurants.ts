@@ -12,6 +12,8 @@ export const MAX_RADIUS_MILES = 3000;
 const WIDER_RADII_MILES = [10, 25, 50, 100];
 /** Small boxes come first, so that a wide search in a dense area sorts few rows. */
 const SCAN_RADII_MILES = [5, 25, 100, 400, 1200];
+/** A filter leaves too few rows for the smallest boxes to fill a page. */
+const FILTERED_SCAN_RADII_MILES = [100, 400, 1200];
 
 export type RestaurantQuery = {
   /** Without a center, results are sorted by name. */
@@ -79,7 +81,8 @@ export async function searchRestaurants(
   }
 
   const { radiusMiles } = query;
-  for (const scanRadius of SCAN_RADII_MILES.filter((radius) => radius < radiusMiles)) {
+  const scanRadii = filter.chainKeys ? FILTERED_SCAN_RADII_MILES : SCAN_RADII_MILES;
+  for (const scanRadius of scanRadii.filter((radius) => radius < radiusMiles)) {
     const matches = await findNearest(index, center, scanRadius, filter, limit);
     if (matches.length === limit) return createPage(matches, radiusMiles);
   }
