@@ -93,3 +93,8 @@ defineScreenshot('dining-chef-card', async (page) => {
   await openApp(page, '/chef-card');
   await waitForText(page, 'I cannot eat');
 });
+
+defineScreenshot('dining-menu-filtered', async (page) => {
+  await openApp(page, '/chains/buffalowildwings');
+  await pressButton(page, /^\d+ Unknown$/, 'checkbox');
+});

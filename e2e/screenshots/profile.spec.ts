@@ -47,3 +47,10 @@ defineScreenshot('profile-discard-changes', async (page) => {
   await pressButton(page, 'Back');
   await waitForText(page, 'Discard your changes?');
 });
+
+defineScreenshot('profile-inexact-alarm', async (page) => {
+  await openApp(page, '/profile', {
+    configureServices: (services) => (services.notifications.isExactAlarmPermitted = false),
+  });
+  await page.getByRole('link', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+});

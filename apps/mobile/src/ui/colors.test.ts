@@ -11,6 +11,7 @@ const TEXT_ON_BACKGROUND_PAIRS = [
     [`${bucket}Text`, 'surface'],
     ['text', `${bucket}Tint`],
   ]),
+  ['text', 'selectedSegment'],
   ['onBrand', 'brand'],
   ['brandTint', 'text'],
   ['heartRate', 'surface'],

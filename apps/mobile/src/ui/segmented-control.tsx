@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     borderRadius: radii.tile - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
 }));

@@ -30,7 +30,7 @@ export function DisclaimerStep(): ReactElement {
   return (
     <Column gap="lg">
       <PageTitle
-        title="Know before you swallow it"
+        title="Know before you swallow&nbsp;it"
         description="Alpha-Gal Safety finds ingredients that can come from mammals. Please read this first."
       />
       <ListCard>

@@ -7,5 +7,5 @@ export function describeIngredientChange({ addedNames, removedNames }: Ingredien
     removedNames.length > 0 && `Removed: ${formatNames(removedNames)}.`,
   ]
     .filter(Boolean)
-    .join('\n');
+    .join('\n\n');
 }
