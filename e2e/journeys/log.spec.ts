@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { pressButton, test, waitForText } from '../support/fixtures.ts';
+import { openApp, pressButton, test, waitForText } from '../support/fixtures.ts';
 import { openAppWithLog, scrubChart } from '../support/sample-log.ts';
 
 test('a typed meal survives a reload, and a reaction looks back at it', async ({ page }) => {
@@ -28,4 +28,17 @@ test('the cursor reads both vitals and names the meal under it', async ({ page }
 
   await waitForText(page, '12:35 PM · Chicken tacos');
   await expect(page.getByText(/\d+ (bpm|ms) average/)).toHaveCount(2);
+});
+
+test('a confirmation leaves at the next touch, so that it covers no emergency warning', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Log a meal');
+  await page.getByLabel('What did you eat?').fill('toast');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Meal saved');
+
+  await pressButton(page, 'Log a reaction');
+  await pressButton(page, 'Hives all over', 'checkbox');
+
+  expect(await page.getByText('Meal saved').count()).toBe(0);
 });

@@ -39,9 +39,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     toast?.action?.onPress();
   }
 
+  /** The user has moved on, and the toast could cover an emergency warning. An undo stays. Never takes the touch. */
+  function handleTouchStart(): boolean {
+    if (toast && !toast.action) setToast(null);
+    return false;
+  }
+
   return (
     <ToastContext value={setToast}>
-      {children}
+      <Column isFlexible collapsable={false} onStartShouldSetResponderCapture={handleTouchStart}>
+        {children}
+      </Column>
       {toast && (
         <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <Column isFlexible style={styles.message}>
